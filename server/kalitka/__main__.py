@@ -1,0 +1,3 @@
+from kalitka.cli import cli
+
+cli()

@@ -1,0 +1,4 @@
+from kalitka.accounts.router import router
+from kalitka.feature import Feature
+
+accounts_feature = Feature(routers=[router])

@@ -1,0 +1,4 @@
+from kalitka.archive.router import router
+from kalitka.feature import Feature
+
+archive_feature = Feature(routers=[router])

@@ -1,0 +1,56 @@
+"""Which services an account has. Other features check their service through this module."""
+
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import Exists, ForeignKey, exists, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import Mapped, mapped_column
+
+from kalitka.database import Base
+from kalitka.errors import AppError
+
+
+class ServiceCode(StrEnum):
+    INTERNET = "internet"
+    TV = "tv"
+    INTERCOM = "intercom"
+    SOCKET = "socket"
+    PARKING = "parking"
+    WIFI = "wifi"
+
+
+class ServiceState(StrEnum):
+    AVAILABLE = "available"
+    ACTIVE = "active"
+    PENDING_ON = "pending_on"
+    PENDING_OFF = "pending_off"
+
+
+USABLE_SERVICE_STATES = (ServiceState.ACTIVE, ServiceState.PENDING_OFF)
+
+
+class Subscription(Base):
+    __tablename__ = "subscriptions"
+
+    account_id: Mapped[UUID] = mapped_column(ForeignKey("accounts.id", ondelete="CASCADE"), primary_key=True)
+    code: Mapped[ServiceCode] = mapped_column(primary_key=True)
+    state: Mapped[ServiceState]
+    changed_at: Mapped[datetime]
+
+
+class ServiceRequiredError(AppError):
+    status_code = 403
+    code = "service_required"
+
+
+def has_service(account_id: UUID | Mapped[UUID], code: ServiceCode) -> Exists:
+    return exists().where(
+        Subscription.account_id == account_id, Subscription.code == code, Subscription.state.in_(USABLE_SERVICE_STATES)
+    )
+
+
+async def require_service(session: AsyncSession, account_id: UUID, code: ServiceCode) -> None:
+    if not await session.scalar(select(has_service(account_id, code))):
+        raise ServiceRequiredError(f"account_id={account_id} has no service with code={code}", {"service": code})

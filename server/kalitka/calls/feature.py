@@ -1,0 +1,5 @@
+from kalitka.calls.router import router
+from kalitka.calls.service import expire_calls
+from kalitka.feature import Feature, Job
+
+calls_feature = Feature(routers=[router], jobs=[Job(expire_calls, interval_seconds=1)])

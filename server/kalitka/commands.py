@@ -1,0 +1,75 @@
+"""Helpers for command-line commands."""
+
+import asyncio
+import logging
+from collections.abc import Awaitable, Callable
+from typing import NoReturn, TypeVar
+
+import typer
+import uvicorn
+from fastapi import FastAPI
+from pydantic import ValidationError
+from pydantic_settings import BaseSettings
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from kalitka.config import DatabaseSettings
+from kalitka.database import create_engine, create_session_factory
+from kalitka.errors import AppError
+
+ResultT = TypeVar("ResultT")
+SettingsT = TypeVar("SettingsT", bound=BaseSettings)
+
+MAX_WEBSOCKET_FRAME_BYTES = 4096
+
+
+def exit_with_error(message: str) -> NoReturn:
+    typer.echo(message, err=True)
+    raise SystemExit(1)
+
+
+def load_settings(settings_type: type[SettingsT]) -> SettingsT:
+    """Read `settings_type` from the environment, or exit with one line for each invalid variable."""
+    try:
+        return settings_type()
+    except ValidationError as error:
+        prefix = settings_type.model_config.get("env_prefix", "")
+        lines = []
+        for issue in error.errors():
+            name = str(issue["loc"][0])
+            variable = name if name.isupper() else f"{prefix}{name}".upper()
+            lines.append(f"{variable}: {issue['msg']}")
+        exit_with_error("\n".join(lines))
+
+
+def run_in_session(action: Callable[[AsyncSession], Awaitable[ResultT]]) -> ResultT:
+    """Run `action`, which commits its own changes, on DATABASE_URL. An `AppError` exits with its message."""
+
+    async def connect_and_run() -> ResultT:
+        engine = create_engine(load_settings(DatabaseSettings).database_url)
+        try:
+            async with create_session_factory(engine)() as session:
+                return await action(session)
+        finally:
+            await engine.dispose()
+
+    try:
+        return asyncio.run(connect_and_run())
+    except AppError as error:
+        exit_with_error(str(error))
+
+
+def serve_app(app: FastAPI, host: str, port: int) -> None:
+    # Libraries stay at WARNING and the access log is off, because URLs hold tokens and panel passwords.
+    logging.basicConfig(level=logging.WARNING, format="%(asctime)s %(levelname)s %(name)s: %(message)s")
+    logging.getLogger("kalitka").setLevel(logging.INFO)
+    uvicorn.run(
+        app,
+        host=host,
+        port=port,
+        log_config=None,
+        access_log=False,
+        ws_max_size=MAX_WEBSOCKET_FRAME_BYTES,
+        ws_per_message_deflate=False,
+        ws_ping_interval=None,
+        timeout_graceful_shutdown=5,
+    )

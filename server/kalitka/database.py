@@ -1,0 +1,61 @@
+"""The declarative base, the engine and migrations."""
+
+from datetime import datetime
+from decimal import Decimal
+from enum import StrEnum
+from typing import Annotated, Any, ClassVar
+from uuid import UUID, uuid4
+
+from alembic import command
+from alembic.config import Config
+from sqlalchemy import DateTime, Enum, MetaData, Numeric, Text, func, make_url, select
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker, create_async_engine
+from sqlalchemy.orm import DeclarativeBase, mapped_column
+
+SessionFactory = async_sessionmaker[AsyncSession]
+UuidPrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "pk": "pk_%(table_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_N_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
+        }
+    )
+    type_annotation_map: ClassVar[dict[Any, Any]] = {
+        str: Text,
+        datetime: DateTime(timezone=True),
+        Decimal: Numeric(12, 2),
+        StrEnum: Enum(
+            StrEnum, native_enum=False, length=32, values_callable=lambda enum: [item.value for item in enum]
+        ),
+    }
+
+
+def create_engine(database_url: str) -> AsyncEngine:
+    url = make_url(database_url).set(drivername="postgresql+asyncpg")
+    # hide_parameters keeps phone numbers and secrets out of logged SQL errors.
+    return create_async_engine(url, pool_size=10, max_overflow=5, pool_pre_ping=True, hide_parameters=True)
+
+
+def create_session_factory(engine: AsyncEngine) -> SessionFactory:
+    return async_sessionmaker(engine, expire_on_commit=False)
+
+
+async def acquire_transaction_lock(session: AsyncSession, key: str) -> None:
+    """Block until no other transaction, in any process, holds `key`."""
+    await session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(key, 0))))
+
+
+def create_alembic_config(database_url: str) -> Config:
+    config = Config(attributes={"database_url": database_url})
+    config.set_main_option("script_location", "kalitka:migrations")
+    return config
+
+
+def migrate_database(database_url: str) -> None:
+    command.upgrade(create_alembic_config(database_url), "head")

@@ -1,0 +1,13 @@
+from kalitka.accounts.schemas import AccountResponse, AddressResponse
+from kalitka.intercoms.schemas import IntercomEventResponse, IntercomResponse
+from kalitka.schemas import ApiModel
+
+
+class HomeResponse(ApiModel):
+    """The selected account at a glance. Without a contract, every field has its default."""
+
+    account: AccountResponse | None = None
+    addresses: list[AddressResponse] = []
+    intercoms: list[IntercomResponse] = []
+    recent_events: list[IntercomEventResponse] = []
+    parking_enabled: bool = False

@@ -1,0 +1,54 @@
+"""Encoded H.264 video, and the fMP4 units that it is packaged into."""
+
+from dataclasses import dataclass
+from datetime import datetime
+from fractions import Fraction
+from typing import Any, TypeAlias
+from uuid import UUID
+
+import av
+
+# `av.Packet` is generic only in its type stub.
+AvPacket: TypeAlias = "av.Packet[Any]"
+
+TICKS_PER_SECOND = 90_000
+VIDEO_TIME_BASE = Fraction(1, TICKS_PER_SECOND)
+START_CODE = b"\x00\x00\x01"
+NAL_TYPE_MASK = 0x1F
+PARAMETER_SET_NAL_TYPES = (7, 8)
+
+
+@dataclass(frozen=True, slots=True)
+class EncodedFrame:
+    """An access unit in Annex B format. A keyframe includes its SPS and PPS."""
+
+    data: bytes
+    pts: int
+    dts: int
+    is_keyframe: bool
+    arrival_timestamp: float
+
+
+@dataclass(frozen=True, slots=True)
+class ContinuousRange:
+    """A period with continuous timestamps and constant SPS and PPS."""
+
+    id: UUID
+    init_section: bytes
+
+
+@dataclass(frozen=True, slots=True)
+class Part:
+    """One fMP4 fragment. The parts from one keyframe to the next, concatenated, are a segment."""
+
+    continuous_range: ContinuousRange
+    data: bytes
+    started_at: datetime
+    duration_ticks: int
+    ends_segment: bool
+
+
+def extract_parameter_sets(data: bytes) -> bytes:
+    """Return the SPS and PPS units of Annex B `data`, with start codes."""
+    units = (unit for unit in data.split(START_CODE) if unit and unit[0] & NAL_TYPE_MASK in PARAMETER_SET_NAL_TYPES)
+    return b"".join(b"\x00" + START_CODE + unit for unit in dict.fromkeys(unit.rstrip(b"\x00") for unit in units))

@@ -1,0 +1,84 @@
+"""`/ws`. The client sends `{"type": "authenticate", "token": …}` first, and then only pings."""
+
+import asyncio
+import json
+from contextlib import suppress
+from typing import Literal
+from uuid import UUID
+
+from fastapi import APIRouter, WebSocket, WebSocketDisconnect
+from pydantic import ValidationError
+
+from kalitka.auth.sessions import Resident, authenticate_resident
+from kalitka.calls.schemas import CallEvent
+from kalitka.calls.service import record_call_delivery
+from kalitka.context import AppContext, Context
+from kalitka.errors import UnauthenticatedError
+from kalitka.realtime.events import PongEvent
+from kalitka.realtime.hub import EventQueue, RealtimeHub
+from kalitka.schemas import ApiRequest
+from kalitka.tasks import TaskSet
+
+AUTHENTICATION_TIMEOUT_SECONDS = 10
+IDLE_TIMEOUT_SECONDS = 75
+UNAUTHENTICATED_CLOSE_CODE = 4401
+PONG_MESSAGE = PongEvent().model_dump_json()
+
+router = APIRouter()
+
+
+class AuthenticateMessage(ApiRequest):
+    type: Literal["authenticate"]
+    token: str
+
+
+@router.websocket("/ws")
+async def serve_events(websocket: WebSocket, context: Context) -> None:
+    hub: RealtimeHub = websocket.app.state.hub
+    await websocket.accept()
+    with suppress(WebSocketDisconnect, TimeoutError):
+        try:
+            resident = await authenticate_connection(websocket, context)
+        except (UnauthenticatedError, ValidationError):
+            await websocket.close(UNAUTHENTICATED_CLOSE_CODE)
+            return
+        with hub.subscribe(resident.user.id, resident.device.id) as queue:
+            async with TaskSet() as tasks:
+                sender = tasks.start_task(send_events(websocket, queue, context, resident.device.id))
+                receiver = tasks.start_task(answer_pings(websocket, queue))
+                await asyncio.wait([sender, receiver], return_when=asyncio.FIRST_COMPLETED)
+
+
+async def receive_text(websocket: WebSocket, timeout_seconds: float) -> str:
+    async with asyncio.timeout(timeout_seconds):
+        message = await websocket.receive()
+    if message["type"] == "websocket.disconnect":
+        raise WebSocketDisconnect
+    return message.get("text") or ""
+
+
+async def authenticate_connection(websocket: WebSocket, context: AppContext) -> Resident:
+    message = AuthenticateMessage.model_validate_json(await receive_text(websocket, AUTHENTICATION_TIMEOUT_SECONDS))
+    async with context.create_session() as session:
+        return await authenticate_resident(session, context, message.token)
+
+
+async def answer_pings(websocket: WebSocket, queue: EventQueue) -> None:
+    with suppress(WebSocketDisconnect, TimeoutError):
+        while True:
+            await receive_text(websocket, IDLE_TIMEOUT_SECONDS)
+            queue.put_event(PONG_MESSAGE)
+
+
+async def send_events(websocket: WebSocket, queue: EventQueue, context: AppContext, device_id: UUID) -> None:
+    with suppress(WebSocketDisconnect):
+        while True:
+            message = await queue.get()
+            event_type = json.loads(message)["type"]
+            if event_type == "call":
+                async with context.create_session.begin() as session:
+                    await record_call_delivery(session, CallEvent.model_validate_json(message).call.id, device_id)
+            await websocket.send_text(message)
+            if event_type == "session_revoked":
+                await websocket.close(UNAUTHENTICATED_CLOSE_CODE)
+                return

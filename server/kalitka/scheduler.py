@@ -1,0 +1,50 @@
+"""Runs the features' jobs in the one API process that holds the leader lock."""
+
+import asyncio
+from collections.abc import Sequence
+from datetime import UTC, datetime
+from functools import partial
+
+import asyncpg
+from apscheduler.schedulers.asyncio import AsyncIOScheduler
+
+from kalitka.context import AppContext
+from kalitka.feature import Feature
+from kalitka.realtime.notifications import wait_for_disconnect
+from kalitka.tasks import TaskSet, run_repeatedly
+
+LEADER_LOCK_ID = 1
+RETRY_INTERVAL_SECONDS = 1
+
+
+async def run_scheduler(context: AppContext, features: Sequence[Feature]) -> None:
+    async def acquire_lock_and_run_jobs() -> None:
+        connection = await asyncpg.connect(context.settings.database_url)
+        try:
+            while not await connection.fetchval("SELECT pg_try_advisory_lock($1)", LEADER_LOCK_ID):
+                await asyncio.sleep(RETRY_INTERVAL_SECONDS)
+            await run_jobs_while_connected(context, features, connection)
+        finally:
+            connection.terminate()
+
+    await run_repeatedly(acquire_lock_and_run_jobs, RETRY_INTERVAL_SECONDS)
+
+
+async def run_jobs_while_connected(
+    context: AppContext, features: Sequence[Feature], lock_connection: asyncpg.Connection
+) -> None:
+    # With the default misfire_grace_time of 1 s, a busy event loop would skip a run.
+    scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
+    async with TaskSet() as tasks:
+        for feature in features:
+            for job in feature.jobs:
+                scheduler.add_job(
+                    job.run, "interval", [context], seconds=job.interval_seconds, next_run_time=datetime.now(UTC)
+                )
+            for leader_task in feature.leader_tasks:
+                tasks.start_task(run_repeatedly(partial(leader_task, context), RETRY_INTERVAL_SECONDS))
+        scheduler.start()
+        try:
+            await wait_for_disconnect(lock_connection)
+        finally:
+            scheduler.shutdown(wait=False)

@@ -1,0 +1,112 @@
+import asyncio
+from datetime import timedelta
+
+import pytest
+from sqlalchemy import delete, update
+
+from kalitka.accounts.models import Account
+from kalitka.billing.subscriptions import Subscription
+from kalitka.gateways.door_relay import PanelTimeoutError
+from kalitka.intercoms import door
+from tests.support.servers import wait_until
+
+
+@pytest.fixture
+def open_door(client, intercom):
+    return lambda **options: client.post(f"/intercoms/{intercom.id}/open", **options)
+
+
+@pytest.fixture
+def relay(gateways):
+    return gateways.door_relay
+
+
+async def test_open_records_who_opened(open_door, client):
+    await open_door()
+
+    events = (await client.get("/events")).json()["items"]
+    assert [(event["type"], event["userName"]) for event in events] == [("opened", "Anna Sokolova")]
+
+
+async def test_panel_timeout_returns_its_error_code(open_door, relay):
+    relay.error = PanelTimeoutError("timeout")
+
+    assert (await open_door()).json()["code"] == "panel_timeout"
+
+
+async def test_panel_timeout_records_no_event(open_door, client, relay):
+    relay.error = PanelTimeoutError("timeout")
+
+    await open_door()
+
+    assert (await client.get("/events")).json()["items"] == []
+
+
+async def test_replayed_request_gives_one_pulse(open_door, relay):
+    await open_door(headers={"Idempotency-Key": "key"})
+
+    response = await open_door(headers={"Idempotency-Key": "key"})
+
+    assert (response.status_code, relay.pulse_count) == (200, 1)
+
+
+async def test_replay_after_a_timeout_gives_no_second_pulse(open_door, relay):
+    relay.error = PanelTimeoutError("timeout")
+    await open_door(headers={"Idempotency-Key": "key"})
+
+    await open_door(headers={"Idempotency-Key": "key"})
+
+    assert relay.pulse_count == 1
+
+
+async def test_request_during_a_pulse_shares_its_event(open_door, relay, monkeypatch):
+    wait_for_outcome = door.wait_for_outcome
+
+    async def release_relay_and_wait(*arguments):
+        relay.may_respond.set()
+        return await wait_for_outcome(*arguments)
+
+    monkeypatch.setattr(door, "wait_for_outcome", release_relay_and_wait)
+    relay.may_respond.clear()
+    first_request = asyncio.create_task(open_door())
+    await wait_until(lambda: relay.pulse_count)
+
+    second_response = await open_door()
+
+    assert second_response.json()["id"] == (await first_request).json()["id"]
+
+
+async def test_expired_request_gives_no_pulse(open_door, relay, clock):
+    response = await open_door(json={"expiresAt": (clock.now() - timedelta(seconds=1)).isoformat()})
+
+    assert (response.json()["code"], relay.pulse_count) == ("request_expired", 0)
+
+
+async def test_expired_request_returns_the_server_time(open_door, clock):
+    response = await open_door(json={"expiresAt": clock.now().isoformat()})
+
+    assert response.json()["details"] == {"serverTime": "2027-01-09T12:00:00Z"}
+
+
+async def test_relay_timeout_is_the_time_left_until_expiry(open_door, relay, clock):
+    await open_door(json={"expiresAt": (clock.now() + timedelta(seconds=2)).isoformat()})
+
+    assert relay.timeout_seconds == 2
+
+
+async def test_open_returns_404_for_intercom_of_another_account(client, create_flat):
+    foreign_intercom = (await create_flat()).intercoms[0]
+
+    assert (await client.post(f"/intercoms/{foreign_intercom.id}/open")).status_code == 404
+
+
+async def test_open_returns_404_without_the_intercom_service(open_door, execute_statement):
+    await execute_statement(delete(Subscription))
+
+    assert (await open_door()).status_code == 404
+
+
+async def test_overdue_debt_does_not_block_the_door(open_door, execute_statement):
+    await execute_statement(update(Account).values(balance=-5000, has_overdue_debt=True))
+
+    assert (await open_door()).status_code == 200

@@ -1,0 +1,39 @@
+import asyncio
+import inspect
+import socket
+from contextlib import asynccontextmanager
+
+import uvicorn
+
+POLL_INTERVAL_SECONDS = 0.02
+
+
+def find_free_port(socket_type=socket.SOCK_STREAM):
+    with socket.socket(type=socket_type) as probe:
+        probe.bind(("127.0.0.1", 0))
+        return probe.getsockname()[1]
+
+
+async def wait_until(get_value, timeout_seconds=30):
+    """Poll `get_value`, which may be async, and return its first truthy result."""
+    async with asyncio.timeout(timeout_seconds):
+        while True:
+            value = get_value()
+            if value := await value if inspect.isawaitable(value) else value:
+                return value
+            await asyncio.sleep(POLL_INTERVAL_SECONDS)
+
+
+@asynccontextmanager
+async def serve_on_loopback(app):
+    """Serve an ASGI app, without its lifespan, and yield its base URL."""
+    port = find_free_port()
+    config = uvicorn.Config(app, "127.0.0.1", port, lifespan="off", log_config=None, timeout_graceful_shutdown=1)
+    server = uvicorn.Server(config)
+    task = asyncio.create_task(server.serve())
+    await wait_until(lambda: server.started)
+    try:
+        yield f"http://127.0.0.1:{port}"
+    finally:
+        server.should_exit = True
+        await task
