@@ -6,12 +6,15 @@ from typing import Annotated
 
 import typer
 from asyncpg import PostgresError
+from fastapi import FastAPI
 from sqlalchemy import make_url
 from sqlalchemy.exc import DBAPIError
 
 from dev.app import create_dev_app
 from dev.databases import create_database_if_missing, drop_database, replace_database_name
 from dev.environment import LOOPBACK_ADDRESS, DevEnvironment, DevSettings
+from dev.feature import DevContext
+from dev.seed import seed_database
 from kalitka.commands import exit_with_error, load_settings, serve_app
 from kalitka.database import migrate_database
 
@@ -23,6 +26,12 @@ async def prepare_database(environment: DevEnvironment, *, is_reset: bool) -> No
         await drop_database(environment.settings.database_url)
         shutil.rmtree(environment.data_directory, ignore_errors=True)
     await create_database_if_missing(environment.settings.database_url)
+
+
+async def seed_before_serving(app: FastAPI, environment: DevEnvironment) -> None:
+    await seed_database(DevContext(app.state.context, environment))
+    # The pooled connections belong to this event loop, which the server's replaces.
+    await app.state.engine.dispose()
 
 
 def run_dev_stack(
@@ -43,9 +52,11 @@ def run_dev_stack(
             "start it, or set DATABASE_URL to a server and a role that can create databases."
         )
     migrate_database(settings.database_url)
+    app = create_dev_app(environment, is_loopback_only=e2e)
+    asyncio.run(seed_before_serving(app, environment))
     # With DEV_HOST set, the API also listens on loopback, which the /dev routes require.
     bind_address = LOOPBACK_ADDRESS if settings.host == LOOPBACK_ADDRESS else ALL_ADDRESSES
-    serve_app(create_dev_app(environment, is_loopback_only=e2e), bind_address, environment.get_port(8000))
+    serve_app(app, bind_address, environment.get_port(8000))
 
 
 typer.run(run_dev_stack)

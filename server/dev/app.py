@@ -16,7 +16,6 @@ from dev.media_process import run_media_node
 from dev.panels.feature import wait_for_cameras
 from dev.panels.simulator import create_panel_simulators
 from dev.router import require_loopback_client, router
-from dev.seed import seed_database
 from kalitka.app import create_app
 from kalitka.clock import SystemClock
 from kalitka.config import ApiSettings
@@ -43,7 +42,6 @@ def create_dev_app(environment: DevEnvironment, *, is_loopback_only: bool) -> Fa
 
     @asynccontextmanager
     async def run_stand_ins(_app: FastAPI) -> AsyncIterator[None]:
-        await seed_database(context)
         actions: list[Callable[[], Awaitable[None]]] = [
             partial(run_media_node, environment, is_loopback_only=is_loopback_only),
             *(partial(task, context) for feature in DEV_FEATURES for task in feature.background_tasks),

@@ -6,6 +6,7 @@ from kalitka.calls.feature import calls_feature
 from kalitka.home.feature import home_feature
 from kalitka.intercoms.feature import intercoms_feature
 from kalitka.monitoring.feature import monitoring_feature
+from kalitka.pages.feature import pages_feature
 from kalitka.realtime.feature import realtime_feature
 
 FEATURES = [
@@ -17,5 +18,6 @@ FEATURES = [
     home_feature,
     intercoms_feature,
     monitoring_feature,
+    pages_feature,
     realtime_feature,
 ]

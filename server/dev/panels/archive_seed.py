@@ -16,7 +16,7 @@ from dev.panels.simulator import PANEL_DEFINITIONS, PanelDefinition
 from dev.video.loops import VideoLoop
 from kalitka.archive.models import Recording
 from kalitka.calls.models import Call
-from kalitka.intercoms.models import Intercom, Panel
+from kalitka.intercoms.models import Intercom, IntercomEvent, Panel
 from kalitka.media.ingest.packager import StreamPackager
 from kalitka.media.recording.index_writer import upsert_recordings
 from kalitka.media.recording.recorder import RecordedFile, Recorder
@@ -53,13 +53,15 @@ async def fill_panel_archive(
     recorded_until = await session.scalar(select(func.max(Recording.ended_at)).where(Recording.camera_id == camera.id))
     call_times = await session.scalars(select(Call.started_at).join(Intercom).where(Intercom.panel_id == definition.id))
     visitor_minutes = set(map(truncate_to_minute, call_times))
+    event_times = await session.scalars(select(IntercomEvent.at))
+    event_minutes = set(map(truncate_to_minute, event_times))
     idle_file = record_minute(template_storage, definition.idle_video)
     visitor_file = record_minute(template_storage, definition.visitor_video)
 
     files = []
     minute = truncate_to_minute(max(recorded_until or window_start, window_start)) + MINUTE
     while minute + MINUTE <= now:
-        if minute in visitor_minutes or not is_in_gap(minute):
+        if minute in event_minutes or not is_in_gap(minute):
             template = visitor_file if minute in visitor_minutes else idle_file
             path = storage.get_recording_path(camera.id, minute)
             path.parent.mkdir(parents=True, exist_ok=True)

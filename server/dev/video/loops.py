@@ -20,7 +20,7 @@ class LoopFormat:
     frame_rate: int = 15
     keyframe_interval_seconds: int = 3
     duration_seconds: int = 12
-    rate_control: str = "crf=31"
+    rate_control: str = "crf=28"
 
 
 @dataclass(frozen=True)

@@ -8,6 +8,7 @@ import httpx
 import pytest
 
 from dev.panels.sip_client import SipClientSimulator
+from dev.ports import find_free_port
 from dev.video.camera_simulator import CameraSimulator
 from dev.video.loops import LoopFormat, encode_loop
 from dev.video.scenes import draw_courtyard
@@ -18,7 +19,7 @@ from kalitka.media.recording.index_writer import upsert_recordings
 from kalitka.media.recording.recorder import Recorder
 from kalitka.tasks import TaskSet
 from tests.support.panels import MEDIA_NODE_NAME, SIP_PASSWORD
-from tests.support.servers import find_free_port, wait_until
+from tests.support.servers import wait_until
 
 
 @cache

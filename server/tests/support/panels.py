@@ -1,7 +1,7 @@
+from dev.ports import find_free_port
 from kalitka.intercoms.models import Panel, PanelVendor, RelayAuthScheme
 from kalitka.media.models import Camera, MediaNode
 from kalitka.media.sip.digest import hash_sip_password
-from tests.support.servers import find_free_port
 
 MEDIA_NODE_NAME = "test"
 SIP_PASSWORD = "sip-password"

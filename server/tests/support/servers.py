@@ -1,17 +1,12 @@
 import asyncio
 import inspect
-import socket
 from contextlib import asynccontextmanager
 
 import uvicorn
 
+from dev.ports import find_free_port
+
 POLL_INTERVAL_SECONDS = 0.02
-
-
-def find_free_port(socket_type=socket.SOCK_STREAM):
-    with socket.socket(type=socket_type) as probe:
-        probe.bind(("127.0.0.1", 0))
-        return probe.getsockname()[1]
 
 
 async def wait_until(get_value, timeout_seconds=30):

@@ -1,0 +1,4 @@
+from kalitka.feature import Feature
+from kalitka.pages.rendering import static_router
+
+pages_feature = Feature(public_routers=[static_router])
