@@ -1,0 +1,11 @@
+module.exports = {
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
+  roots: ['<rootDir>/__tests__'],
+  testMatch: ['**/*.test.ts?(x)'],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['./__tests__/support/setup.ts'],
+  // The first test of a run also waits for React Native to be transformed.
+  testTimeout: 180_000,
+  transformIgnorePatterns: ['node_modules/(?!(@?react-native[^/]*|@react-navigation|@notifee)/)'],
+};

@@ -1,0 +1,73 @@
+import { StyleSheet, Vibration } from 'react-native';
+import InCallManager from 'react-native-incall-manager';
+import { mediaDevices, MediaStream, RTCPeerConnection, RTCView } from 'react-native-webrtc';
+import { CALL_DURATION_MS } from '../../../domain/call';
+import { SECOND_MS } from '../../../domain/time';
+import type { CallAdapters, CallAudio, RoomConnection } from '../callAdapters';
+
+const RING_VIBRATION_PATTERN_MS = [0, 800, 1200];
+
+const audio: CallAudio = {
+  startRingtone() {
+    // InCallManager cannot repeat a vibration; a pattern that is not an array turns its own off.
+    InCallManager.startRingtone('_DEFAULT_', 0, 'default', CALL_DURATION_MS / SECOND_MS);
+    Vibration.vibrate(RING_VIBRATION_PATTERN_MS, true);
+  },
+  stopRingtone() {
+    InCallManager.stopRingtone();
+    Vibration.cancel();
+  },
+  startConversation: () => InCallManager.start({ media: 'video' }),
+  stopConversation: () => InCallManager.stop(),
+  setSpeakerEnabled: isEnabled => InCallManager.setForceSpeakerphoneOn(isEnabled),
+};
+
+function createRoomConnection(): RoomConnection {
+  const peer = new RTCPeerConnection({ iceServers: [], bundlePolicy: 'max-bundle' });
+  const { sender } = peer.addTransceiver('audio', { direction: 'sendrecv' });
+  const videoTransceiver = peer.addTransceiver('video', { direction: 'recvonly' });
+  const remoteStream = new MediaStream();
+  let microphoneStream: MediaStream | undefined;
+  let isClosed = false;
+
+  return {
+    VideoView: ({ fit }) => (
+      <RTCView streamURL={remoteStream.toURL()} objectFit={fit} style={StyleSheet.absoluteFill} />
+    ),
+    async createOffer() {
+      const offer = await peer.createOffer();
+      await peer.setLocalDescription(offer);
+      return offer.sdp;
+    },
+    async acceptAnswer(sdp) {
+      await peer.setRemoteDescription({ type: 'answer', sdp });
+      if (videoTransceiver.receiver.track) {
+        remoteStream.addTrack(videoTransceiver.receiver.track);
+      }
+    },
+    async startMicrophone() {
+      const stream = await mediaDevices.getUserMedia({ audio: true });
+      if (isClosed || microphoneStream) {
+        stream.release();
+        return;
+      }
+      microphoneStream = stream;
+      await sender.replaceTrack(stream.getAudioTracks()[0]);
+    },
+    setMicrophoneEnabled(isEnabled) {
+      for (const track of microphoneStream?.getAudioTracks() ?? []) {
+        track.enabled = isEnabled;
+      }
+    },
+    getConnectionState: () => peer.connectionState,
+    getStats: async () => (await peer.getStats()).values(),
+    close() {
+      isClosed = true;
+      microphoneStream?.release();
+      remoteStream.release(false);
+      peer.close();
+    },
+  };
+}
+
+export const phoneCallAdapters: CallAdapters = { audio, createRoomConnection };

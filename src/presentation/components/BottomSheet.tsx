@@ -1,0 +1,141 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState, type PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { GestureDetector, GestureHandlerRootView, usePanGesture } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
+import { FIXED_COLORS } from '../constants/colors';
+import { RADII, SPACE, TRANSITION_DURATION_MS } from '../constants/layout';
+import { createThemedStyles } from '../providers/PaletteContext';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { ToastHost } from './ToastHost';
+
+const DISMISS_DRAG_DISTANCE = 80;
+const TIMING = { duration: TRANSITION_DURATION_MS };
+
+export interface SheetProps {
+  isOpen: boolean;
+  onClose(): void;
+}
+
+interface BottomSheetProps extends SheetProps {
+  title: string;
+  subtitle?: string;
+  /** Fills the screen's height and leaves scrolling and padding to the children. */
+  isFullHeight?: boolean;
+}
+
+/** Its children are mounted only while it is open, so their state resets each time. */
+export function BottomSheet(props: PropsWithChildren<BottomSheetProps>) {
+  const [isMounted, setIsMounted] = useState(false);
+  // A modal covers every screen, so it must give way when a call opens over its own.
+  const isFocused = useIsFocused();
+
+  useEffect(() => {
+    if (props.isOpen) {
+      setIsMounted(true);
+      return;
+    }
+    const timer = setTimeout(() => setIsMounted(false), TRANSITION_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [props.isOpen]);
+
+  return isFocused && (props.isOpen || isMounted) ? <SheetModal {...props} /> : null;
+}
+
+function SheetModal({ isOpen, onClose, title, subtitle, isFullHeight, children }: PropsWithChildren<BottomSheetProps>) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const offset = useSharedValue(height);
+  useEffect(() => offset.set(withTiming(isOpen ? 0 : height, TIMING)), [height, isOpen, offset]);
+
+  const dragGesture = usePanGesture({
+    activeOffsetY: 8,
+    onUpdate: event => offset.set(Math.max(0, event.translationY)),
+    onDeactivate: event => {
+      offset.set(withTiming(0, TIMING));
+      if (event.translationY > DISMISS_DRAG_DISTANCE) {
+        scheduleOnRN(onClose);
+      }
+    },
+  });
+  const sheetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+  const backdropStyle = useAnimatedStyle(() => ({ opacity: 1 - offset.get() / height }));
+
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+      <GestureHandlerRootView style={styles.grow}>
+        <Animated.View style={[styles.backdrop, backdropStyle]}>
+          <Pressable accessible={false} onPress={() => onClose()} style={styles.grow} />
+        </Animated.View>
+        <KeyboardAvoidingView behavior="padding" style={[styles.frame, { paddingTop: insets.top + SPACE.md }]}>
+          <Animated.View
+            style={[styles.sheet, isFullHeight && styles.grow, { paddingBottom: insets.bottom }, sheetStyle]}
+          >
+            <GestureDetector gesture={dragGesture}>
+              <View collapsable={false}>
+                <View style={styles.handle} />
+                <View style={styles.header}>
+                  <View style={styles.grow}>
+                    <AppText role="heading" variant="heading">
+                      {title}
+                    </AppText>
+                    {subtitle ? (
+                      <AppText variant="caption" color="secondary">
+                        {subtitle}
+                      </AppText>
+                    ) : null}
+                  </View>
+                  <IconButton icon="close" color="secondary" label={t('common.close')} onPress={onClose} />
+                </View>
+              </View>
+            </GestureDetector>
+            {isFullHeight ? (
+              children
+            ) : (
+              <ScrollView bounces={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+                {children}
+              </ScrollView>
+            )}
+          </Animated.View>
+        </KeyboardAvoidingView>
+        <ToastHost />
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const useStyles = createThemedStyles(palette => ({
+  grow: { flex: 1 },
+  backdrop: { ...StyleSheet.absoluteFill, backgroundColor: FIXED_COLORS.sheetBackdrop },
+  frame: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    backgroundColor: palette.surface,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginTop: SPACE.sm,
+    borderRadius: RADII.full,
+    backgroundColor: palette.border,
+  },
+  header: { flexDirection: 'row', alignItems: 'center', padding: SPACE.sm, paddingLeft: SPACE.lg },
+  content: { gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg },
+}));

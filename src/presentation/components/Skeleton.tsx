@@ -1,0 +1,65 @@
+import { useEffect, type PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type ViewStyle } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
+import { RADII, SPACE } from '../constants/layout';
+import { createThemedStyles } from '../providers/PaletteContext';
+import { ListCard } from './Card';
+
+const PULSE_DURATION_MS = 800;
+
+/** Pulses its children, and is announced once as "Loading". */
+export function SkeletonGroup({ children }: PropsWithChildren) {
+  const { t } = useTranslation();
+  const opacity = useSharedValue(1);
+  useEffect(() => opacity.set(withRepeat(withTiming(0.6, { duration: PULSE_DURATION_MS }), -1, true)), [opacity]);
+  const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  return (
+    <Animated.View
+      accessible
+      role="progressbar"
+      aria-label={t('common.loading')}
+      style={[useStyles().group, pulseStyle]}
+    >
+      {children}
+    </Animated.View>
+  );
+}
+
+export function SkeletonBlock(shape: Pick<ViewStyle, 'width' | 'height' | 'flex' | 'aspectRatio' | 'borderRadius'>) {
+  return <View style={[useStyles().block, shape]} />;
+}
+
+export function ListSkeleton({ rowCount = 4, hasPictures }: { rowCount?: number; hasPictures?: boolean }) {
+  const styles = useStyles();
+  return (
+    <ListCard>
+      {Array.from({ length: rowCount }, (_, index) => (
+        <View key={index} style={styles.row}>
+          {hasPictures ? (
+            <SkeletonBlock width={76} height={52} />
+          ) : (
+            <SkeletonBlock width={40} height={40} borderRadius={RADII.full} />
+          )}
+          <View style={styles.lines}>
+            <SkeletonBlock width="60%" height={14} />
+            <SkeletonBlock width="40%" height={12} />
+          </View>
+        </View>
+      ))}
+    </ListCard>
+  );
+}
+
+const useStyles = createThemedStyles(palette => ({
+  group: { gap: SPACE.md },
+  block: { borderRadius: RADII.field, backgroundColor: palette.tones.neutral.tint },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.md,
+  },
+  lines: { flex: 1, gap: SPACE.sm },
+}));

@@ -1,0 +1,12 @@
+import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+
+interface TouchableProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The base of every control: a button role and pressed feedback. */
+export function Touchable({ style, ...props }: TouchableProps) {
+  return <Pressable role="button" style={({ pressed }) => [style, pressed && styles.pressed]} {...props} />;
+}
+
+const styles = StyleSheet.create({ pressed: { opacity: 0.65 } });

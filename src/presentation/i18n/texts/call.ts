@@ -1,0 +1,58 @@
+import { defineTexts } from '../translation';
+
+export const callTexts = defineTexts(
+  {
+    call: {
+      ringing: 'Intercom is calling',
+      testRinging: 'Test call',
+      connecting: 'Connecting…',
+      outcomes: {
+        doorOpened: 'The door was opened',
+        answeredElsewhere: 'Answered on another phone',
+        missed: 'Missed call',
+        ended: 'Call ended',
+      },
+      answeredBy: 'Answered by {{name}}',
+      answer: 'Answer',
+      decline: 'Decline',
+      end: 'End',
+      openDoor: 'Open door',
+      mute: 'Mute',
+      speaker: 'Speaker',
+      timeLeft: 'Time left in the call',
+      showWholePicture: 'Show the whole picture',
+      fillFrame: 'Fill the frame',
+      microphoneDenied: 'The visitor can’t hear you: microphone access is off.',
+      soundUnavailable: 'Sound is unavailable on this network. You can still see the visitor and open the door.',
+      cameraOffline: 'You can still talk and open the door.',
+      testNote: 'This is a test. Nobody is at the door, and it stays closed.',
+    },
+  },
+  {
+    call: {
+      ringing: 'Звонок в домофон',
+      testRinging: 'Проверочный звонок',
+      connecting: 'Соединяем…',
+      outcomes: {
+        doorOpened: 'Гостя впустили',
+        answeredElsewhere: 'Ответили на другом телефоне',
+        missed: 'Пропущенный звонок',
+        ended: 'Звонок завершён',
+      },
+      answeredBy: 'Отвечает {{name}}',
+      answer: 'Ответить',
+      decline: 'Отклонить',
+      end: 'Завершить',
+      openDoor: 'Открыть дверь',
+      mute: 'Без звука',
+      speaker: 'Динамик',
+      timeLeft: 'До конца звонка',
+      showWholePicture: 'Показать весь кадр',
+      fillFrame: 'Заполнить рамку',
+      microphoneDenied: 'Гость вас не слышит: нет доступа к микрофону.',
+      soundUnavailable: 'В этой сети звук недоступен. Вы можете видеть гостя и открыть дверь.',
+      cameraOffline: 'Можно поговорить и открыть дверь.',
+      testNote: 'Это проверка. У двери никого нет, и она останется закрытой.',
+    },
+  },
+);

@@ -1,0 +1,82 @@
+import { NavigationContainer, useNavigationContainerRef, type Theme } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+import { StatusBar } from 'react-native';
+import { useStore } from 'zustand';
+import { FONTS } from '../constants/typography';
+import { useIsDark, usePalette } from '../providers/PaletteContext';
+import { useRuntime } from '../providers/RuntimeContext';
+import { ArchiveScreen } from '../screens/archive/ArchiveScreen';
+import { AddContractScreen } from '../screens/auth/AddContractScreen';
+import { ContractCodeScreen } from '../screens/auth/ContractCodeScreen';
+import { SignInCodeScreen } from '../screens/auth/SignInCodeScreen';
+import { SignInScreen } from '../screens/auth/SignInScreen';
+import { CallScreen } from '../screens/call/CallScreen';
+import { LiveViewScreen } from '../screens/intercom/LiveViewScreen';
+import { RootStack } from './navigators';
+import type { RootRoutes } from './routes';
+import { TabNavigator } from './TabNavigator';
+import { useCallNavigation } from './useCallNavigation';
+
+function useNavigationTheme(): Theme {
+  const palette = usePalette();
+  const isDark = useIsDark();
+  return useMemo(() => {
+    const font = { fontFamily: FONTS.medium, fontWeight: 'normal' } as const;
+    return {
+      dark: isDark,
+      fonts: { regular: font, medium: font, bold: font, heavy: font },
+      colors: {
+        primary: palette.tones.primary.text,
+        background: palette.background,
+        card: palette.surface,
+        text: palette.text,
+        border: palette.border,
+        notification: palette.tones.error.text,
+      },
+    };
+  }, [isDark, palette]);
+}
+
+export function AppNavigator() {
+  const { session, adapters } = useRuntime();
+  const { isRestored, token } = useStore(session.store);
+  const theme = useNavigationTheme();
+  const navigation = useNavigationContainerRef<RootRoutes>();
+  const [isNavigationReady, setIsNavigationReady] = useState(false);
+  useCallNavigation(navigation, isNavigationReady);
+
+  function handleReady() {
+    setIsNavigationReady(true);
+    adapters.hideSplashScreen();
+  }
+
+  if (!isRestored) {
+    return null;
+  }
+  return (
+    <NavigationContainer ref={navigation} theme={theme} onReady={handleReady}>
+      <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
+      <RootStack.Navigator screenOptions={{ headerShown: false, orientation: 'portrait_up' }}>
+        {token ? (
+          <>
+            <RootStack.Screen name="Tabs" component={TabNavigator} />
+            <RootStack.Screen name="AddContract" component={AddContractScreen} />
+            <RootStack.Screen name="ContractCode" component={ContractCodeScreen} />
+            <RootStack.Screen
+              name="Call"
+              component={CallScreen}
+              options={{ animation: 'fade', gestureEnabled: false }}
+            />
+            <RootStack.Screen name="LiveView" component={LiveViewScreen} />
+            <RootStack.Screen name="Archive" component={ArchiveScreen} />
+          </>
+        ) : (
+          <>
+            <RootStack.Screen name="SignIn" component={SignInScreen} />
+            <RootStack.Screen name="SignInCode" component={SignInCodeScreen} />
+          </>
+        )}
+      </RootStack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,131 @@
+import { focusManager } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+import { ApiClient } from '../../data/apiClient';
+import { createQueryClient, persistQueries, refetchAfterEvent } from '../../data/queryCache';
+import { RealtimeClient } from '../../data/realtimeClient';
+import { ServerClock } from '../../data/serverClock';
+import type { Unsubscribe } from '../../domain/listeners';
+import type { AppAdapters } from '../../infrastructure/adapters/appAdapters';
+import type { PushService } from '../../infrastructure/adapters/pushAdapters';
+import { CallEngine } from '../../infrastructure/services/callEngine';
+import { ConnectivityService } from '../../infrastructure/services/connectivity.service';
+import { SessionService } from '../../infrastructure/services/session.service';
+import { showErrorToast } from '../components/toasts';
+import { i18n } from '../i18n';
+import { createPreferencesStore } from '../store/preferences.store';
+
+/** The app's long-lived objects. They exist outside React, so a call can ring with no screen mounted. */
+export class AppRuntime {
+  readonly queryClient = createQueryClient(showErrorToast);
+  readonly preferences: ReturnType<typeof createPreferencesStore>;
+  readonly clock: ServerClock;
+  readonly api: ApiClient;
+  readonly realtime: RealtimeClient;
+  readonly push: PushService;
+  readonly session: SessionService;
+  readonly connectivity: ConnectivityService;
+  readonly callEngine: CallEngine;
+  private readonly subscriptions: Unsubscribe[] = [];
+
+  constructor(readonly adapters: AppAdapters) {
+    this.preferences = createPreferencesStore(adapters.storage);
+    this.clock = new ServerClock(adapters.storage);
+    this.api = new ApiClient({
+      baseUrl: adapters.apiUrl,
+      clock: this.clock,
+      getToken: () => this.session.store.getState().token,
+      getLanguage: () => i18n.language,
+    });
+    this.realtime = new RealtimeClient(adapters.apiUrl, adapters.createWebSocket);
+    this.push = adapters.push.createPushService(this);
+    this.session = new SessionService(this.api, adapters.tokenStorage, this.push);
+    this.connectivity = new ConnectivityService(this.api, adapters.network);
+    this.callEngine = new CallEngine(this.api, adapters.call, adapters.permissions);
+  }
+
+  /** Reads only local storage, so the cached screens appear without waiting for a request. */
+  async start(): Promise<void> {
+    this.applyLanguage();
+    this.subscriptions.push(this.preferences.subscribe(this.applyLanguage));
+    await Promise.allSettled([
+      this.preferences.persist.rehydrate(),
+      this.clock.restoreOffset(),
+      persistQueries(this.queryClient, this.adapters.storage).then(stop => this.subscriptions.push(stop)),
+    ]);
+    this.subscriptions.push(...this.subscribeToSession(), ...this.subscribeToServer(), ...this.subscribeToPhone());
+    await this.session.restoreSession();
+  }
+
+  stop(): void {
+    this.subscriptions.splice(0).forEach(unsubscribe => unsubscribe());
+    this.realtime.disconnect();
+    this.clearUserData();
+  }
+
+  private subscribeToSession(): Unsubscribe[] {
+    return [
+      this.api.sessionRejections.subscribe(this.session.handleRevocation),
+      this.realtime.sessionRejections.subscribe(this.session.handleRevocation),
+      this.session.store.subscribe(({ token }) => token || this.clearUserData()),
+    ];
+  }
+
+  private subscribeToServer(): Unsubscribe[] {
+    return [
+      this.push.onMessage(payload => payload.type === 'call' && this.callEngine.receiveCall(payload.call)),
+      this.realtime.events.subscribe(event => refetchAfterEvent(this.queryClient, event.type)),
+      this.realtime.resyncRequests.subscribe(this.rereadServerState),
+    ];
+  }
+
+  private subscribeToPhone(): Unsubscribe[] {
+    const appStateSubscription = AppState.addEventListener('change', state => {
+      focusManager.setFocused(state === 'active');
+      if (state === 'active') {
+        this.resumeConnection();
+      }
+    });
+    return [
+      () => appStateSubscription.remove(),
+      this.connectivity.startMonitoring(),
+      this.connectivity.store.subscribe(({ isOnline }) => isOnline && this.resumeConnection()),
+      // Moving between Wi-Fi and mobile data breaks the socket without ever going offline.
+      this.adapters.network.subscribe(isConnected => isConnected && this.realtime.checkConnection()),
+    ];
+  }
+
+  private resumeConnection(): void {
+    this.realtime.checkConnection();
+    this.rereadServerState();
+  }
+
+  private rereadServerState = (): void => {
+    if (this.session.store.getState().token && this.connectivity.store.getState().isOnline) {
+      this.callEngine.syncCurrentCall();
+      this.queryClient.invalidateQueries(undefined, { cancelRefetch: false });
+    }
+  };
+
+  private clearUserData(): void {
+    this.callEngine.dismissCall();
+    this.queryClient.clear();
+  }
+
+  private applyLanguage = (): void => {
+    const { language } = this.preferences.getState();
+    i18n.changeLanguage(language === 'system' ? this.adapters.deviceLanguage : language);
+  };
+}
+
+const runtimes = new WeakMap<AppAdapters, AppRuntime>();
+
+/** Returns the one runtime of `adapters`, starting it on first use. */
+export function getAppRuntime(adapters: AppAdapters): AppRuntime {
+  let runtime = runtimes.get(adapters);
+  if (!runtime) {
+    runtime = new AppRuntime(adapters);
+    runtimes.set(adapters, runtime);
+    runtime.start();
+  }
+  return runtime;
+}

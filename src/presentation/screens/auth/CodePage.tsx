@@ -1,0 +1,103 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { toRequestError } from '../../../data/requestError';
+import { formatMinutesAndSeconds, MINUTE_MS } from '../../../domain/time';
+import { Button } from '../../components/Button';
+import { MessageState } from '../../components/MessageState';
+import { ScreenLayout } from '../../components/ScreenLayout';
+import { ScreenScroll } from '../../components/ScreenScroll';
+import { FieldError } from '../../components/TextField';
+import { showToast } from '../../components/toasts';
+import { useSecondsLeft } from '../../hooks/useCurrentTime';
+import { describeError } from '../../i18n';
+import { AuthPage } from './AuthPage';
+import { CodeField, SMS_CODE_LENGTH } from './CodeField';
+import { getLockDeadline } from './codeLock';
+
+const RESEND_DELAY_MS = MINUTE_MS;
+
+interface CodePageProps {
+  subtitle: string;
+  initialLockedUntilMs?: number;
+  verifyCode(code: string): Promise<void>;
+  resendCode(): Promise<void>;
+}
+
+export function CodePage({ subtitle, initialLockedUntilMs, verifyCode, resendCode }: CodePageProps) {
+  const { t } = useTranslation();
+  const [code, setCode] = useState('');
+  const [errorMessage, setErrorMessage] = useState('');
+  const [lockedUntilMs, setLockedUntilMs] = useState(initialLockedUntilMs);
+  const [resendAtMs, setResendAtMs] = useState(() => Date.now() + RESEND_DELAY_MS);
+  const secondsLeft = useSecondsLeft(lockedUntilMs ?? resendAtMs);
+  const time = formatMinutesAndSeconds(secondsLeft);
+
+  function showError(error: unknown) {
+    const { code: errorCode, details } = toRequestError(error);
+    setLockedUntilMs(getLockDeadline(error));
+    setErrorMessage(
+      errorCode === 'wrong_code' ? t('code.wrong', { count: Number(details.attemptsLeft) }) : describeError(error),
+    );
+  }
+
+  const verifyMutation = useMutation({
+    mutationFn: (enteredCode: string) => verifyCode(enteredCode),
+    onError: showError,
+  });
+  const resendMutation = useMutation({
+    mutationFn: resendCode,
+    onError: showError,
+    onSuccess() {
+      changeCode('');
+      setLockedUntilMs(undefined);
+      setResendAtMs(Date.now() + RESEND_DELAY_MS);
+      showToast({ title: t('code.resent') });
+    },
+  });
+
+  function changeCode(enteredCode: string) {
+    setCode(enteredCode);
+    setErrorMessage('');
+    if (enteredCode.length === SMS_CODE_LENGTH && !verifyMutation.isPending) {
+      verifyMutation.mutate(enteredCode);
+    }
+  }
+
+  const resendProps = {
+    isDisabled: secondsLeft > 0,
+    isPending: resendMutation.isPending,
+    onPress: resendMutation.mutate,
+  };
+  if (lockedUntilMs) {
+    return (
+      <ScreenLayout appearance="plain">
+        <ScreenScroll>
+          <MessageState
+            icon="lock-clock"
+            tone="warning"
+            title={t('code.lockedTitle')}
+            message={t('code.lockedMessage')}
+          >
+            <Button label={secondsLeft > 0 ? t('code.lockedFor', { time }) : t('code.unlocked')} {...resendProps} />
+          </MessageState>
+        </ScreenScroll>
+      </ScreenLayout>
+    );
+  }
+  return (
+    <AuthPage title={t('code.title')} subtitle={subtitle}>
+      <CodeField value={code} hasError={Boolean(errorMessage)} onChange={changeCode} />
+      {errorMessage ? <FieldError message={errorMessage} /> : null}
+      {verifyMutation.isPending ? (
+        <Button {...resendProps} label={t('code.checking')} isDisabled isPending />
+      ) : (
+        <Button
+          {...resendProps}
+          label={secondsLeft > 0 ? t('code.resendIn', { time }) : t('code.resend')}
+          appearance="tinted"
+        />
+      )}
+    </AuthPage>
+  );
+}

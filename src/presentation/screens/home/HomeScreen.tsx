@@ -1,0 +1,59 @@
+import { useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { createHomeQuery } from '../../../infrastructure/services/home.service';
+import { IconButton } from '../../components/IconButton';
+import { NoContractState } from '../../components/NoContractState';
+import { QueryBoundary } from '../../components/QueryBoundary';
+import { ScreenLayout } from '../../components/ScreenLayout';
+import { ScreenScroll } from '../../components/ScreenScroll';
+import { ListSkeleton } from '../../components/Skeleton';
+import { useSnapshotRefetchInterval } from '../../hooks/useIntercoms';
+import type { TabScreenProps } from '../../navigation/routes';
+import { useRuntime } from '../../providers/RuntimeContext';
+import { DoorCardSkeleton } from '../intercom/DoorCard';
+import { AddressSwitcher } from './AddressSwitcher';
+import { BalanceCard } from './BalanceCard';
+import { EntranceCard } from './EntranceCard';
+import { RecentVisitors } from './RecentVisitors';
+
+export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
+  const { t } = useTranslation();
+  const homeQuery = useQuery({ ...createHomeQuery(useRuntime().api), refetchInterval: useSnapshotRefetchInterval() });
+  const address = homeQuery.data?.addresses[0];
+  const showEvents = () => navigation.navigate('Intercom', { section: 'events' });
+
+  return (
+    <ScreenLayout
+      title={address ? <AddressSwitcher address={address} /> : t('tabs.Home')}
+      headerRight={
+        address && <IconButton icon="history" appearance="tinted" label={t('intercom.events')} onPress={showEvents} />
+      }
+    >
+      <QueryBoundary query={homeQuery} skeleton={<HomeSkeleton />}>
+        {home => (
+          <ScreenScroll onRefresh={homeQuery.refetch}>
+            {home.account && address ? (
+              <>
+                <EntranceCard intercoms={home.intercoms} updatedAtMs={homeQuery.dataUpdatedAt} />
+                <BalanceCard account={home.account} />
+                {home.intercoms.length > 0 && <RecentVisitors events={home.recentEvents} onSeeAll={showEvents} />}
+              </>
+            ) : (
+              <NoContractState />
+            )}
+          </ScreenScroll>
+        )}
+      </QueryBoundary>
+    </ScreenLayout>
+  );
+}
+
+function HomeSkeleton() {
+  return (
+    <>
+      <DoorCardSkeleton />
+      <ListSkeleton rowCount={1} />
+      <ListSkeleton rowCount={2} hasPictures />
+    </>
+  );
+}
