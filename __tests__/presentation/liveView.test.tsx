@@ -1,0 +1,55 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { buildCall, buildIntercom } from '../../dev/fixtures/intercom';
+import { pressControl, renderSignedInApp, sendServerEvent, server } from '../support/renderApp';
+
+async function renderLiveView() {
+  await renderSignedInApp();
+  await pressControl('Live view');
+  return screen.findByTestId('video-surface');
+}
+
+test('starts muted', async () => {
+  expect(await renderLiveView()).toHaveProp('isMuted', true);
+});
+
+test('says Live once frames arrive', async () => {
+  fireEvent(await renderLiveView(), 'firstFrame');
+
+  expect(screen.getByText('Live')).toBeVisible();
+});
+
+test('does not say Live while buffering', async () => {
+  const surface = await renderLiveView();
+  fireEvent(surface, 'firstFrame');
+
+  fireEvent(surface, 'bufferingChange', true);
+
+  expect(screen.queryByText('Live')).toBeNull();
+});
+
+test('continues with a new token after a playback error', async () => {
+  const surface = await renderLiveView();
+  const liveUrl = 'http://127.0.0.1/media/new-token/live.m3u8';
+  server.setResponse('get', '/intercoms', [buildIntercom({ liveUrl })]);
+
+  fireEvent(surface, 'error');
+
+  await waitFor(() => expect(screen.getByTestId('video-surface')).toHaveProp('uri', liveUrl));
+});
+
+test('stops streaming when a call covers the screen', async () => {
+  await renderLiveView();
+
+  await sendServerEvent({ type: 'call', call: buildCall() });
+
+  expect(screen.queryByTestId('video-surface', { includeHiddenElements: true })).toBeNull();
+});
+
+test('says so when access to the door ends', async () => {
+  await renderLiveView();
+  server.setResponse('get', '/intercoms', []);
+
+  await sendServerEvent({ type: 'access_changed' });
+
+  expect(await screen.findByText('This door isn’t available')).toBeVisible();
+});

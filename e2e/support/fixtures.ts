@@ -1,0 +1,61 @@
+import { test as base, expect, type Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
+import { i18n } from '../../src/presentation/i18n';
+import { createFlat, createSessionToken, resetSimulators, type TestFlat } from './devServer';
+
+interface Fixtures {
+  /** A new flat with no history. */
+  flat: TestFlat;
+  /** Opens the app with a session for `phone`. */
+  signIn(phone: string): Promise<void>;
+  /** The app's texts in the project's language. */
+  t: TFunction;
+}
+
+// Sessions are reused because the server limits codes per phone.
+const tokensByPhone = new Map<string, string>();
+
+export async function openSignedInApp(page: Page, phone: string): Promise<void> {
+  const token = tokensByPhone.get(phone) ?? (await createSessionToken(phone));
+  tokensByPhone.set(phone, token);
+  await page.addInitScript(value => localStorage.setItem('session-token', value), token);
+  await page.goto('/');
+}
+
+export const test = base.extend<Fixtures>({
+  page: async ({ page }, use) => {
+    const uncaughtErrors: Error[] = [];
+    page.on('pageerror', error => uncaughtErrors.push(error));
+    await use(page);
+    await resetSimulators();
+    expect(uncaughtErrors).toEqual([]);
+  },
+  flat: async ({}, use) => use(await createFlat()),
+  signIn: ({ page }, use) => use(phone => openSignedInApp(page, phone)),
+  t: ({ locale }, use) => use(i18n.getFixedT(locale?.startsWith('ru') ? 'ru' : 'en')),
+});
+
+export { expect };
+
+export function getButton(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true }).first();
+}
+
+export function getTab(page: Page, name: string) {
+  return page.getByRole('tab', { name }).first();
+}
+
+/** Ignores the screens that are mounted under the visible one. */
+export function getText(page: Page, text: string | RegExp) {
+  return page.getByText(text).and(page.locator(':not([aria-hidden=true] *)')).filter({ visible: true }).first();
+}
+
+export async function expectVideoToAdvance(page: Page) {
+  const countFrames = () =>
+    page
+      .locator('video')
+      .last()
+      .evaluate((video: HTMLVideoElement) => video.getVideoPlaybackQuality().totalVideoFrames);
+  const initialCount = await countFrames();
+  await expect.poll(countFrames).toBeGreaterThan(initialCount + 15);
+}
