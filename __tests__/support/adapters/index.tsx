@@ -3,6 +3,9 @@ import { ListenerSet } from '../../../src/domain/listeners';
 import { FakeWebSocketServer } from '../fakeWebSocketServer';
 import { createFakeCallAdapters } from './call';
 import { createFakePushAdapters } from './push';
+import { createFakePaymentAdapters } from './payment';
+import { createFakeCityAdapters } from './city';
+import { createFakeSupportAdapters } from './support';
 
 export function createFakeStorage() {
   const items = new Map<string, string>();
@@ -43,5 +46,8 @@ export function createFakeAdapters(apiUrl: string) {
     VideoSurface: props => <View testID="video-surface" {...props} ref={undefined} />,
     call: createFakeCallAdapters(),
     push: createFakePushAdapters(),
+    support: createFakeSupportAdapters(),
+    city: createFakeCityAdapters(),
+    payment: createFakePaymentAdapters(),
   };
 }

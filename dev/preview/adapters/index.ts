@@ -6,6 +6,9 @@ import { PreviewDateWheel } from './PreviewDateWheel';
 import { PreviewVideoSurface } from './PreviewVideoSurface';
 import { previewPushAdapters } from './push';
 import { previewShare } from './share';
+import { previewPaymentAdapters } from './payment';
+import { previewCityAdapters } from './city';
+import { previewSupportAdapters } from './support';
 
 const TOKEN_STORAGE_KEY = 'session-token';
 
@@ -34,5 +37,8 @@ export function createPreviewAdapters(apiUrl: string): AppAdapters {
     VideoSurface: PreviewVideoSurface,
     call: previewCallAdapters,
     push: previewPushAdapters,
+    support: previewSupportAdapters,
+    city: previewCityAdapters,
+    payment: previewPaymentAdapters,
   };
 }

@@ -34,5 +34,6 @@ async def get_home(resident: CurrentResident, session: DbSession, context: Conte
         addresses=[AddressResponse.from_address(address) for address in addresses],
         intercoms=[presenter.build_intercom_response() for presenter in presenters],
         recent_events=recent_events.items,
+        payments_enabled=context.gateways.payments is not None,
         parking_enabled=any(address.city.parking_enabled for address in addresses),
     )

@@ -10,4 +10,5 @@ class HomeResponse(ApiModel):
     addresses: list[AddressResponse] = []
     intercoms: list[IntercomResponse] = []
     recent_events: list[IntercomEventResponse] = []
+    payments_enabled: bool = False
     parking_enabled: bool = False

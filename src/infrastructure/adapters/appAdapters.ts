@@ -5,6 +5,9 @@ import type { Unsubscribe } from '../../domain/listeners';
 import type { CallAdapters } from './callAdapters';
 import type { PushAdapters } from './pushAdapters';
 import type { VideoSurfaceProps } from './videoSurface';
+import type { PaymentAdapters } from './paymentAdapters';
+import type { CityAdapters } from './cityAdapters';
+import type { SupportAdapters } from './supportAdapters';
 
 export interface TokenStorage {
   loadToken(): Promise<string | null>;
@@ -68,4 +71,7 @@ export interface AppAdapters {
   VideoSurface: ComponentType<VideoSurfaceProps>;
   call: CallAdapters;
   push: PushAdapters;
+  support: SupportAdapters;
+  city: CityAdapters;
+  payment: PaymentAdapters;
 }

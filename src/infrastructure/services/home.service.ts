@@ -5,6 +5,6 @@ export function createHomeQuery(api: ApiClient) {
   return queryOptions({
     queryKey: ['home'],
     queryFn: () => api.request('get', '/home'),
-    meta: { refetchOn: ['events_changed', 'intercoms_changed'] },
+    meta: { refetchOn: ['events_changed', 'intercoms_changed', 'billing_changed'] },
   });
 }

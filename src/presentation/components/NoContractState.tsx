@@ -4,10 +4,12 @@ import { useIsOnline } from '../hooks/useIsOnline';
 import { Button } from './Button';
 import { MessageState } from './MessageState';
 import { OfflineNote } from './QueryBoundary';
+import { useShowTab } from '../navigation/useShowTab';
 
 export function NoContractState() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const showTab = useShowTab();
   return (
     <MessageState icon="home-plus-outline" title={t('addContract.title')} message={t('addContract.prompt')}>
       <Button
@@ -17,6 +19,12 @@ export function NoContractState() {
         onPress={() => navigation.navigate('AddContract')}
       />
       <OfflineNote />
+      <Button
+        label={t('addContract.askSupport')}
+        appearance="plain"
+        size="compact"
+        onPress={() => showTab('Support', { section: 'chat' })}
+      />
     </MessageState>
   );
 }

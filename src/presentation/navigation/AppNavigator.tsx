@@ -16,6 +16,13 @@ import { RootStack } from './navigators';
 import type { RootRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
 import { useCallNavigation } from './useCallNavigation';
+import { callCheckScreens } from '../screens/callCheck/navigation';
+import { profileScreens } from '../screens/profile/navigation';
+import { billingScreens } from '../screens/billing/navigation';
+import { paymentsScreens } from '../screens/payments/navigation';
+import { homeNetworkScreens } from '../screens/homeNetwork/navigation';
+import { cityScreens } from '../screens/city/navigation';
+import { supportScreens } from '../screens/support/navigation';
 
 function useNavigationTheme(): Theme {
   const palette = usePalette();
@@ -69,6 +76,13 @@ export function AppNavigator() {
             />
             <RootStack.Screen name="LiveView" component={LiveViewScreen} />
             <RootStack.Screen name="Archive" component={ArchiveScreen} />
+            {supportScreens}
+            {cityScreens}
+            {homeNetworkScreens}
+            {paymentsScreens}
+            {billingScreens}
+            {profileScreens}
+            {callCheckScreens}
           </>
         ) : (
           <>

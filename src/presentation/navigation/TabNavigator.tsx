@@ -8,12 +8,18 @@ import { HomeScreen } from '../screens/home/HomeScreen';
 import { IntercomScreen } from '../screens/intercom/IntercomScreen';
 import { Tabs } from './navigators';
 import type { TabRoutes } from './routes';
+import { usePaymentsTab } from '../screens/payments/navigation';
+import { useSupportTab } from '../screens/support/navigation';
+import { useProfileTab } from '../screens/profile/navigation';
 
 const TAB_BAR_HEIGHT = 54;
 
 const TAB_ICONS: Record<keyof TabRoutes, { focused: IconName; unfocused: IconName }> = {
   Home: { focused: 'home-variant', unfocused: 'home-variant-outline' },
   Intercom: { focused: 'doorbell-video', unfocused: 'doorbell-video' },
+  Payments: { focused: 'wallet', unfocused: 'wallet-outline' },
+  Support: { focused: 'message-text', unfocused: 'message-text-outline' },
+  Profile: { focused: 'account-circle', unfocused: 'account-circle-outline' },
 };
 
 function renderTabIcon(name: keyof TabRoutes, isFocused: boolean) {
@@ -43,6 +49,9 @@ export function TabNavigator() {
     >
       <Tabs.Screen name="Home" component={HomeScreen} />
       <Tabs.Screen name="Intercom" component={IntercomScreen} />
+      {usePaymentsTab()}
+      {useSupportTab()}
+      {useProfileTab()}
     </Tabs.Navigator>
   );
 }

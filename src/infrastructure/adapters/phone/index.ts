@@ -13,6 +13,9 @@ import { PhoneVideoSurface } from './PhoneVideoSurface';
 import { phonePushAdapters } from './push';
 import { phoneShare } from './share';
 import { keychainTokenStorage } from './tokenStorage';
+import { phonePaymentAdapters } from './payment';
+import { phoneCityAdapters } from './city';
+import { phoneSupportAdapters } from './support';
 
 export function createPhoneAdapters(apiUrl: string): AppAdapters {
   return {
@@ -31,5 +34,8 @@ export function createPhoneAdapters(apiUrl: string): AppAdapters {
     VideoSurface: PhoneVideoSurface,
     call: phoneCallAdapters,
     push: phonePushAdapters,
+    support: phoneSupportAdapters,
+    city: phoneCityAdapters,
+    payment: phonePaymentAdapters,
   };
 }

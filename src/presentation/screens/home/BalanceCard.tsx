@@ -5,7 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { useFormatters } from '../../hooks/useFormatters';
 
-export function BalanceCard({ account }: { account: AccountResponse }) {
+export function BalanceCard({ account }: { account: AccountResponse; isPaymentEnabled: boolean }) {
   const { t } = useTranslation();
   const { formatAmount, formatDay } = useFormatters();
 

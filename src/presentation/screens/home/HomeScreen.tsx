@@ -15,6 +15,9 @@ import { AddressSwitcher } from './AddressSwitcher';
 import { BalanceCard } from './BalanceCard';
 import { EntranceCard } from './EntranceCard';
 import { RecentVisitors } from './RecentVisitors';
+import { CallReadinessBanner } from '../callCheck/CallReadinessBanner';
+import { CityQuickLinks } from '../city/CityQuickLinks';
+import { HomeNetworkCards } from '../homeNetwork/HomeNetworkCards';
 
 export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
   const { t } = useTranslation();
@@ -34,8 +37,11 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
           <ScreenScroll onRefresh={homeQuery.refetch}>
             {home.account && address ? (
               <>
+                {home.intercoms.length > 0 && <CallReadinessBanner />}
                 <EntranceCard intercoms={home.intercoms} updatedAtMs={homeQuery.dataUpdatedAt} />
-                <BalanceCard account={home.account} />
+                <BalanceCard account={home.account} isPaymentEnabled={home.paymentsEnabled} />
+                <HomeNetworkCards home={home} />
+                <CityQuickLinks isParkingEnabled={home.parkingEnabled} />
                 {home.intercoms.length > 0 && <RecentVisitors events={home.recentEvents} onSeeAll={showEvents} />}
               </>
             ) : (

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet } from 'react-native';
 import { groupBy } from '../../../domain/collections';
 import { AppText } from '../../components/AppText';
-import { MessageState } from '../../components/MessageState';
+import { ServiceRequiredState } from '../../components/ServiceRequiredState';
 import { NoContractState } from '../../components/NoContractState';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { useScreenListProps } from '../../components/ScreenScroll';
@@ -44,7 +44,11 @@ function NoDoorsState() {
   return hasNoContract ? (
     <NoContractState />
   ) : (
-    <MessageState icon="doorbell-video" title={t('intercom.noDoorsTitle')} message={t('intercom.noDoorsMessage')} />
+    <ServiceRequiredState
+      icon="doorbell-video"
+      title={t('intercom.noDoorsTitle')}
+      message={t('intercom.noDoorsMessage')}
+    />
   );
 }
 

@@ -22,6 +22,7 @@ import { useRuntime } from '../../providers/RuntimeContext';
 import { usePlayVisit } from '../archive/usePlayVisit';
 import { DayVisitList } from './DayVisitList';
 import { DoorBoundary } from './DoorBoundary';
+import { useShowTab } from '../../navigation/useShowTab';
 
 export function LiveViewScreen({ route }: ScreenProps<'LiveView'>) {
   const { t } = useTranslation();
@@ -52,8 +53,8 @@ function LiveView({ intercom, refetchIntercom }: { intercom: IntercomResponse; r
         mimeType: 'image/jpeg',
       }),
   });
-  const showEvents = () =>
-    navigation.navigate('Tabs', { screen: 'Intercom', params: { section: 'events' } }, { pop: true });
+  const showTab = useShowTab();
+  const showEvents = () => showTab('Intercom', { section: 'events' });
 
   return (
     <ScreenLayout
@@ -97,6 +98,11 @@ function LiveView({ intercom, refetchIntercom }: { intercom: IntercomResponse; r
               label={t('intercom.snapshot')}
               isDisabled={!isOnline || !intercom.cameraOnline || shareMutation.isPending}
               onPress={shareMutation.mutate}
+            />
+            <ShortcutButton
+              icon="account-key-outline"
+              label={t('intercom.guestPass')}
+              onPress={() => navigation.navigate('GuestPasses', { intercomId: intercom.id })}
             />
           </Card>
           <View>

@@ -1,0 +1,3 @@
+import type { CityAdapters } from '../../../src/infrastructure/adapters/cityAdapters';
+
+export const previewCityAdapters: CityAdapters = {};

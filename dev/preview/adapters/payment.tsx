@@ -1,0 +1,3 @@
+import type { PaymentAdapters } from '../../../src/infrastructure/adapters/paymentAdapters';
+
+export const previewPaymentAdapters: PaymentAdapters = {};

@@ -1,0 +1,3 @@
+import type { SupportAdapters } from '../../../src/infrastructure/adapters/supportAdapters';
+
+export const previewSupportAdapters: SupportAdapters = {};

@@ -1,0 +1,3 @@
+from dev.feature import DevFeature
+
+billing_dev_feature = DevFeature()

@@ -1,0 +1,3 @@
+from dev.feature import DevFeature
+
+city_dev_feature = DevFeature()

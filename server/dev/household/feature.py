@@ -1,0 +1,3 @@
+from dev.feature import DevFeature
+
+household_dev_feature = DevFeature()

@@ -1,0 +1,3 @@
+from dev.feature import DevFeature
+
+payments_dev_feature = DevFeature()

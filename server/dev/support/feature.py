@@ -1,0 +1,3 @@
+from dev.feature import DevFeature
+
+support_dev_feature = DevFeature()

@@ -1,0 +1,3 @@
+from kalitka.feature import Feature
+
+city_feature = Feature()

@@ -1,0 +1,3 @@
+from kalitka.feature import Feature
+
+guest_passes_feature = Feature()

@@ -1,0 +1,3 @@
+from kalitka.feature import Feature
+
+household_feature = Feature()

@@ -1,0 +1,3 @@
+from kalitka.feature import Feature
+
+internet_feature = Feature()

@@ -1,0 +1,3 @@
+from kalitka.feature import Feature
+
+payments_feature = Feature()

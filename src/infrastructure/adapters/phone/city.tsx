@@ -1,0 +1,3 @@
+import type { CityAdapters } from '../cityAdapters';
+
+export const phoneCityAdapters: CityAdapters = {};

@@ -1,0 +1,3 @@
+import type { PaymentAdapters } from '../paymentAdapters';
+
+export const phonePaymentAdapters: PaymentAdapters = {};

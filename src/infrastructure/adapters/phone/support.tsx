@@ -1,0 +1,3 @@
+import type { SupportAdapters } from '../supportAdapters';
+
+export const phoneSupportAdapters: SupportAdapters = {};

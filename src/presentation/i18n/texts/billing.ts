@@ -1,0 +1,5 @@
+import { defineTexts } from '../translation';
+
+export const billingTexts = defineTexts({}, {});
+
+export const billingErrorTexts = defineTexts({}, {});

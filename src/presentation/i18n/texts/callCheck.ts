@@ -1,0 +1,3 @@
+import { defineTexts } from '../translation';
+
+export const callCheckTexts = defineTexts({}, {});

@@ -1,0 +1,5 @@
+import { defineTexts } from '../translation';
+
+export const cityTexts = defineTexts({}, {});
+
+export const cityErrorTexts = defineTexts({}, {});

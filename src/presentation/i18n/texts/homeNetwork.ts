@@ -1,0 +1,5 @@
+import { defineTexts } from '../translation';
+
+export const homeNetworkTexts = defineTexts({}, {});
+
+export const homeNetworkErrorTexts = defineTexts({}, {});

@@ -1,0 +1,5 @@
+import { defineTexts } from '../translation';
+
+export const paymentsTexts = defineTexts({}, {});
+
+export const paymentsErrorTexts = defineTexts({}, {});

@@ -1,0 +1,5 @@
+import { defineTexts } from '../translation';
+
+export const profileTexts = defineTexts({}, {});
+
+export const profileErrorTexts = defineTexts({}, {});

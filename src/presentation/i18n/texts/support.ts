@@ -1,0 +1,5 @@
+import { defineTexts } from '../translation';
+
+export const supportTexts = defineTexts({}, {});
+
+export const supportErrorTexts = defineTexts({}, {});

@@ -1,0 +1,3 @@
+export function StatementSection() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CityQuickLinks(_props: { isParkingEnabled: boolean }) {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { HomeResponse } from '../../../domain/api';
+
+export function HomeNetworkCards(_props: { home: HomeResponse }) {
+  return null;
+}
