@@ -1,3 +1,4 @@
-from kalitka.feature import Feature
+from kalitka.feature import Feature, Job
+from kalitka.internet.jobs import apply_schedule_transitions
 
-internet_feature = Feature()
+internet_feature = Feature(jobs=[Job(apply_schedule_transitions, interval_seconds=1)])

@@ -1,0 +1,79 @@
+"""Stores each account's current internet state, and queues the RADIUS Disconnect that applies it."""
+
+from collections.abc import Collection, Sequence
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, func, literal, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import Mapped
+
+from kalitka.accounts.models import Account
+from kalitka.internet.events import InternetChangedEvent
+from kalitka.internet.models import BlockReason, InternetControl, Line, PendingDisconnect
+from kalitka.internet.state import InternetState, StateInputs, compute_internet_state, select_state_inputs
+from kalitka.realtime.publisher import publish_to_accounts
+
+
+def is_any_of(column: Mapped[UUID], ids: Collection[UUID]) -> ColumnElement[bool]:
+    """Like `in_`, but with one bound array, so that `ids` may exceed PostgreSQL's parameter limit."""
+    return column == any_(literal(list(ids), ARRAY(Uuid)))
+
+
+async def lock_controls(session: AsyncSession, account_ids: Collection[UUID]) -> Sequence[InternetControl]:
+    """Lock the accounts' controls until the transaction ends, creating those that do not exist."""
+    await session.execute(
+        insert(InternetControl)
+        .from_select(["account_id"], select(Account.id).where(is_any_of(Account.id, account_ids)).order_by(Account.id))
+        .on_conflict_do_nothing()
+    )
+    controls = await session.scalars(
+        select(InternetControl)
+        .where(is_any_of(InternetControl.account_id, account_ids))
+        .order_by(InternetControl.account_id)
+        .with_for_update()
+        .execution_options(populate_existing=True)
+    )
+    return controls.all()
+
+
+async def enforce_internet_state(session: AsyncSession, account_ids: Collection[UUID], now: datetime) -> None:
+    """Recompute and enforce the state of `account_ids`.
+
+    Call it in the transaction that changes their debt, services, addresses or contract. The caller commits.
+    """
+    controls = await lock_controls(session, account_ids)
+    # A separate statement, so that it sees whatever was committed while the locks were awaited.
+    rows = await session.execute(select_state_inputs().where(is_any_of(Account.id, account_ids)))
+    states = {row[0].account_id: compute_internet_state(StateInputs(*row), now) for row in rows}
+    changed_account_ids, toggled_account_ids = [], []
+    for control in controls:
+        state = states[control.account_id]
+        if state == InternetState(control.enforced_reason, control.override_until, control.next_transition_at):
+            continue
+        changed_account_ids.append(control.account_id)
+        if state.blocked != (control.enforced_reason is not BlockReason.NONE):
+            toggled_account_ids.append(control.account_id)
+        control.enforced_reason = state.reason
+        control.override_until = state.override_until
+        control.next_transition_at = state.next_transition_at
+    if toggled_account_ids:
+        await queue_disconnects(session, toggled_account_ids, now)
+    if changed_account_ids:
+        await publish_to_accounts(session, changed_account_ids, InternetChangedEvent())
+
+
+async def queue_disconnects(session: AsyncSession, account_ids: Collection[UUID], now: datetime) -> None:
+    """Queue a Disconnect for each account that has a line, replacing one that is still queued."""
+    requests = select(func.gen_random_uuid(), Line.account_id, literal(now)).where(
+        is_any_of(Line.account_id, account_ids)
+    )
+    await session.execute(
+        insert(PendingDisconnect)
+        .from_select(["id", "account_id", "due_at"], requests.order_by(Line.account_id))
+        .on_conflict_do_update(
+            index_elements=[PendingDisconnect.account_id],
+            set_={"id": func.gen_random_uuid(), "due_at": now, "attempt_count": 0},
+        )
+    )

@@ -1,0 +1,126 @@
+"""Outages, which the operator's API and the staff pages post. The caller commits."""
+
+from collections.abc import Sequence
+from datetime import datetime
+from typing import Annotated, Self
+from uuid import UUID
+
+from pydantic import AfterValidator, AwareDatetime, Field, model_validator
+from sqlalchemy import Select, exists, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload
+
+from kalitka.accounts.models import Address, City
+from kalitka.errors import NotFoundError, ValidationFailedError
+from kalitka.internet.events import NetworkChangedEvent
+from kalitka.internet.models import Outage
+from kalitka.realtime.publisher import publish_to_accounts
+from kalitka.schemas import ApiRequest
+
+MAX_OUTAGE_TEXT_LENGTH = 300
+
+OUTAGE_COVERS_ADDRESS = (Outage.city_id == Address.city_id) & (
+    Outage.street.is_(None)
+    | (
+        (func.lower(Outage.street) == func.lower(Address.street))
+        & (func.lower(Outage.building) == func.lower(Address.building))
+    )
+)
+
+OptionalAddressPart = Annotated[str | None, Field(max_length=200), AfterValidator(lambda text: text or None)]
+
+
+class OutageNotice(ApiRequest):
+    text: str = Field(min_length=1, max_length=MAX_OUTAGE_TEXT_LENGTH, description="Residents read it unchanged.")
+    eta_at: AwareDatetime | None = None
+
+
+class OutageDraft(OutageNotice):
+    """Without `street` and `building`, the outage covers the whole city."""
+
+    street: OptionalAddressPart = None
+    building: OptionalAddressPart = None
+
+    @model_validator(mode="after")
+    def require_complete_address(self) -> Self:
+        if (self.street is None) != (self.building is None):
+            raise ValueError("street and building must be given together")
+        return self
+
+
+async def create_outage(session: AsyncSession, city: City, draft: OutageDraft, now: datetime) -> Outage:
+    """Raise `NotFoundError` for a building with no address, so that a misspelled outage does not go unseen."""
+    require_future_eta(draft.eta_at, now)
+    has_building = exists().where(
+        Address.city_id == city.id,
+        func.lower(Address.street) == func.lower(draft.street),
+        func.lower(Address.building) == func.lower(draft.building),
+    )
+    if draft.street and not await session.scalar(select(has_building)):
+        raise NotFoundError(
+            f"city={city.name!r} has no address with street={draft.street!r}, building={draft.building!r}"
+        )
+    outage = Outage(
+        city=city, street=draft.street, building=draft.building, text=draft.text, eta_at=draft.eta_at, started_at=now
+    )
+    session.add(outage)
+    await notify_covered_accounts(session, outage)
+    return outage
+
+
+async def update_outage(session: AsyncSession, outage_id: UUID, notice: OutageNotice, now: datetime) -> Outage:
+    outage = await get_open_outage(session, outage_id)
+    if notice.eta_at != outage.eta_at:
+        require_future_eta(notice.eta_at, now)
+    outage.text, outage.eta_at = notice.text, notice.eta_at
+    await notify_covered_accounts(session, outage)
+    return outage
+
+
+async def resolve_outage(session: AsyncSession, outage_id: UUID, now: datetime) -> None:
+    outage = await get_open_outage(session, outage_id)
+    outage.resolved_at = now
+    await notify_covered_accounts(session, outage)
+
+
+async def list_open_outages(session: AsyncSession) -> Sequence[Outage]:
+    """List unresolved outages with their cities, newest first."""
+    return (await session.scalars(select_open_outages().options(joinedload(Outage.city)))).all()
+
+
+async def get_open_outage(session: AsyncSession, outage_id: UUID) -> Outage:
+    outage = await session.scalar(select_open_outages().options(joinedload(Outage.city)).where(Outage.id == outage_id))
+    if outage is None:
+        raise NotFoundError(f"outage_id={outage_id} is unknown or resolved")
+    return outage
+
+
+async def find_account_outage(session: AsyncSession, account_id: UUID) -> Outage | None:
+    return await session.scalar(select_account_outages(account_id).limit(1))
+
+
+def select_open_outages() -> Select[Outage]:
+    return select(Outage).where(Outage.resolved_at.is_(None)).order_by(Outage.started_at.desc())
+
+
+def select_account_outages(account_id: UUID) -> Select[Outage]:
+    """Select the open outages at the account's addresses: a building's before a city's, then newest first."""
+    return (
+        select(Outage)
+        .join(Address, OUTAGE_COVERS_ADDRESS)
+        .where(Address.account_id == account_id, Outage.resolved_at.is_(None))
+        .order_by(Outage.street.is_(None), Outage.started_at.desc())
+    )
+
+
+def require_future_eta(eta_at: datetime | None, now: datetime) -> None:
+    if eta_at and eta_at <= now:
+        raise ValidationFailedError(f"etaAt={eta_at.isoformat()} is in the past")
+
+
+async def notify_covered_accounts(session: AsyncSession, outage: Outage) -> None:
+    await session.flush()
+    account_ids = await session.scalars(
+        select(Address.account_id).join(Outage, OUTAGE_COVERS_ADDRESS).where(Outage.id == outage.id)
+    )
+    await publish_to_accounts(session, account_ids.all(), NetworkChangedEvent())
