@@ -1,4 +1,4 @@
-import kalitka.billing.events  # noqa: F401
+import kalitka.billing.ledger  # noqa: F401
 from kalitka.feature import Feature
 
 billing_feature = Feature()

@@ -4,7 +4,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import Exists, ForeignKey, exists, select
+from sqlalchemy import Exists, ForeignKey, ForeignKeyConstraint, Index, exists, func, select, text, true
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -29,15 +29,28 @@ class ServiceState(StrEnum):
 
 
 USABLE_SERVICE_STATES = (ServiceState.ACTIVE, ServiceState.PENDING_OFF)
+# Literal SQL, because PostgreSQL does not match a partial index against bound parameters.
+IS_PENDING = text("state IN ('pending_on', 'pending_off')")
 
 
 class Subscription(Base):
     __tablename__ = "subscriptions"
+    __table_args__ = (
+        ForeignKeyConstraint(["code", "tariff_id"], ["tariffs.code", "tariffs.id"]),
+        Index("ix_subscriptions_pending", "account_id", postgresql_where=IS_PENDING),
+    )
 
     account_id: Mapped[UUID] = mapped_column(ForeignKey("accounts.id", ondelete="CASCADE"), primary_key=True)
     code: Mapped[ServiceCode] = mapped_column(primary_key=True)
     state: Mapped[ServiceState]
     changed_at: Mapped[datetime]
+    # None selects the default tariff of the service.
+    tariff_id: Mapped[str | None]
+    # Billing has processed every month up to and including the one that contains this time, and
+    # `is_month_charged` tells whether that month's fee was due. The defaults describe an imported row:
+    # its opening balance covers the month of the import.
+    billed_at: Mapped[datetime] = mapped_column(server_default=func.now(), index=True)
+    is_month_charged: Mapped[bool] = mapped_column(server_default=true())
 
 
 class ServiceRequiredError(AppError):
