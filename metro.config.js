@@ -1,11 +1,18 @@
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const { join, sep } = require('node:path');
+const { loadApiUrl } = require('./scripts/api-url');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+// The server's packages and its growing recordings would otherwise be crawled and watched.
+const IGNORED_DIRECTORIES = ['server', '.data'];
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+function createDirectoryPattern(directory) {
+  return new RegExp(`^${join(__dirname, directory, sep).replace(/\W/g, '\\$&')}`);
+}
+
+const defaultConfig = getDefaultConfig(__dirname);
+
+module.exports = mergeConfig(defaultConfig, {
+  // Babel inlines `API_URL`, and Metro's cache would keep the previous value.
+  cacheVersion: loadApiUrl(),
+  resolver: { blockList: [defaultConfig.resolver.blockList, IGNORED_DIRECTORIES.map(createDirectoryPattern)].flat() },
+});
