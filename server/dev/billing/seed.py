@@ -8,8 +8,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.feature import DevContext
 from dev.flats import ACTIVE_SERVICES, CITY_TIME_ZONE, Flat
+from kalitka.billing.fees import build_fee_entry
 from kalitka.billing.ledger import LedgerEntry, credit_top_up, post_entries
-from kalitka.billing.models import LineType, Tariff
+from kalitka.billing.models import Tariff
 from kalitka.billing.periods import add_months, get_month
 from kalitka.billing.subscriptions import ServiceCode
 
@@ -40,7 +41,7 @@ async def add_tariffs(session: AsyncSession) -> None:
 
 def build_fee_entries(account_id: UUID, tariff_ids: list[str], month: date) -> list[LedgerEntry]:
     return [
-        LedgerEntry(account_id, LineType.FEE, f"{month:%Y-%m}:{code}", -fee, tariff_id=tariff_id, date=month)
+        build_fee_entry(account_id, Tariff(id=tariff_id, code=code), fee, month)
         for tariff_id, code, _, _, fee, _ in TARIFF_ROWS
         if tariff_id in tariff_ids
     ]

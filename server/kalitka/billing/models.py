@@ -59,3 +59,7 @@ class StatementLine(Base):
     created_at: Mapped[dt.datetime]
 
     tariff: Mapped[Tariff | None] = relationship(lazy="raise")
+
+    @property
+    def service_code(self) -> ServiceCode | None:
+        return self.tariff.code if self.tariff else None

@@ -1,6 +1,6 @@
 """Which services an account has. Other features check their service through this module."""
 
-from datetime import datetime
+from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
@@ -46,10 +46,10 @@ class Subscription(Base):
     changed_at: Mapped[datetime]
     # None selects the default tariff of the service.
     tariff_id: Mapped[str | None]
-    # Billing has processed every month up to and including the one that contains this time, and
-    # `is_month_charged` tells whether that month's fee was due. The defaults describe an imported row:
-    # its opening balance covers the month of the import.
-    billed_at: Mapped[datetime] = mapped_column(server_default=func.now(), index=True)
+    created_at: Mapped[datetime] = mapped_column(server_default=func.now())
+    # The last month that billing has processed, and whether its fee was charged. An imported row leaves both at
+    # their defaults, which mean that the opening balance covers the month of `created_at`.
+    billed_month: Mapped[date | None] = mapped_column(index=True)
     is_month_charged: Mapped[bool] = mapped_column(server_default=true())
 
 

@@ -8,6 +8,7 @@ from email.utils import formataddr, formatdate, make_msgid
 from typing import Literal, Protocol
 
 import aiosmtplib
+from email_validator import validate_email
 from pydantic import EmailStr, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
@@ -61,6 +62,11 @@ class SmtpSettings(BaseSettings):
     sender_name: str = "Kalitka"
 
 
+def encode_domain(address: str) -> str:
+    """Return a valid `address` with its domain in Punycode, which a relay without SMTPUTF8 requires."""
+    return validate_email(address, check_deliverability=False).ascii_email or address
+
+
 class SmtpMailGateway:
     def __init__(self, settings: SmtpSettings) -> None:
         self._settings = settings
@@ -86,10 +92,10 @@ class SmtpMailGateway:
             raise MailUnavailableError(f"SMTP delivery failed with {type(error).__name__}") from error
 
     def _build_message(self, mail: Mail) -> EmailMessage:
-        sender_address = self._settings.sender_address
+        sender_address = encode_domain(self._settings.sender_address)
         message = EmailMessage(SMTP.clone(cte_type="7bit"))
         message["From"] = formataddr((self._settings.sender_name, sender_address))
-        message["To"] = mail.recipient
+        message["To"] = encode_domain(mail.recipient)
         message["Subject"] = mail.subject
         message["Date"] = formatdate(usegmt=True)
         message["Message-ID"] = make_msgid(domain=sender_address.rpartition("@")[2])

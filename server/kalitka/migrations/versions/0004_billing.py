@@ -68,12 +68,13 @@ def upgrade() -> None:
     op.add_column("subscriptions", sa.Column("tariff_id", sa.Text(), nullable=True))
     op.add_column(
         "subscriptions",
-        sa.Column("billed_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False),
     )
+    op.add_column("subscriptions", sa.Column("billed_month", sa.Date(), nullable=True))
     op.add_column(
         "subscriptions", sa.Column("is_month_charged", sa.Boolean(), server_default=sa.text("true"), nullable=False)
     )
-    op.create_index(op.f("ix_subscriptions_billed_at"), "subscriptions", ["billed_at"], unique=False)
+    op.create_index(op.f("ix_subscriptions_billed_month"), "subscriptions", ["billed_month"], unique=False)
     op.create_index(
         "ix_subscriptions_pending",
         "subscriptions",
@@ -93,9 +94,10 @@ def downgrade() -> None:
         table_name="subscriptions",
         postgresql_where=sa.text("state IN ('pending_on', 'pending_off')"),
     )
-    op.drop_index(op.f("ix_subscriptions_billed_at"), table_name="subscriptions")
+    op.drop_index(op.f("ix_subscriptions_billed_month"), table_name="subscriptions")
     op.drop_column("subscriptions", "is_month_charged")
-    op.drop_column("subscriptions", "billed_at")
+    op.drop_column("subscriptions", "billed_month")
+    op.drop_column("subscriptions", "created_at")
     op.drop_column("subscriptions", "tariff_id")
     op.drop_table("statement_lines")
     op.drop_index(op.f("ix_tariffs_code"), table_name="tariffs", postgresql_where=sa.text("is_default"))

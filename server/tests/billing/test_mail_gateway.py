@@ -1,0 +1,109 @@
+from email import message_from_bytes, policy
+
+import pytest
+from aiosmtpd.controller import Controller
+from aiosmtpd.smtp import AuthResult
+
+from dev.ports import find_free_port
+from kalitka.gateways.mail import (
+    Mail,
+    MailRecipientRefusedError,
+    MailUnavailableError,
+    PdfAttachment,
+    SmtpMailGateway,
+    SmtpSettings,
+)
+
+MAIL = Mail("anna@example.com", "Выписка за январь", "Здравствуйте!", [PdfAttachment("выписка.pdf", b"%PDF\xff")])
+
+
+class RecordingHandler:
+    def __init__(self):
+        self.recipient_reply = "250 OK"
+        self.recipients = []
+        self.messages = []
+
+    async def handle_RCPT(self, _server, _session, envelope, address, _options):  # noqa: N802
+        envelope.rcpt_tos.append(address)
+        self.recipients.append(address)
+        return self.recipient_reply
+
+    async def handle_DATA(self, _server, _session, envelope):  # noqa: N802
+        self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
+        return "250 OK"
+
+
+def check_password(_server, _session, _envelope, _mechanism, credentials):
+    return AuthResult(success=credentials == (b"kalitka", b"secret"), handled=False)
+
+
+@pytest.fixture
+def relay():
+    controller = Controller(
+        RecordingHandler(),
+        "127.0.0.1",
+        find_free_port(),
+        authenticator=check_password,
+        auth_require_tls=False,
+        enable_SMTPUTF8=False,
+    )
+    controller.start()
+    yield controller
+    controller.stop()
+
+
+@pytest.fixture
+def create_gateway(relay):
+    defaults = {"host": "127.0.0.1", "port": relay.port, "security": "none", "sender_address": "bills@example.com"}
+    return lambda **fields: SmtpMailGateway(SmtpSettings(**defaults | fields))
+
+
+async def test_cyrillic_text_is_delivered(create_gateway, relay):
+    await create_gateway().send_mail(MAIL)
+
+    [message] = relay.handler.messages
+    assert (message["Subject"], message.get_body().get_content().strip()) == (MAIL.subject, MAIL.text)
+
+
+async def test_attachment_is_delivered(create_gateway, relay):
+    await create_gateway().send_mail(MAIL)
+
+    [attachment] = relay.handler.messages[0].iter_attachments()
+    assert PdfAttachment(attachment.get_filename(), attachment.get_content()) == MAIL.attachments[0]
+
+
+async def test_cyrillic_domain_is_delivered_without_smtputf8(create_gateway, relay):
+    await create_gateway().send_mail(Mail("anna@пример.рф", "Subject", "Text"))
+
+    assert relay.handler.recipients == ["anna@xn--e1afmkfd.xn--p1ai"]
+
+
+async def test_correct_password_is_accepted(create_gateway, relay):
+    await create_gateway(username="kalitka", password="secret").send_mail(MAIL)
+
+    assert len(relay.handler.messages) == 1
+
+
+async def test_wrong_password_fails(create_gateway):
+    with pytest.raises(MailUnavailableError):
+        await create_gateway(username="kalitka", password="wrong").send_mail(MAIL)
+
+
+async def test_starttls_does_not_fall_back_to_plain_text(create_gateway):
+    with pytest.raises(MailUnavailableError):
+        await create_gateway(security="starttls").send_mail(MAIL)
+
+
+async def test_unreachable_relay_fails(create_gateway):
+    with pytest.raises(MailUnavailableError):
+        await create_gateway(port=find_free_port()).send_mail(MAIL)
+
+
+@pytest.mark.parametrize(
+    ("reply", "expected_error"), [("550 No such user", MailRecipientRefusedError), ("451 Later", MailUnavailableError)]
+)
+async def test_only_a_permanent_refusal_is_a_recipient_error(create_gateway, relay, reply, expected_error):
+    relay.handler.recipient_reply = reply
+
+    with pytest.raises(expected_error):
+        await create_gateway().send_mail(MAIL)
