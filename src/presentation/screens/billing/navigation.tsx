@@ -1,7 +1,8 @@
 import { RootStack } from '../../navigation/navigators';
+import { ServicesScreen } from './ServicesScreen';
 
 export type BillingRoutes = {
   Services: undefined;
 };
 
-export const billingScreens = <RootStack.Group>{null}</RootStack.Group>;
+export const billingScreens = <RootStack.Screen name="Services" component={ServicesScreen} />;

@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import type { ServiceResponse } from '../../../domain/api';
+import { toKopecks } from '../../../domain/money';
+import { Badge } from '../../components/Badge';
+import { Button } from '../../components/Button';
+import { ListRow } from '../../components/ListRow';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useCanManageBilling } from '../../hooks/useUser';
+import { ServiceIcon } from './ServiceIcon';
+
+export function ServiceRow({ service, onToggle }: { service: ServiceResponse; onToggle(): void }) {
+  const { t } = useTranslation();
+  const { formatAmount } = useFormatters();
+  const isOnline = useIsOnline();
+  const canManageBilling = useCanManageBilling();
+  const { code, name, monthlyFee, state } = service;
+  const freeLabel = t(code === 'parking' ? 'services.freeInTest' : 'services.free');
+  const rowProps = {
+    title: name,
+    subtitle: toKopecks(monthlyFee) > 0 ? t('services.monthlyFee', { amount: formatAmount(monthlyFee) }) : freeLabel,
+    leading: <ServiceIcon code={code} />,
+  };
+
+  if (state === 'pending_on' || state === 'pending_off') {
+    return <ListRow {...rowProps} trailing={<Badge label={t(`services.states.${state}`)} tone="warning" />} />;
+  }
+  if (!canManageBilling) {
+    return <ListRow {...rowProps} />;
+  }
+  if (state === 'active') {
+    return <ListRow {...rowProps} isDisabled={!isOnline} onPress={onToggle} />;
+  }
+  const connectButton = (
+    <Button
+      label={t('services.connect')}
+      accessibilityHint={name}
+      appearance="tinted"
+      size="compact"
+      isDisabled={!isOnline}
+      onPress={onToggle}
+    />
+  );
+  return <ListRow {...rowProps} trailing={connectButton} />;
+}
