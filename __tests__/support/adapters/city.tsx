@@ -1,3 +1,9 @@
+import { PHONE_POSITION } from '../../../dev/fixtures/city';
+
 export function createFakeCityAdapters() {
-  return {};
+  return {
+    connectToWifi: jest.fn(async () => 'connected'),
+    getCurrentPosition: jest.fn(async () => PHONE_POSITION),
+    copyText: jest.fn(),
+  };
 }

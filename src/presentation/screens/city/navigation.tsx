@@ -1,10 +1,32 @@
 import { RootStack } from '../../navigation/navigators';
+import { CityCameraScreen } from '../cityCameras/CityCameraScreen';
+import { CityCamerasScreen } from '../cityCameras/CityCamerasScreen';
+import { CityWifiScreen } from '../cityWifi/CityWifiScreen';
+import { ParkingScreen } from '../parking/ParkingScreen';
+import { TvPlayerScreen } from '../tv/TvPlayerScreen';
+import { TvScreen } from '../tv/TvScreen';
 
 export type CityRoutes = {
   Tv: undefined;
+  TvPlayer: { channelId: string };
   CityWifi: undefined;
   Parking: undefined;
   CityCameras: undefined;
+  CityCamera: { cameraId: string };
 };
 
-export const cityScreens = <RootStack.Group>{null}</RootStack.Group>;
+export const cityScreens = (
+  <RootStack.Group>
+    <RootStack.Screen name="Tv" component={TvScreen} />
+    <RootStack.Screen
+      name="TvPlayer"
+      component={TvPlayerScreen}
+      options={{ animation: 'fade', orientation: 'landscape', navigationBarHidden: true, autoHideHomeIndicator: true }}
+    />
+    <RootStack.Screen name="CityWifi" component={CityWifiScreen} />
+    {/* A swipe across the map pans it, so only a swipe from the screen's edge goes back. */}
+    <RootStack.Screen name="Parking" component={ParkingScreen} options={{ fullScreenGestureEnabled: false }} />
+    <RootStack.Screen name="CityCameras" component={CityCamerasScreen} />
+    <RootStack.Screen name="CityCamera" component={CityCameraScreen} />
+  </RootStack.Group>
+);

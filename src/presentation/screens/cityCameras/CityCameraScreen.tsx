@@ -1,0 +1,51 @@
+import { useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import type { CityCameraResponse } from '../../../domain/api';
+import { createCityCamerasQuery } from '../../../infrastructure/services/city.service';
+import { MessageState } from '../../components/MessageState';
+import { ScreenLayout } from '../../components/ScreenLayout';
+import { useFullScreen } from '../../components/video/useFullScreen';
+import { VideoPlayer } from '../../components/video/VideoPlayer';
+import type { ScreenProps } from '../../navigation/routes';
+import { useRuntime } from '../../providers/RuntimeContext';
+import { CameraGrid } from './CameraGrid';
+import { useCameraPreview } from './useCameraPreview';
+
+/** Plays one camera above the other cameras of its district. */
+export function CityCameraScreen({ route, navigation }: ScreenProps<'CityCamera'>) {
+  const { t } = useTranslation();
+  const { data: cameras = [], refetch } = useQuery(createCityCamerasQuery(useRuntime().api));
+  const { thumbnailUrl, isCameraOffline } = useCameraPreview(route.params.cameraId);
+  const [isFullScreen, setIsFullScreen] = useFullScreen();
+  const camera = cameras.find(({ id }) => id === route.params.cameraId);
+
+  if (!camera) {
+    return (
+      <ScreenLayout title={t('cityCameras.title')}>
+        <MessageState icon="cctv-off" tone="neutral" title={t('cityCameras.removedTitle')} />
+      </ScreenLayout>
+    );
+  }
+  const isNeighbor = (other: CityCameraResponse) => other !== camera && other.district === camera.district;
+  return (
+    <ScreenLayout title={camera.title} subtitle={camera.district} appearance={isFullScreen ? 'fullScreen' : 'standard'}>
+      <VideoPlayer
+        key={camera.id}
+        isMuted
+        uri={camera.streamUrl}
+        posterUrl={thumbnailUrl}
+        isCameraOffline={isCameraOffline}
+        isFullScreen={isFullScreen}
+        onFullScreenChange={setIsFullScreen}
+        onReconnect={refetch}
+      />
+      {!isFullScreen && (
+        <CameraGrid
+          cameras={cameras.filter(isNeighbor)}
+          onCameraPress={cameraId => navigation.setParams({ cameraId })}
+          onRefresh={refetch}
+        />
+      )}
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,114 @@
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { hasErrorCode } from '../../../data/requestError';
+import { sortByDistance } from '../../../domain/geo';
+import { createHotspotsQuery, createWifiNetworkQuery } from '../../../infrastructure/services/city.service';
+import { AppText } from '../../components/AppText';
+import { Banner } from '../../components/Banner';
+import { Card, ListCardItem } from '../../components/Card';
+import { IconDisc } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
+import { QueryBoundary } from '../../components/QueryBoundary';
+import { ScreenLayout } from '../../components/ScreenLayout';
+import { ScreenScroll, useScreenListProps } from '../../components/ScreenScroll';
+import { SectionHeading } from '../../components/SectionHeading';
+import { ServiceRequiredState } from '../../components/ServiceRequiredState';
+import { ListSkeleton } from '../../components/Skeleton';
+import { SPACE } from '../../constants/layout';
+import { usePhoneLocation, type PhoneLocation } from '../../hooks/usePhoneLocation';
+import { useRuntime } from '../../providers/RuntimeContext';
+import { DistanceText } from '../city/DistanceText';
+import { LIST_WINDOW_SIZE } from '../city/listWindow';
+import { WifiConnection, WifiConnectionSkeleton } from './WifiConnection';
+
+export function CityWifiScreen() {
+  const { t } = useTranslation();
+  return (
+    <ScreenLayout title={t('cityWifi.title')}>
+      <CityWifiContent />
+    </ScreenLayout>
+  );
+}
+
+function CityWifiContent() {
+  const { t } = useTranslation();
+  const { api } = useRuntime();
+  const networkQuery = useQuery(createWifiNetworkQuery(api));
+  const hotspotsQuery = useQuery(createHotspotsQuery(api));
+  const location = usePhoneLocation();
+  const listProps = useScreenListProps(() => Promise.all([networkQuery.refetch(), hotspotsQuery.refetch()]));
+  const hotspots = useMemo(
+    () => sortByDistance(hotspotsQuery.data ?? [], location.position),
+    [hotspotsQuery.data, location.position],
+  );
+
+  if (hasErrorCode(networkQuery.error, 'service_required')) {
+    return (
+      <ScreenScroll onRefresh={networkQuery.refetch}>
+        <ServiceRequiredState icon="wifi" title={t('cityWifi.serviceTitle')} message={t('cityWifi.serviceMessage')} />
+      </ScreenScroll>
+    );
+  }
+  const skeleton = (
+    <>
+      <WifiConnectionSkeleton />
+      <ListSkeleton />
+    </>
+  );
+  return (
+    <QueryBoundary query={hotspotsQuery} skeleton={skeleton}>
+      {() => (
+        <FlatList
+          {...listProps}
+          data={hotspots}
+          windowSize={LIST_WINDOW_SIZE}
+          ListHeaderComponent={
+            <View style={styles.header}>
+              <WifiConnection networkQuery={networkQuery} location={location} />
+              <HotspotsHeading location={location} />
+            </View>
+          }
+          ListEmptyComponent={
+            <Card>
+              <AppText color="secondary">{t('cityWifi.noHotspots')}</AppText>
+            </Card>
+          }
+          renderItem={({ item: hotspot, index }) => (
+            <ListCardItem index={index} itemCount={hotspots.length}>
+              <ListRow
+                title={hotspot.name}
+                subtitle={hotspot.ssid}
+                leading={<IconDisc name="wifi-marker" />}
+                trailing={<DistanceText meters={hotspot.distanceMeters} />}
+              />
+            </ListCardItem>
+          )}
+        />
+      )}
+    </QueryBoundary>
+  );
+}
+
+function HotspotsHeading({ location: { position, problem, resolveProblem } }: { location: PhoneLocation }) {
+  const { t } = useTranslation();
+  return (
+    <View style={problem && styles.headingWithBanner}>
+      <SectionHeading title={t(position ? 'cityWifi.nearbyHotspots' : 'cityWifi.hotspots')} />
+      {problem && (
+        <Banner
+          icon="map-marker-outline"
+          tone="primary"
+          message={t(`location.${problem}.message`)}
+          action={{ label: t(`location.${problem}.action`), onPress: resolveProblem }}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACE.md },
+  headingWithBanner: { marginBottom: SPACE.md },
+});
