@@ -1,0 +1,7 @@
+<adaptive-icon xmlns:android="http://schemas.android.com/apk/res/android">
+    <background android:drawable="@color/ic_launcher_background" />
+    <foreground android:drawable="@drawable/ic_launcher_foreground" />
+    <monochrome>
+        <inset android:drawable="@drawable/ic_notification" android:inset="25%" />
+    </monochrome>
+</adaptive-icon>
