@@ -1,7 +1,7 @@
 import type { PushDependencies, PushService } from '../adapters/pushAdapters';
 
-/** Push without a vendor: messages arrive over the app's own `/ws` connection. */
-export function createWebSocketPushService({ realtime }: PushDependencies): PushService {
+/** Push without a vendor: a session token names one device, so authenticating on `/ws` registers that device. */
+export function createWebSocketPushService({ realtime, notifications }: PushDependencies): PushService {
   return {
     register: async sessionToken => realtime.connect(sessionToken),
     unregister: async () => realtime.disconnect(),
@@ -11,5 +11,6 @@ export function createWebSocketPushService({ realtime }: PushDependencies): Push
           listener(event);
         }
       }),
+    onOpen: listener => notifications.subscribeToPresses(listener),
   };
 }

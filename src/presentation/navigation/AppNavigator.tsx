@@ -16,6 +16,8 @@ import { RootStack } from './navigators';
 import type { RootRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
 import { useCallNavigation } from './useCallNavigation';
+import { useMessageNavigation } from './useMessageNavigation';
+import { CallPermissionSheet } from '../screens/callCheck/CallPermissionSheet';
 import { callCheckScreens } from '../screens/callCheck/navigation';
 import { profileScreens } from '../screens/profile/navigation';
 import { billingScreens } from '../screens/billing/navigation';
@@ -44,35 +46,58 @@ function useNavigationTheme(): Theme {
   }, [isDark, palette]);
 }
 
+function TabsScreen() {
+  return (
+    <>
+      <TabNavigator />
+      <CallPermissionSheet />
+    </>
+  );
+}
+
 export function AppNavigator() {
-  const { session, adapters } = useRuntime();
+  const { session, adapters, callScreen, messageNotifier } = useRuntime();
   const { isRestored, token } = useStore(session.store);
   const theme = useNavigationTheme();
   const navigation = useNavigationContainerRef<RootRoutes>();
   const [isNavigationReady, setIsNavigationReady] = useState(false);
   useCallNavigation(navigation, isNavigationReady);
+  useMessageNavigation(navigation, isNavigationReady);
 
   function handleReady() {
     setIsNavigationReady(true);
     adapters.hideSplashScreen();
   }
 
+  function handleStateChange() {
+    messageNotifier.visibleRouteName = navigation.getCurrentRoute()?.name;
+  }
+
   if (!isRestored) {
     return null;
   }
+  // A call that opens the app is its first screen, so Home neither delays it nor shows over the lock screen.
+  const initialState = callScreen.store.getState().isShown ? { routes: [{ name: 'Call' }] } : undefined;
   return (
-    <NavigationContainer ref={navigation} theme={theme} onReady={handleReady}>
+    <NavigationContainer
+      ref={navigation}
+      theme={theme}
+      initialState={initialState}
+      onReady={handleReady}
+      onStateChange={handleStateChange}
+    >
       <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
       <RootStack.Navigator screenOptions={{ headerShown: false, orientation: 'portrait_up' }}>
         {token ? (
           <>
-            <RootStack.Screen name="Tabs" component={TabNavigator} />
+            <RootStack.Screen name="Tabs" component={TabsScreen} />
             <RootStack.Screen name="AddContract" component={AddContractScreen} />
             <RootStack.Screen name="ContractCode" component={ContractCodeScreen} />
             <RootStack.Screen
               name="Call"
               component={CallScreen}
-              options={{ animation: 'fade', gestureEnabled: false }}
+              // A transition would show the previous screen over the lock screen.
+              options={{ animation: 'none', gestureEnabled: false }}
             />
             <RootStack.Screen name="LiveView" component={LiveViewScreen} />
             <RootStack.Screen name="Archive" component={ArchiveScreen} />

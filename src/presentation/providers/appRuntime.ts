@@ -6,12 +6,17 @@ import { RealtimeClient } from '../../data/realtimeClient';
 import { ServerClock } from '../../data/serverClock';
 import type { Unsubscribe } from '../../domain/listeners';
 import type { AppAdapters } from '../../infrastructure/adapters/appAdapters';
-import type { PushService } from '../../infrastructure/adapters/pushAdapters';
+import type { NotificationPress, PushPayload, PushService } from '../../infrastructure/adapters/pushAdapters';
 import { CallEngine } from '../../infrastructure/services/callEngine';
 import { ConnectivityService } from '../../infrastructure/services/connectivity.service';
 import { SessionService } from '../../infrastructure/services/session.service';
+import { resetQueriesOnAccountChange } from '../../infrastructure/services/accountChange.service';
 import { showErrorToast } from '../components/toasts';
 import { i18n } from '../i18n';
+import { CallScreenPresenter } from '../navigation/callScreenPresenter';
+import { CallNotifier } from '../notifications/callNotifier';
+import { maintainConnectionService } from '../notifications/connectionService';
+import { MessageNotifier } from '../notifications/messageNotifier';
 import { createPreferencesStore } from '../store/preferences.store';
 
 /** The app's long-lived objects. They exist outside React, so a call can ring with no screen mounted. */
@@ -25,9 +30,13 @@ export class AppRuntime {
   readonly session: SessionService;
   readonly connectivity: ConnectivityService;
   readonly callEngine: CallEngine;
+  readonly callScreen: CallScreenPresenter;
+  readonly messageNotifier: MessageNotifier;
+  private readonly callNotifier = new CallNotifier(this);
   private readonly subscriptions: Unsubscribe[] = [];
 
   constructor(readonly adapters: AppAdapters) {
+    const { notifications, lockScreen } = adapters.push;
     this.preferences = createPreferencesStore(adapters.storage);
     this.clock = new ServerClock(adapters.storage);
     this.api = new ApiClient({
@@ -37,14 +46,28 @@ export class AppRuntime {
       getLanguage: () => i18n.language,
     });
     this.realtime = new RealtimeClient(adapters.apiUrl, adapters.createWebSocket);
-    this.push = adapters.push.createPushService(this);
+    this.push = adapters.push.createPushService({ realtime: this.realtime, notifications });
     this.session = new SessionService(this.api, adapters.tokenStorage, this.push);
     this.connectivity = new ConnectivityService(this.api, adapters.network);
     this.callEngine = new CallEngine(this.api, adapters.call, adapters.permissions);
+    this.callScreen = new CallScreenPresenter(this.callEngine, lockScreen);
+    this.messageNotifier = new MessageNotifier(notifications);
+  }
+
+  start(): void {
+    const restoration = this.restoreState();
+    // The press that started the app arrives before the session has been read.
+    this.subscriptions.push(this.push.onOpen(press => restoration.then(() => this.handlePress(press))));
+  }
+
+  stop(): void {
+    this.subscriptions.splice(0).forEach(unsubscribe => unsubscribe());
+    this.realtime.disconnect();
+    this.clearUserData();
   }
 
   /** Reads only local storage, so the cached screens appear without waiting for a request. */
-  async start(): Promise<void> {
+  private async restoreState(): Promise<void> {
     this.applyLanguage();
     this.subscriptions.push(this.preferences.subscribe(this.applyLanguage));
     await Promise.allSettled([
@@ -52,14 +75,15 @@ export class AppRuntime {
       this.clock.restoreOffset(),
       persistQueries(this.queryClient, this.adapters.storage).then(stop => this.subscriptions.push(stop)),
     ]);
-    this.subscriptions.push(...this.subscribeToSession(), ...this.subscribeToServer(), ...this.subscribeToPhone());
+    this.subscriptions.push(
+      ...this.subscribeToSession(),
+      ...this.subscribeToServer(),
+      ...this.subscribeToPhone(),
+      this.callScreen.subscribe(),
+      ...this.callNotifier.subscribe(),
+      ...maintainConnectionService(this),
+    );
     await this.session.restoreSession();
-  }
-
-  stop(): void {
-    this.subscriptions.splice(0).forEach(unsubscribe => unsubscribe());
-    this.realtime.disconnect();
-    this.clearUserData();
   }
 
   private subscribeToSession(): Unsubscribe[] {
@@ -72,8 +96,11 @@ export class AppRuntime {
 
   private subscribeToServer(): Unsubscribe[] {
     return [
-      this.push.onMessage(payload => payload.type === 'call' && this.callEngine.receiveCall(payload.call)),
+      this.push.onMessage(payload => this.handlePush(payload)),
       this.realtime.events.subscribe(event => refetchAfterEvent(this.queryClient, event.type)),
+      // A removed household member gets no more events about a call that is ringing.
+      this.realtime.events.subscribe(event => event.type === 'access_changed' && this.callEngine.syncCurrentCall()),
+      resetQueriesOnAccountChange(this.queryClient, this.api),
       this.realtime.resyncRequests.subscribe(this.rereadServerState),
     ];
   }
@@ -94,6 +121,25 @@ export class AppRuntime {
     ];
   }
 
+  private handlePush(payload: PushPayload): void {
+    if (payload.type === 'call') {
+      this.callEngine.receiveCall(payload.call);
+    } else {
+      this.messageNotifier.showMessage(payload);
+    }
+  }
+
+  private handlePress(press: NotificationPress): void {
+    if (!this.session.store.getState().token) {
+      return;
+    }
+    if (press.type === 'call') {
+      this.callNotifier.performAction(press);
+    } else {
+      this.messageNotifier.setPressedMessage(press);
+    }
+  }
+
   private resumeConnection(): void {
     this.realtime.checkConnection();
     this.rereadServerState();
@@ -108,6 +154,7 @@ export class AppRuntime {
 
   private clearUserData(): void {
     this.callEngine.dismissCall();
+    this.messageNotifier.setPressedMessage(null);
     this.queryClient.clear();
   }
 

@@ -1,26 +1,7 @@
-import { StyleSheet, Vibration } from 'react-native';
-import InCallManager from 'react-native-incall-manager';
+import { StyleSheet } from 'react-native';
 import { mediaDevices, MediaStream, RTCPeerConnection, RTCView } from 'react-native-webrtc';
-import { CALL_DURATION_MS } from '../../../domain/call';
-import { SECOND_MS } from '../../../domain/time';
-import type { CallAdapters, CallAudio, RoomConnection } from '../callAdapters';
-
-const RING_VIBRATION_PATTERN_MS = [0, 800, 1200];
-
-const audio: CallAudio = {
-  startRingtone() {
-    // InCallManager cannot repeat a vibration; a pattern that is not an array turns its own off.
-    InCallManager.startRingtone('_DEFAULT_', 0, 'default', CALL_DURATION_MS / SECOND_MS);
-    Vibration.vibrate(RING_VIBRATION_PATTERN_MS, true);
-  },
-  stopRingtone() {
-    InCallManager.stopRingtone();
-    Vibration.cancel();
-  },
-  startConversation: () => InCallManager.start({ media: 'video' }),
-  stopConversation: () => InCallManager.stop(),
-  setSpeakerEnabled: isEnabled => InCallManager.setForceSpeakerphoneOn(isEnabled),
-};
+import type { CallAdapters, RoomConnection } from '../callAdapters';
+import { phoneCallAudio } from './callAudio';
 
 function createRoomConnection(): RoomConnection {
   const peer = new RTCPeerConnection({ iceServers: [], bundlePolicy: 'max-bundle' });
@@ -70,4 +51,4 @@ function createRoomConnection(): RoomConnection {
   };
 }
 
-export const phoneCallAdapters: CallAdapters = { audio, createRoomConnection };
+export const phoneCallAdapters: CallAdapters = { audio: phoneCallAudio, createRoomConnection };

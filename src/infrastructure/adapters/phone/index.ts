@@ -10,7 +10,7 @@ import { createNetworkMonitor } from './network';
 import { phonePermissions } from './permissions';
 import { PhoneDateWheel } from './PhoneDateWheel';
 import { PhoneVideoSurface } from './PhoneVideoSurface';
-import { phonePushAdapters } from './push';
+import { createPhonePushAdapters } from './push';
 import { phoneShare } from './share';
 import { keychainTokenStorage } from './tokenStorage';
 import { phonePaymentAdapters } from './payment';
@@ -33,7 +33,7 @@ export function createPhoneAdapters(apiUrl: string): AppAdapters {
     DateWheel: PhoneDateWheel,
     VideoSurface: PhoneVideoSurface,
     call: phoneCallAdapters,
-    push: phonePushAdapters,
+    push: createPhonePushAdapters(),
     support: phoneSupportAdapters,
     city: phoneCityAdapters,
     payment: phonePaymentAdapters,

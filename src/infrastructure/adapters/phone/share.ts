@@ -15,9 +15,15 @@ async function downloadToCache({ url, fileName }: SharedFile): Promise<string> {
     .catch((error: unknown) => {
       throw new RequestError('network_error', String(error));
     });
-  if (response.info().status !== 200) {
-    const body: ErrorResponse = await response.json();
-    throw new RequestError(body.code, body.message, body.details);
+  const { status } = response.info();
+  if (status !== 200) {
+    // A proxy's error page is not JSON.
+    const body: Partial<ErrorResponse> = await response.json().catch(() => ({}));
+    throw new RequestError(
+      body.code ?? 'network_error',
+      body.message ?? `download failed with status=${status}`,
+      body.details,
+    );
   }
   return response.path();
 }

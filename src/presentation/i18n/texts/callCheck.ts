@@ -1,3 +1,194 @@
 import { defineTexts } from '../translation';
 
-export const callCheckTexts = defineTexts({}, {});
+export const callCheckTexts = defineTexts(
+  {
+    callCheck: {
+      title: 'Call check',
+      readiness: {
+        ready: {
+          badge: 'Ready',
+          title: 'Your phone will ring',
+          message: 'Calls reach you even when the screen is locked.',
+        },
+        foregroundOnly: {
+          badge: 'While open',
+          title: 'Rings while open',
+          message: 'Keep Kalitka on screen when you expect a visitor.',
+        },
+        incomplete: {
+          badge: 'Check',
+          title: 'Almost ready',
+          message: 'Calls will reach you, but a permission is off.',
+        },
+        disconnected: {
+          badge: 'Offline',
+          title: 'No connection',
+          message: 'Calls can’t reach this phone until it reconnects.',
+        },
+        blocked: {
+          badge: 'May not ring',
+          title: 'Calls may not ring',
+          message: 'Fix the items below so you don’t miss a visitor.',
+        },
+      },
+      checks: {
+        notifications: {
+          title: 'Notifications',
+          reason: 'For calls, support replies and payments',
+          passed: 'Allowed',
+          failed: 'Turned off or silenced',
+          fix: 'Allow notifications',
+        },
+        fullScreen: {
+          title: 'Full-screen calls',
+          reason: 'To see the visitor without unlocking',
+          passed: 'Shown over the lock screen',
+          failed: 'A call won’t wake the screen',
+          fix: 'Allow full-screen calls',
+        },
+        battery: {
+          title: 'Background activity',
+          reason: 'To ring while the phone is asleep',
+          passed: 'Battery optimization is off',
+          failed: 'Battery optimization can block calls',
+          fix: 'Allow background activity',
+        },
+        microphone: {
+          title: 'Microphone',
+          reason: 'So the visitor hears you after you answer',
+          passed: 'Allowed',
+          failed: 'Visitors won’t hear you',
+          fix: 'Allow microphone',
+        },
+        connection: {
+          title: 'Connection',
+          passed: 'Connected to your provider',
+          failed: 'Check Wi-Fi or mobile data',
+          fix: 'Reconnect',
+        },
+      },
+      foregroundOnlyNote:
+        'On iPhone, calls ring only while Kalitka is open. Calls you miss are listed in Events, with video.',
+      testMessage: 'Rings only this phone. The door stays closed and nothing is added to Events.',
+      testNeedsIntercom: 'You can make a test call once your address has an intercom.',
+      testOffline: 'Connect to the internet to make a test call',
+      ringNow: 'Ring now',
+      ringLocked: 'Test on the lock screen',
+      countdown: 'Lock your phone now. It will ring in {{seconds}}\u00A0s.',
+      homeWarning: 'Intercom calls may not ring on this phone.',
+      homeAction: 'Fix it',
+      permissionTitle: 'Don’t miss a visitor',
+      permissionMessage: 'Your phone will ask you to allow these.',
+      permissionConfirm: 'Continue',
+      permissionDismiss: 'Not now',
+    },
+    push: {
+      channels: { calls: 'Intercom calls', messages: 'Missed calls and messages', connection: 'Intercom connection' },
+      waiting: { title: 'Waiting for intercom calls', body: 'Kalitka runs in the background so your phone can ring.' },
+      talking: { title: 'Intercom call in progress', body: 'Tap to return to the call.' },
+      titles: {
+        missed_call: 'Missed intercom call',
+        agent_reply: 'Support replied',
+        order_updated: 'Your order was updated',
+        payment_succeeded: 'Payment complete',
+        payment_failed: 'Payment failed',
+        payment_refunded: 'Payment refunded',
+      },
+      defaultTitle: 'New message',
+      doorNotOpened: 'Couldn’t open the door',
+    },
+  },
+  {
+    callCheck: {
+      title: 'Проверка звонков',
+      readiness: {
+        ready: { badge: 'Готово', title: 'Телефон зазвонит', message: 'Звонки приходят и при заблокированном экране.' },
+        foregroundOnly: {
+          badge: 'Частично',
+          title: 'Звонит в приложении',
+          message: 'Ждёте гостей — держите «Калитку» открытой.',
+        },
+        incomplete: { badge: 'Проверьте', title: 'Почти готово', message: 'Звонки придут, но не хватает разрешения.' },
+        disconnected: {
+          badge: 'Нет связи',
+          title: 'Нет соединения',
+          message: 'Пока нет связи, звонки на этот телефон не придут.',
+        },
+        blocked: {
+          badge: 'Настройте',
+          title: 'Звонок может не прийти',
+          message: 'Исправьте пункты ниже, чтобы не пропустить гостя.',
+        },
+      },
+      checks: {
+        notifications: {
+          title: 'Уведомления',
+          reason: 'О звонках, ответах поддержки и платежах',
+          passed: 'Разрешены',
+          failed: 'Выключены или без звука',
+          fix: 'Разрешить уведомления',
+        },
+        fullScreen: {
+          title: 'Звонок на весь экран',
+          reason: 'Чтобы видеть гостя без разблокировки',
+          passed: 'Поверх экрана блокировки',
+          failed: 'Звонок не включит экран',
+          fix: 'Разрешить на весь экран',
+        },
+        battery: {
+          title: 'Работа в фоне',
+          reason: 'Чтобы телефон звонил и в спящем режиме',
+          passed: 'Без экономии заряда',
+          failed: 'Экономия заряда мешает звонкам',
+          fix: 'Разрешить работу в фоне',
+        },
+        microphone: {
+          title: 'Микрофон',
+          reason: 'Чтобы гость слышал вас после ответа',
+          passed: 'Разрешён',
+          failed: 'Гости вас не услышат',
+          fix: 'Разрешить микрофон',
+        },
+        connection: {
+          title: 'Соединение',
+          passed: 'Связь с провайдером есть',
+          failed: 'Проверьте Wi-Fi или мобильный интернет',
+          fix: 'Подключиться снова',
+        },
+      },
+      foregroundOnlyNote:
+        'На iPhone звонки приходят, только пока «Калитка» открыта. Пропущенные сохраняются в «Событиях» вместе с видео.',
+      testMessage: 'Зазвонит только этот телефон. Дверь не откроется, в «Событиях» ничего не появится.',
+      testNeedsIntercom: 'Проверочный звонок станет доступен, когда по вашему адресу появится домофон.',
+      testOffline: 'Для проверочного звонка нужен интернет',
+      ringNow: 'Позвонить сейчас',
+      ringLocked: 'С блокировкой экрана',
+      countdown: 'Заблокируйте телефон. Он зазвонит через {{seconds}}\u00A0с.',
+      homeWarning: 'Звонки домофона могут не приходить на этот телефон.',
+      homeAction: 'Исправить',
+      permissionTitle: 'Не пропустите гостя',
+      permissionMessage: 'Телефон попросит эти разрешения.',
+      permissionConfirm: 'Продолжить',
+      permissionDismiss: 'Не сейчас',
+    },
+    push: {
+      channels: {
+        calls: 'Звонки в домофон',
+        messages: 'Пропущенные звонки и сообщения',
+        connection: 'Связь с домофоном',
+      },
+      waiting: { title: 'Ждём звонков в домофон', body: '«Калитка» работает в фоне, чтобы телефон зазвонил.' },
+      talking: { title: 'Идёт разговор по домофону', body: 'Нажмите, чтобы вернуться к звонку.' },
+      titles: {
+        missed_call: 'Пропущенный звонок в домофон',
+        agent_reply: 'Ответ поддержки',
+        order_updated: 'Заявка обновлена',
+        payment_succeeded: 'Платёж выполнен',
+        payment_failed: 'Платёж не прошёл',
+        payment_refunded: 'Платёж возвращён',
+      },
+      defaultTitle: 'Новое сообщение',
+      doorNotOpened: 'Не удалось открыть дверь',
+    },
+  },
+);

@@ -1,0 +1,43 @@
+import { getButton, getText } from '../support/fixtures';
+import { failRequests, test } from '../support/screenshots';
+
+test('Call check on Android', async ({ page, context, t, flat, signIn, captureScreen }) => {
+  await signIn(flat.holderPhone);
+  await page.goto('/?disabled=notifications,fullScreen,battery');
+  await getButton(page, t('callCheck.permissionDismiss')).waitFor();
+  await captureScreen('call-check-permissions');
+  await getButton(page, t('callCheck.permissionDismiss')).click();
+  await captureScreen('call-check-home-warning');
+  await getText(page, t('callCheck.homeAction')).click();
+  await captureScreen('call-check-blocked');
+  for (const name of ['notifications', 'fullScreen', 'battery'] as const) {
+    await getButton(page, t(`callCheck.checks.${name}.fix`)).click();
+  }
+  await getText(page, t('callCheck.readiness.ready.title')).scrollIntoViewIfNeeded();
+  await captureScreen('call-check-ready');
+  await getButton(page, t('callCheck.ringLocked')).click();
+  await captureScreen('call-check-countdown');
+  await getButton(page, t('call.decline')).waitFor();
+  await captureScreen('call-check-test-call');
+  await getButton(page, t('call.decline')).click();
+  await context.setOffline(true);
+  await getText(page, t('callCheck.readiness.disconnected.message')).scrollIntoViewIfNeeded();
+  await captureScreen('call-check-offline');
+});
+
+test('Call check on iOS', async ({ page, t, flat, signIn, captureScreen }) => {
+  async function openCallCheck() {
+    await page.goto('/?platform=ios');
+    await page.getByRole('tab', { name: t('tabs.Profile') }).click();
+    await getText(page, t('callCheck.readiness.foregroundOnly.badge')).click();
+  }
+
+  await failRequests(page, '/intercoms');
+  await signIn(flat.holderPhone);
+  await openCallCheck();
+  await getText(page, t('common.retry')).scrollIntoViewIfNeeded();
+  await captureScreen('call-check-error');
+  await page.unrouteAll();
+  await openCallCheck();
+  await captureScreen('call-check-ios');
+});

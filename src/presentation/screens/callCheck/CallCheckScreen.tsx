@@ -1,0 +1,87 @@
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { requestCallSetting, type CallSettingName } from '../../../infrastructure/services/callCheck.service';
+import { AppText } from '../../components/AppText';
+import { Banner } from '../../components/Banner';
+import { Card, ListCard } from '../../components/Card';
+import { IconDisc, type IconName } from '../../components/Icon';
+import { QueryBoundary } from '../../components/QueryBoundary';
+import { ScreenLayout } from '../../components/ScreenLayout';
+import { ScreenScroll } from '../../components/ScreenScroll';
+import { ListSkeleton } from '../../components/Skeleton';
+import { SPACE } from '../../constants/layout';
+import { useRuntime } from '../../providers/RuntimeContext';
+import { CheckRow } from './CheckRow';
+import { TestCallCard } from './TestCallCard';
+import {
+  READINESS_TONES,
+  useCallReadiness,
+  useCallSettingsQuery,
+  useIsPushConnected,
+  type CallReadiness,
+} from './useCallReadiness';
+
+const READINESS_ICONS: Record<CallReadiness, IconName> = {
+  blocked: 'bell-off-outline',
+  disconnected: 'cloud-off-outline',
+  incomplete: 'phone-alert-outline',
+  foregroundOnly: 'phone-ring-outline',
+  ready: 'phone-ring-outline',
+};
+
+export function CallCheckScreen() {
+  const { t } = useTranslation();
+  const { adapters, realtime } = useRuntime();
+  const settingsQuery = useCallSettingsQuery();
+  const readiness = useCallReadiness();
+  const isConnected = useIsPushConnected();
+  const request = useMutation({
+    mutationFn: (name: CallSettingName) => requestCallSetting(adapters, name),
+    onSettled: () => settingsQuery.refetch(),
+  });
+
+  return (
+    <ScreenLayout title={t('callCheck.title')}>
+      <QueryBoundary query={settingsQuery} skeleton={<ListSkeleton rowCount={5} />}>
+        {settings => (
+          <ScreenScroll onRefresh={settingsQuery.refetch}>
+            {readiness && <ReadinessCard readiness={readiness} />}
+            {!adapters.push.ringSettings.canRingInBackground && (
+              <Banner icon="information-outline" message={t('callCheck.foregroundOnlyNote')} />
+            )}
+            <ListCard>
+              {settings.map(({ name, isEnabled }) => (
+                <CheckRow key={name} name={name} isPassed={isEnabled} onFix={() => request.mutate(name)} />
+              ))}
+              <CheckRow name="connection" isPassed={isConnected} onFix={() => realtime.checkConnection()} />
+            </ListCard>
+            <TestCallCard />
+          </ScreenScroll>
+        )}
+      </QueryBoundary>
+    </ScreenLayout>
+  );
+}
+
+function ReadinessCard({ readiness }: { readiness: CallReadiness }) {
+  const { t } = useTranslation();
+  return (
+    <Card style={styles.summary}>
+      <IconDisc name={READINESS_ICONS[readiness]} tone={READINESS_TONES[readiness]} size={56} />
+      <View style={styles.summaryText}>
+        <AppText role="heading" variant="heading">
+          {t(`callCheck.readiness.${readiness}.title`)}
+        </AppText>
+        <AppText variant="caption" color="secondary">
+          {t(`callCheck.readiness.${readiness}.message`)}
+        </AppText>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACE.lg },
+  summaryText: { flex: 1, gap: 2 },
+});

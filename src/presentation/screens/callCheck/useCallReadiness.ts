@@ -1,0 +1,47 @@
+import { useQuery } from '@tanstack/react-query';
+import { useStore } from 'zustand';
+import { createCallSettingsQuery, hasDisabledRingSetting } from '../../../infrastructure/services/callCheck.service';
+import type { Tone } from '../../constants/colors';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useRuntime } from '../../providers/RuntimeContext';
+
+/** `incomplete` rings, but lacks a permission. `foregroundOnly` is the best that an iPhone can do. */
+export type CallReadiness = 'blocked' | 'disconnected' | 'incomplete' | 'foregroundOnly' | 'ready';
+
+export const READINESS_TONES: Record<CallReadiness, Tone> = {
+  blocked: 'error',
+  disconnected: 'warning',
+  incomplete: 'warning',
+  foregroundOnly: 'primary',
+  ready: 'success',
+};
+
+export function useCallSettingsQuery() {
+  return useQuery(createCallSettingsQuery(useRuntime().adapters));
+}
+
+export function useIsPushConnected(): boolean {
+  const isConnected = useStore(useRuntime().realtime.store, state => state.isConnected);
+  return useIsOnline() && isConnected;
+}
+
+/** Returns the most serious finding, or null until the settings have been read. */
+export function useCallReadiness(): CallReadiness | null {
+  const { canRingInBackground } = useRuntime().adapters.push.ringSettings;
+  const settings = useCallSettingsQuery().data;
+  const isConnected = useIsPushConnected();
+
+  if (!settings) {
+    return null;
+  }
+  if (canRingInBackground && hasDisabledRingSetting(settings)) {
+    return 'blocked';
+  }
+  if (!isConnected) {
+    return 'disconnected';
+  }
+  if (settings.some(setting => !setting.isEnabled)) {
+    return 'incomplete';
+  }
+  return canRingInBackground ? 'ready' : 'foregroundOnly';
+}
