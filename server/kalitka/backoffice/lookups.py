@@ -1,15 +1,24 @@
 """Finds accounts and cities by the names that the operator's requests and files use."""
 
 from collections.abc import Iterable
+from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Text, any_, literal, select
+from sqlalchemy import ARRAY, ColumnElement, any_, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import InstrumentedAttribute
 
 from kalitka.accounts.identifiers import normalize_contract_no
 from kalitka.accounts.models import Account, City
 from kalitka.accounts.service import find_open_account
 from kalitka.errors import NotFoundError
+
+ValueT = TypeVar("ValueT")
+
+
+def matches_any(column: InstrumentedAttribute[ValueT], values: Iterable[ValueT]) -> ColumnElement[bool]:
+    """Compare with one bound array, because `IN` takes at most 32,767 parameters."""
+    return column == any_(literal(list(values), ARRAY(column.type)))
 
 
 async def get_open_account(session: AsyncSession, contract_no: str) -> Account:
@@ -24,7 +33,7 @@ async def find_open_account_ids(session: AsyncSession, contract_nos: Iterable[st
     keys = {contract_no: normalize_contract_no(contract_no) for contract_no in contract_nos}
     result = await session.execute(
         select(Account.contract_key, Account.id).where(
-            Account.contract_key == any_(literal(list(keys.values()), ARRAY(Text))), Account.closed_at.is_(None)
+            matches_any(Account.contract_key, keys.values()), Account.closed_at.is_(None)
         )
     )
     ids_by_key = {row.contract_key: row.id for row in result}

@@ -10,6 +10,7 @@ from kalitka.errors import ValidationFailedError
 from kalitka.schemas import ApiModel
 
 MAX_ERROR_COUNT = 50
+MAX_QUOTED_VALUE_LENGTH = 100
 
 
 class InvalidFileError(ValidationFailedError):
@@ -19,6 +20,13 @@ class InvalidFileError(ValidationFailedError):
 class ImportSummary(ApiModel):
     counts: dict[str, int]
     warnings: list[str]
+
+
+def redact_url(text: str) -> str:
+    """Cut `text` after its scheme if it may hold a password: it has a login or a query, or is an RTSP URL."""
+    scheme, separator, remainder = text.partition("://")
+    may_hold_password = scheme.lower().startswith("rtsp") or "@" in remainder or "?" in remainder
+    return f"{scheme}://…" if separator and may_hold_password else text
 
 
 @dataclass
@@ -33,7 +41,7 @@ class ImportJob:
 
     def add_cell_error(self, row_number: int, column: str, value: object, reason: str) -> None:
         """Record an invalid cell. Pass `value=None` for a cell that is empty or secret."""
-        value_text = "" if value is None else f", value {str(value)[:100]!r}"
+        value_text = "" if value is None else f", value {redact_url(str(value))[:MAX_QUOTED_VALUE_LENGTH]!r}"
         self.add_error(row_number, f"row {row_number}, column {column}{value_text}: {reason}")
 
     def add_row_error(self, row_number: int, reason: str) -> None:

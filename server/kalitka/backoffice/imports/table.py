@@ -63,14 +63,12 @@ def read_table(
             job.report_progress(row_number / line_count)
         if row_number <= layout.header_row_number or cells == layout.header_cells or is_comment(cells, layout):
             continue
-        if layout.header_cells and any(cells[len(layout.fields) :]):
-            job.add_row_error(row_number, f"has more cells than the header; quote values with {layout.delimiter!r}")
-        elif any("\x00" in cell for cell in cells):
-            job.add_row_error(row_number, "contains U+0000, which PostgreSQL cannot store")
-        else:
-            values = {field: cell for field, cell in zip(layout.fields, cells, strict=False) if field and cell}
-            if row := validate_row(job, row_type, row_number, values, context):
-                yield row
+        if reason := find_row_defect(cells, layout, row_type):
+            job.add_row_error(row_number, reason)
+            continue
+        values = {field: cell for field, cell in zip(layout.fields, cells, strict=False) if field and cell}
+        if row := validate_row(job, row_type, row_number, values, context):
+            yield row
 
 
 def split_into_batches(items: Iterable[ItemT], batch_size: int) -> Iterator[list[ItemT]]:
@@ -94,6 +92,17 @@ def split_rows(text: str, delimiter: str) -> Iterator[tuple[int, list[str]]]:
 def is_comment(cells: Sequence[str], layout: TableLayout) -> bool:
     # Below a header row, a row with several values is data even if its first value starts with "#".
     return cells[0].startswith("#") and not (layout.header_cells and any(cells[1:]))
+
+
+def find_row_defect(cells: Sequence[str], layout: TableLayout, row_type: type[TableRow]) -> str | None:
+    if any("\x00" in cell for cell in cells):
+        return "contains U+0000, which PostgreSQL cannot store"
+    if layout.header_cells and any(cells[len(layout.fields) :]):
+        return f"has more cells than the header; quote values that contain {layout.delimiter!r}"
+    # A missing cell could shift a password into a column whose errors quote their values.
+    if row_type.secret_columns and any(layout.header_cells[len(cells) :]):
+        return "has fewer cells than the header"
+    return None
 
 
 def normalize_title(title: str) -> str:
