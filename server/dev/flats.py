@@ -3,22 +3,31 @@
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
-from sqlalchemy import func, select
+from sqlalchemy import exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload
 
-from kalitka.accounts.identifiers import normalize_contract_no
 from kalitka.accounts.models import Account, Address, City, User
 from kalitka.accounts.service import add_member, get_or_create_user
-from kalitka.billing.subscriptions import ServiceCode, ServiceState, Subscription
+from kalitka.backoffice.lookups import get_open_account
+from kalitka.backoffice.provisioning.accounts import AccountDraft, save_accounts
+from kalitka.backoffice.provisioning.cities import save_city
+from kalitka.backoffice.provisioning.locations import FlatLocation
+from kalitka.backoffice.provisioning.models import PanelFlat
+from kalitka.backoffice.provisioning.panels import DialledFlat, insert_panel_flats
+from kalitka.billing.subscriptions import ServiceCode
+from kalitka.clock import SystemClock
 from kalitka.database import acquire_transaction_lock
+from kalitka.intercoms.access import ACTIVE_INTERCOMS_QUERY
 from kalitka.intercoms.models import Intercom, Panel
 from kalitka.schemas import ApiModel
 
 CITY_NAME = "Northport"
 CITY_TIME_ZONE = "Europe/Moscow"
+STREET = "Linden St"
 CONTRACT_AGE = timedelta(days=365)
 FIRST_GENERATED_FLAT_NUMBER = 100
-ACTIVE_SERVICES = (ServiceCode.INTERNET, ServiceCode.INTERCOM, ServiceCode.SOCKET, ServiceCode.PARKING)
+ACTIVE_SERVICES = frozenset({ServiceCode.INTERNET, ServiceCode.INTERCOM, ServiceCode.SOCKET, ServiceCode.PARKING})
 
 
 class FlatLogins(ApiModel):
@@ -43,11 +52,7 @@ class Flat:
 
 async def get_or_create_city(session: AsyncSession) -> City:
     city = await session.scalar(select(City).where(City.name == CITY_NAME))
-    if city is None:
-        city = City(name=CITY_NAME, time_zone=CITY_TIME_ZONE, parking_enabled=True)
-        session.add(city)
-        await session.flush()
-    return city
+    return city or await save_city(session, CITY_NAME, CITY_TIME_ZONE, SystemClock().now(), parking_enabled=True)
 
 
 async def generate_logins(session: AsyncSession) -> FlatLogins:
@@ -63,25 +68,22 @@ async def generate_logins(session: AsyncSession) -> FlatLogins:
 
 
 async def create_flat(session: AsyncSession, logins: FlatLogins, now: datetime) -> Flat:
-    """Create the flat and link it to every existing panel."""
+    """Create the flat and link it to every panel, except those that were imported for another street."""
     started_at = now - CONTRACT_AGE
-    account = Account(
-        contract_no=logins.contract_no,
-        contract_key=normalize_contract_no(logins.contract_no),
-        holder_phone=logins.holder_phone,
-        holder_name="Anna Sokolova",
-        started_at=started_at,
-    )
     city = await get_or_create_city(session)
-    panels = (await session.scalars(select(Panel).order_by(Panel.name))).all()
-    address = Address(account=account, city=city, street="Linden St", building="12", flat=logins.flat_number)
-    intercoms = [Intercom(address=address, panel=panel, dial_number=logins.flat_number) for panel in panels]
-    session.add_all([address, *intercoms])
-    await session.flush()
-    session.add_all(
-        Subscription(account_id=account.id, code=code, state=ServiceState.ACTIVE, changed_at=started_at)
-        for code in ACTIVE_SERVICES
+    location = FlatLocation(city.id, STREET, "12", logins.flat_number)
+    serves_other_street = exists().where(PanelFlat.panel_id == Panel.id, PanelFlat.street != STREET)
+    for panel_id in await session.scalars(select(Panel.id).where(~serves_other_street)):
+        await insert_panel_flats(session, panel_id, [DialledFlat(location, logins.flat_number)])
+    draft = AccountDraft(
+        logins.contract_no, logins.holder_phone, "Anna Sokolova", started_at, [location], ACTIVE_SERVICES
     )
+    await save_accounts(session, [draft], started_at)
+
+    account = await get_open_account(session, logins.contract_no)
+    address_query = select(Address).options(joinedload(Address.account), joinedload(Address.city))
+    address = (await session.scalars(address_query.where(Address.account_id == account.id))).one()
+    intercoms = list(await session.scalars(ACTIVE_INTERCOMS_QUERY.where(Account.id == account.id).order_by(Panel.name)))
 
     holder = await get_or_create_user(session, logins.holder_phone, started_at)
     member = await get_or_create_user(session, logins.member_phone, now)

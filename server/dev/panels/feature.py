@@ -2,38 +2,38 @@ import asyncio
 
 from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import joinedload
 
 from dev.environment import LOOPBACK_ADDRESS, MEDIA_NODE_NAME
 from dev.feature import DevContext, DevFeature
 from dev.panels.event_seed import seed_visits
 from dev.panels.router import control_router, relay_router
 from dev.panels.simulator import PANEL_DEFINITIONS, PANEL_PASSWORD, PANEL_USERNAME
+from kalitka.backoffice.provisioning.panels import save_media_node, save_panel
+from kalitka.backoffice.provisioning.schemas import SavePanelRequest
 from kalitka.intercoms.models import Panel, PanelVendor, RelayAuthScheme
-from kalitka.media.models import Camera, CameraStatus, MediaNode
-from kalitka.media.sip.digest import hash_sip_password
+from kalitka.media.models import Camera, CameraStatus
 
 POLL_INTERVAL_SECONDS = 0.2
 
 
 async def seed_panels(session: AsyncSession, context: DevContext) -> None:
     environment = context.environment
-    await session.merge(MediaNode(name=MEDIA_NODE_NAME, public_url=environment.media_url))
+    await save_media_node(session, MEDIA_NODE_NAME, environment.media_url)
     for definition in PANEL_DEFINITIONS:
-        panel = await session.get(Panel, definition.id, options=[joinedload(Panel.camera)]) or Panel(
-            id=definition.id,
+        request = SavePanelRequest(
             name=definition.name,
             vendor=PanelVendor.BEWARD,
-            camera=Camera(media_node_name=MEDIA_NODE_NAME, archive_days=7),
-            relay_auth_scheme=RelayAuthScheme.BASIC,
+            media_node=MEDIA_NODE_NAME,
+            rtsp_url=f"rtsp://{LOOPBACK_ADDRESS}:{environment.get_port(definition.base_rtsp_port)}/av0_0",
+            relay_url=f"{environment.api_url}/simulators/panels/{definition.id}",
+            relay_auth=RelayAuthScheme.BASIC,
             relay_username=PANEL_USERNAME,
             relay_password=PANEL_PASSWORD,
-            sip_password_hash=hash_sip_password(definition.id, PANEL_PASSWORD),
+            sip_password=PANEL_PASSWORD,
         )
-        panel.relay_url = f"{environment.api_url}/simulators/panels/{definition.id}"
-        panel.camera.rtsp_url = f"rtsp://{LOOPBACK_ADDRESS}:{environment.get_port(definition.base_rtsp_port)}/av0_0"
+        panel = await save_panel(session, definition.id, request)
+        # `wait_for_cameras` must not see the status from the previous run.
         panel.camera.status = CameraStatus.OFFLINE
-        session.add(panel)
 
 
 async def wait_for_cameras(context: DevContext) -> None:
