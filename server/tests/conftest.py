@@ -23,7 +23,7 @@ from kalitka.tokens import hash_random_token
 from tests.support.fakes import FakeClock, FakeDoorRelay
 from tests.support.panels import add_panel
 
-pytest_plugins = ["tests.support.media", "tests.support.realtime"]
+pytest_plugins = ["tests.support.calls", "tests.support.media", "tests.support.realtime"]
 
 SECRET_KEY = "test-secret-key-of-32-characters"
 

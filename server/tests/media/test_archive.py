@@ -2,14 +2,13 @@ from datetime import timedelta
 from io import BytesIO
 from urllib.parse import urljoin
 
-import av
 import pytest
 from PIL import Image
 from sqlalchemy import delete, update
 
 from kalitka.accounts.models import Account, Membership
 from kalitka.clock import to_epoch_ms
-from tests.support.media import get_test_video
+from tests.support.media import count_video_frames, get_test_video
 
 
 @pytest.fixture
@@ -48,11 +47,6 @@ def export_clip(get_day, media_client, footage_start):
         return await media_client.get((await get_day()).json()["clipUrl"], params=period)
 
     return export_clip
-
-
-def count_video_frames(mp4_data):
-    with av.open(BytesIO(mp4_data)) as container:
-        return len(list(container.decode(video=0)))
 
 
 async def test_day_lists_ranges_around_a_gap(footage, get_day):

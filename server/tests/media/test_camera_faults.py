@@ -17,6 +17,12 @@ def clock():
     return SystemClock()
 
 
+def measure_audio_peak(segment):
+    data = segment.continuous_range.init_section + b"".join(part.data for part in segment.parts)
+    with av.open(BytesIO(data)) as container:
+        return max(max(array("f", bytes(frame.planes[0]))[: frame.samples]) for frame in container.decode(audio=0))
+
+
 def has_discontinuity(camera_stream):
     return any(segment.discontinuity_number for segment in camera_stream.live_buffer.segments)
 
@@ -54,11 +60,7 @@ async def test_g711_audio_is_audible_as_aac(camera, camera_stream):
 
     segment = await wait_for_new_segment(camera_stream)
 
-    with av.open(
-        BytesIO(segment.continuous_range.init_section + b"".join(part.data for part in segment.parts))
-    ) as container:
-        peak = max(max(array("f", bytes(frame.planes[0]))[: frame.samples]) for frame in container.decode(audio=0))
-    assert peak == pytest.approx(3000 / 32768, rel=0.3)
+    assert measure_audio_peak(segment) == pytest.approx(3000 / 32768, rel=0.3)
 
 
 async def test_camera_status_is_stored(camera_stream, execute_statement):
@@ -66,3 +68,14 @@ async def test_camera_status_is_stored(camera_stream, execute_statement):
         return (await execute_statement(select(Camera.status))).scalar_one() is CameraStatus.ONLINE
 
     assert await wait_until(is_stored_as_online)
+
+
+async def test_camera_without_an_audio_track_gets_a_silent_one(camera, node, panel):
+    camera.audio = None
+    camera.is_offline = lambda: True
+    stream = await wait_until(lambda: node.cameras.streams.get(panel.camera_id))
+    await wait_until(lambda: not stream.is_online)
+
+    camera.is_offline = lambda: False
+
+    assert measure_audio_peak(await wait_for_new_segment(stream)) == 0

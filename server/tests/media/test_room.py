@@ -1,34 +1,9 @@
 import asyncio
-from contextlib import AsyncExitStack
 from types import SimpleNamespace
 from unittest.mock import AsyncMock
 
-import pytest
-from aiortc import AudioStreamTrack, RTCBundlePolicy, RTCConfiguration, RTCPeerConnection, RTCSessionDescription
-
 from kalitka.media.room import aiortc_hooks
 from tests.support.servers import wait_until
-
-
-@pytest.fixture
-async def join_room(media_client):
-    """Join as the app does, and return the response and the received tracks."""
-    async with AsyncExitStack() as stack:
-
-        async def join_room(room_token):
-            phone = RTCPeerConnection(RTCConfiguration(iceServers=[], bundlePolicy=RTCBundlePolicy.MAX_BUNDLE))
-            stack.push_async_callback(phone.close)
-            audio = phone.addTransceiver(AudioStreamTrack(), "sendrecv")
-            video = phone.addTransceiver("video", "recvonly")
-            await phone.setLocalDescription(await phone.createOffer())
-            response = await media_client.post(
-                "/rooms/join", json={"roomToken": room_token, "sdp": phone.localDescription.sdp}
-            )
-            if response.is_success:
-                await phone.setRemoteDescription(RTCSessionDescription(response.json()["sdp"], "answer"))
-            return SimpleNamespace(response=response, audio=audio.receiver, video=video.receiver)
-
-        yield join_room
 
 
 async def receive_frame(receiver):

@@ -2,8 +2,10 @@
 
 import socket
 from functools import cache
+from io import BytesIO
 from urllib.parse import urlsplit
 
+import av
 import httpx
 import pytest
 
@@ -26,6 +28,11 @@ from tests.support.servers import wait_until
 def get_test_video(width=320, height=180):
     loop_format = LoopFormat(width, height, frame_rate=10, keyframe_interval_seconds=1, duration_seconds=1)
     return encode_loop(draw_courtyard, loop_format)
+
+
+def count_video_frames(mp4_data):
+    with av.open(BytesIO(mp4_data)) as container:
+        return len(list(container.decode(video=0)))
 
 
 def package_frames(frames, read_audio_samples=lambda: b""):

@@ -2,6 +2,7 @@ import asyncio
 import inspect
 from contextlib import asynccontextmanager
 
+import psutil
 import uvicorn
 
 from dev.ports import find_free_port
@@ -32,3 +33,12 @@ async def serve_on_loopback(app):
     finally:
         server.should_exit = True
         await task
+
+
+async def wait_for_port(port):
+    """Wait for a TCP listener without connecting, which some programs would count as a client."""
+    await wait_until(
+        lambda: any(
+            item.laddr.port == port and item.status == psutil.CONN_LISTEN for item in psutil.net_connections("tcp")
+        )
+    )
