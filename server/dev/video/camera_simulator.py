@@ -22,7 +22,7 @@ MAX_PAYLOAD_BYTES = 1400
 FU_A_NAL_TYPE, FU_START_BIT, FU_END_BIT = 28, 0x80, 0x40
 VIDEO_SDP = (
     "v=0\r\no=- 0 0 IN IP4 127.0.0.1\r\ns=Camera\r\nc=IN IP4 127.0.0.1\r\nt=0 0\r\n"
-    "m=video 0 RTP/AVP 96\r\na=rtpmap:96 {codec}/90000\r\na=fmtp:96 packetization-mode=1\r\na=control:video\r\n"
+    "m=video 0 RTP/AVP 96\r\na=rtpmap:96 H264/90000\r\na=fmtp:96 packetization-mode=1\r\na=control:video\r\n"
 )
 AUDIO_SDP = "m=audio 0 RTP/AVP 8\r\na=rtpmap:8 PCMA/8000\r\na=control:audio\r\n"
 
@@ -36,7 +36,8 @@ class CameraSimulator:
         self.is_offline = is_offline
         self.is_stalled = False
         self.timestamp_offset_seconds = 0
-        self.declared_codec = "H264"
+        # When the latest connection got its first frame, in epoch seconds.
+        self.stream_start_timestamp = 0.0
 
     async def serve(self, port: int) -> None:
         async with TaskSet() as tasks:
@@ -60,7 +61,7 @@ class CameraSimulator:
         headers = HeaderParser().parsestr(header_text)
         lines, body = ["RTSP/1.0 200 OK", f"CSeq: {headers['CSeq']}", "Session: 1;timeout=86400"], ""
         if method == "DESCRIBE":
-            body = VIDEO_SDP.format(codec=self.declared_codec) + (AUDIO_SDP if self.audio else "")
+            body = VIDEO_SDP + (AUDIO_SDP if self.audio else "")
             lines += [f"Content-Base: {url}/", "Content-Type: application/sdp", f"Content-Length: {len(body)}"]
         elif method == "SETUP":
             lines.append(f"Transport: {headers['Transport']}")
@@ -71,6 +72,7 @@ class CameraSimulator:
         video_channel = InterleavedChannel(VIDEO_CHANNEL, H264_PAYLOAD_TYPE)
         audio_channel = InterleavedChannel(AUDIO_CHANNEL, PCMA_PAYLOAD_TYPE)
         start_time, video, loop_start_index = time.monotonic(), self.video, 0
+        self.stream_start_timestamp = time.time()
         for index in count():
             await asyncio.sleep(start_time + index / video.frame_rate - time.monotonic())
             if self.is_offline() or writer.is_closing():
