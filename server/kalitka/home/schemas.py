@@ -1,6 +1,8 @@
 from kalitka.accounts.schemas import AccountResponse, AddressResponse
 from kalitka.intercoms.schemas import IntercomEventResponse, IntercomResponse
+from kalitka.internet.schemas import InternetStateResponse, NetworkSummary
 from kalitka.schemas import ApiModel
+from kalitka.sockets.schemas import SocketSummary
 
 
 class HomeResponse(ApiModel):
@@ -10,5 +12,8 @@ class HomeResponse(ApiModel):
     addresses: list[AddressResponse] = []
     intercoms: list[IntercomResponse] = []
     recent_events: list[IntercomEventResponse] = []
+    network: NetworkSummary | None = None
+    internet: InternetStateResponse | None = None
+    sockets: SocketSummary | None = None
     payments_enabled: bool = False
     parking_enabled: bool = False

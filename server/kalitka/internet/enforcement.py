@@ -38,15 +38,17 @@ async def lock_controls(session: AsyncSession, account_ids: Collection[UUID]) ->
     return controls.all()
 
 
-async def enforce_internet_state(session: AsyncSession, account_ids: Collection[UUID], now: datetime) -> None:
-    """Recompute and enforce the state of `account_ids`.
+async def enforce_internet_state(
+    session: AsyncSession, account_ids: Collection[UUID], now: datetime
+) -> dict[UUID, InternetState]:
+    """Recompute, enforce and return the state of `account_ids`.
 
     Call it in the transaction that changes their debt, services, addresses or contract. The caller commits.
     """
     controls = await lock_controls(session, account_ids)
     # A separate statement, so that it sees whatever was committed while the locks were awaited.
     rows = await session.execute(select_state_inputs().where(is_any_of(Account.id, account_ids)))
-    states = {row[0].account_id: compute_internet_state(StateInputs(*row), now) for row in rows}
+    states = {row.InternetControl.account_id: compute_internet_state(StateInputs.from_row(row), now) for row in rows}
     changed_account_ids, toggled_account_ids = [], []
     for control in controls:
         state = states[control.account_id]
@@ -62,6 +64,7 @@ async def enforce_internet_state(session: AsyncSession, account_ids: Collection[
         await queue_disconnects(session, toggled_account_ids, now)
     if changed_account_ids:
         await publish_to_accounts(session, changed_account_ids, InternetChangedEvent())
+    return states
 
 
 async def queue_disconnects(session: AsyncSession, account_ids: Collection[UUID], now: datetime) -> None:

@@ -73,6 +73,8 @@ class Line(Base):
     # Reported by the operator's monitoring.
     reported_state: Mapped[LineState] = mapped_column(server_default=LineState.UP.value)
     router_state: Mapped[RouterState] = mapped_column(server_default=RouterState.UNKNOWN.value)
+    # When the router answered the latest check, if it did.
+    router_answered_at: Mapped[datetime | None]
 
 
 class PendingDisconnect(Base):

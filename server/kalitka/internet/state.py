@@ -2,10 +2,11 @@
 
 from dataclasses import dataclass, replace
 from datetime import datetime
+from typing import Any, Self
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import Select, func, select
+from sqlalchemy import Row, Select, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kalitka.accounts.models import Account, Address, City
@@ -33,6 +34,14 @@ class StateInputs:
     has_internet_service: bool
     has_overdue_debt: bool
 
+    @classmethod
+    def from_row(cls, row: Row[*tuple[Any, ...]]) -> Self:
+        return cls(row.InternetControl, row.time_zone, row.has_internet_service, row.has_overdue_debt)
+
+    @property
+    def weekly_blocks(self) -> list[WeeklyBlock]:
+        return [WeeklyBlock(*pair) for pair in self.control.weekly_blocks] if self.control else []
+
 
 def select_state_inputs() -> Select[InternetControl, str, bool, bool]:
     """Select the fields of `StateInputs` for each account."""
@@ -46,34 +55,34 @@ def select_state_inputs() -> Select[InternetControl, str, bool, bool]:
     )
     return select(
         InternetControl,
-        func.coalesce(first_address_time_zone, "UTC"),
-        Account.closed_at.is_(None) & has_service(Account.id, ServiceCode.INTERNET),
+        func.coalesce(first_address_time_zone, "UTC").label("time_zone"),
+        (Account.closed_at.is_(None) & has_service(Account.id, ServiceCode.INTERNET)).label("has_internet_service"),
         Account.has_overdue_debt,
     ).outerjoin_from(Account, InternetControl)
 
 
-def compute_schedule_state(control: InternetControl, time_zone: ZoneInfo, now: datetime) -> InternetState:
-    blocks = [WeeklyBlock(*pair) for pair in control.weekly_blocks]
+def compute_schedule_state(
+    blocks: list[WeeklyBlock], time_zone: ZoneInfo, override_until: datetime | None, now: datetime
+) -> InternetState:
     occurrence = find_next_occurrence(blocks, time_zone, now)
     if occurrence is None:
         return InternetState(BlockReason.NONE)
     if now < occurrence.starts_at:
         return InternetState(BlockReason.NONE, next_transition_at=occurrence.starts_at)
-    if control.override_until is None or control.override_until <= now:
-        return InternetState(BlockReason.SCHEDULE, None, None if blocks == [WHOLE_WEEK] else occurrence.ends_at)
+    if override_until is None or override_until <= now:
+        ends_at = None if blocks == [WHOLE_WEEK] else occurrence.ends_at
+        return InternetState(BlockReason.SCHEDULE, next_transition_at=ends_at)
     # A rule edited after "Turn on now" may end before or after the override does.
-    override_until = min(control.override_until, occurrence.ends_at)
+    override_until = min(override_until, occurrence.ends_at)
     following = find_next_occurrence(blocks, time_zone, override_until)
-    return InternetState(
-        BlockReason.NONE, override_until, max(following.starts_at, override_until) if following else None
-    )
+    blocks_again_at = max(following.starts_at, override_until) if following else None
+    return InternetState(BlockReason.NONE, override_until, blocks_again_at)
 
 
 def compute_internet_state(inputs: StateInputs, now: datetime) -> InternetState:
     control = inputs.control
-    state = (
-        compute_schedule_state(control, ZoneInfo(inputs.time_zone), now) if control else InternetState(BlockReason.NONE)
-    )
+    override_until = control.override_until if control else None
+    state = compute_schedule_state(inputs.weekly_blocks, ZoneInfo(inputs.time_zone), override_until, now)
     if not inputs.has_internet_service:
         return replace(state, reason=BlockReason.NO_SERVICE)
     if inputs.has_overdue_debt:
@@ -85,7 +94,7 @@ def compute_internet_state(inputs: StateInputs, now: datetime) -> InternetState:
 
 async def load_state_inputs(session: AsyncSession, account_id: UUID) -> StateInputs:
     result = await session.execute(select_state_inputs().where(Account.id == account_id))
-    return StateInputs(*result.one())
+    return StateInputs.from_row(result.one())
 
 
 async def get_internet_state(session: AsyncSession, account_id: UUID, now: datetime) -> InternetState:

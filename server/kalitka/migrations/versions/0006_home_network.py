@@ -52,6 +52,7 @@ def upgrade() -> None:
             server_default="unknown",
             nullable=False,
         ),
+        sa.Column("router_answered_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(["account_id"], ["accounts.id"], name=op.f("fk_lines_account_id"), ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("account_id", name=op.f("pk_lines")),
         sa.UniqueConstraint("radius_username", name=op.f("uq_lines_radius_username")),
