@@ -5,6 +5,15 @@ export function createHomeQuery(api: ApiClient) {
   return queryOptions({
     queryKey: ['home'],
     queryFn: () => api.request('get', '/home'),
-    meta: { refetchOn: ['events_changed', 'intercoms_changed', 'billing_changed'] },
+    meta: {
+      refetchOn: [
+        'events_changed',
+        'intercoms_changed',
+        'billing_changed',
+        'internet_changed',
+        'network_changed',
+        'sockets_changed',
+      ],
+    },
   });
 }

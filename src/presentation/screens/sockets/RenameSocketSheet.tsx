@@ -1,0 +1,63 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { SocketResponse } from '../../../domain/api';
+import { renameSocket } from '../../../infrastructure/services/sockets.service';
+import { BottomSheet, type SheetProps } from '../../components/BottomSheet';
+import { Button } from '../../components/Button';
+import { TextField } from '../../components/TextField';
+import { describeError } from '../../i18n';
+import { useRuntime } from '../../providers/RuntimeContext';
+
+const MAX_NAME_LENGTH = 40;
+
+export function RenameSocketSheet({ socket, ...sheetProps }: SheetProps & { socket: SocketResponse }) {
+  const { t } = useTranslation();
+  return (
+    <BottomSheet title={t('sockets.rename')} {...sheetProps}>
+      <SocketNameForm socket={socket} onSaved={sheetProps.onClose} />
+    </BottomSheet>
+  );
+}
+
+function SocketNameForm({ socket, onSaved }: { socket: SocketResponse; onSaved(): void }) {
+  const { t } = useTranslation();
+  const { api, queryClient } = useRuntime();
+  const [name, setName] = useState(socket.name);
+  const [error, setError] = useState<string>();
+  const renameMutation = useMutation({
+    mutationFn: () => renameSocket(api, queryClient, socket.id, name),
+    onSuccess: onSaved,
+    onError: cause => setError(describeError(cause)),
+  });
+
+  function changeName(text: string) {
+    setName(text);
+    setError(undefined);
+  }
+
+  function submitName() {
+    if (name.trim()) {
+      renameMutation.mutate();
+    } else {
+      setError(t('sockets.nameMissing'));
+    }
+  }
+
+  return (
+    <>
+      <TextField
+        label={t('sockets.name')}
+        value={name}
+        error={error}
+        maxLength={MAX_NAME_LENGTH}
+        autoFocus
+        selectTextOnFocus
+        returnKeyType="done"
+        onChangeText={changeName}
+        onSubmitEditing={submitName}
+      />
+      <Button label={t('common.save')} isPending={renameMutation.isPending} onPress={submitName} />
+    </>
+  );
+}
