@@ -47,6 +47,8 @@ class DocumentPdf(FPDF):
         super().__init__(format="A4")
         self.set_margin(MARGIN_MM)
         self.c_margin = 0
+        # By default, fpdf2 replaces "{nb}" in any text with the page count.
+        self.alias_nb_pages("")
         self.add_font("Onest", "", STATIC_DIRECTORY / "Onest-Regular.ttf")
         self.add_font("Onest", "B", STATIC_DIRECTORY / "Onest-SemiBold.ttf")
 
