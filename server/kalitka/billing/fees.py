@@ -10,7 +10,8 @@ from sqlalchemy import Select, and_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kalitka.accounts.models import Account
-from kalitka.billing.ledger import LedgerEntry, is_account_in, lock_accounts, post_entries
+from kalitka.backoffice.lookups import matches_any
+from kalitka.billing.ledger import LedgerEntry, lock_accounts, post_entries
 from kalitka.billing.models import LineType, Tariff
 from kalitka.billing.periods import ACCOUNT_TIME_ZONE, add_months, get_month
 from kalitka.billing.subscriptions import ServiceState, Subscription
@@ -23,7 +24,7 @@ def select_subscriptions(account_ids: Collection[UUID]) -> Select[Subscription, 
         select(Subscription, Tariff, Account.closed_at)
         .join_from(Account, Subscription)
         .outerjoin(Tariff, and_(Tariff.code == Subscription.code, IS_ACCOUNT_TARIFF))
-        .where(is_account_in(account_ids))
+        .where(matches_any(Account.id, account_ids))
     )
 
 

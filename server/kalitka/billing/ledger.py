@@ -9,11 +9,12 @@ from dataclasses import dataclass
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, false, func, literal, select, update
+from sqlalchemy import false, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kalitka.accounts.models import Account
+from kalitka.backoffice.lookups import matches_any
 from kalitka.billing.events import BillingChangedEvent
 from kalitka.billing.models import LineType, StatementLine
 from kalitka.billing.periods import get_due_date, to_account_date
@@ -82,16 +83,11 @@ def build_line_values(entry: LedgerEntry, today: dt.date, now: dt.datetime) -> d
     return {**vars(entry), "date": entry.date or today, "due_date": due_date, "created_at": now}
 
 
-def is_account_in(account_ids: Collection[UUID]) -> ColumnElement[bool]:
-    # One array parameter, because `IN` is limited to 32,767 values.
-    return Account.id == any_(literal(list(account_ids), ARRAY(Uuid)))
-
-
 async def lock_accounts(session: AsyncSession, account_ids: Collection[UUID], now: dt.datetime) -> dict[UUID, dt.date]:
     """Serialize billing changes of the accounts until the transaction ends. Return each account's local date."""
     rows = await session.execute(
         select(Account.id, to_account_date(now))
-        .where(is_account_in(account_ids))
+        .where(matches_any(Account.id, account_ids))
         .order_by(Account.id)
         .with_for_update(of=Account, key_share=True)
     )
@@ -119,7 +115,9 @@ async def update_balances(session: AsyncSession, account_ids: Collection[UUID]) 
         .scalar_subquery()
     )
     await session.execute(
-        update(Account).where(is_account_in(account_ids)).values(balance=balance, due_date=oldest_unpaid_due_date),
+        update(Account)
+        .where(matches_any(Account.id, account_ids))
+        .values(balance=balance, due_date=oldest_unpaid_due_date),
         execution_options={"synchronize_session": False},
     )
 
@@ -130,7 +128,7 @@ async def update_overdue_flags(session: AsyncSession, account_ids: Collection[UU
     changed_ids = list(
         await session.scalars(
             update(Account)
-            .where(is_account_in(account_ids), Account.has_overdue_debt != is_overdue)
+            .where(matches_any(Account.id, account_ids), Account.has_overdue_debt != is_overdue)
             .values(has_overdue_debt=~Account.has_overdue_debt)
             .returning(Account.id),
             execution_options={"synchronize_session": False},

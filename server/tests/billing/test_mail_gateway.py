@@ -1,8 +1,14 @@
+import ssl
+from datetime import UTC, datetime, timedelta
 from email import message_from_bytes, policy
+from ipaddress import ip_address
 
 import pytest
 from aiosmtpd.controller import Controller
 from aiosmtpd.smtp import AuthResult
+from cryptography import x509
+from cryptography.hazmat.primitives.asymmetric.ed25519 import Ed25519PrivateKey
+from cryptography.hazmat.primitives.serialization import Encoding, NoEncryption, PrivateFormat
 
 from dev.ports import find_free_port
 from kalitka.gateways.mail import (
@@ -53,6 +59,26 @@ def relay():
 
 
 @pytest.fixture
+def certificate_path(relay, tmp_path):
+    """Make the relay offer STARTTLS with a self-signed certificate."""
+    key = Ed25519PrivateKey.generate()
+    name = x509.Name.from_rfc4514_string("CN=relay")
+    now = datetime.now(UTC)
+    certificate = (
+        x509.CertificateBuilder(name, name, key.public_key(), 1, now - timedelta(days=1), now + timedelta(days=1))
+        .add_extension(x509.SubjectAlternativeName([x509.IPAddress(ip_address("127.0.0.1"))]), critical=False)
+        .sign(key, None)
+    )
+    path = tmp_path / "relay.pem"
+    key_pem = key.private_bytes(Encoding.PEM, PrivateFormat.PKCS8, NoEncryption())
+    path.write_bytes(key_pem + certificate.public_bytes(Encoding.PEM))
+    tls_context = ssl.create_default_context(ssl.Purpose.CLIENT_AUTH)
+    tls_context.load_cert_chain(path)
+    relay.SMTP_kwargs.update(tls_context=tls_context, require_starttls=True)
+    return path
+
+
+@pytest.fixture
 def create_gateway(relay):
     defaults = {"host": "127.0.0.1", "port": relay.port, "security": "none", "sender_address": "bills@example.com"}
     return lambda **fields: SmtpMailGateway(SmtpSettings(**defaults | fields))
@@ -87,6 +113,19 @@ async def test_correct_password_is_accepted(create_gateway, relay):
 async def test_wrong_password_fails(create_gateway):
     with pytest.raises(MailUnavailableError):
         await create_gateway(username="kalitka", password="wrong").send_mail(MAIL)
+
+
+async def test_mail_is_delivered_over_starttls(create_gateway, relay, certificate_path, monkeypatch):
+    monkeypatch.setenv("SSL_CERT_FILE", str(certificate_path))
+
+    await create_gateway(security="starttls").send_mail(MAIL)
+
+    assert len(relay.handler.messages) == 1
+
+
+async def test_untrusted_certificate_fails(create_gateway, certificate_path):
+    with pytest.raises(MailUnavailableError):
+        await create_gateway(security="starttls").send_mail(MAIL)
 
 
 async def test_starttls_does_not_fall_back_to_plain_text(create_gateway):

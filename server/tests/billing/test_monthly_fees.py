@@ -64,13 +64,11 @@ async def test_fees_charged_after_downtime_are_not_overdue(context, get_account,
     assert (await get_account()).due_date == date(2027, 4, 25)
 
 
-async def test_reopened_contract_is_not_charged_for_its_closed_months(
+async def test_closed_contract_is_charged_only_through_its_last_month(
     context, get_account, execute_statement, set_local_time
 ):
+    set_local_time("2027-02-15 12:00")
     await execute_statement(update(Account).values(closed_at=context.clock.now()))
-    set_local_time("2027-03-15 12:00")
-    await charge_monthly_fees(context)
-    await execute_statement(update(Account).values(closed_at=None))
     set_local_time("2027-04-01 00:00")
 
     await charge_monthly_fees(context)
