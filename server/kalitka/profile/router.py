@@ -30,6 +30,13 @@ async def update_profile(body: UpdateProfileRequest, resident: CurrentResident, 
     await session.commit()
 
 
+@router.delete("/me", status_code=204)
+async def delete_profile(resident: CurrentResident, session: DbSession, context: Context) -> None:
+    """Delete the app profile and sign out every device. A holder regains the contract at the next sign-in."""
+    await service.delete_user(session, context, resident.user.id)
+    await session.commit()
+
+
 @router.get("/me/notifications")
 async def get_notification_settings(resident: CurrentResident) -> NotificationSettingsResponse:
     """Return the settings of the calling device."""
