@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { createHomeQuery } from '../../../infrastructure/services/home.service';
+import { createReceivedInvitationsQuery } from '../../../infrastructure/services/household.service';
 import { IconButton } from '../../components/IconButton';
 import { NoContractState } from '../../components/NoContractState';
 import { QueryBoundary } from '../../components/QueryBoundary';
@@ -18,10 +19,13 @@ import { RecentVisitors } from './RecentVisitors';
 import { CallReadinessBanner } from '../callCheck/CallReadinessBanner';
 import { CityQuickLinks } from '../city/CityQuickLinks';
 import { HomeNetworkCards } from '../homeNetwork/HomeNetworkCards';
+import { ReceivedInvitationCard } from '../household/ReceivedInvitationCard';
 
 export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
   const { t } = useTranslation();
-  const homeQuery = useQuery({ ...createHomeQuery(useRuntime().api), refetchInterval: useSnapshotRefetchInterval() });
+  const { api } = useRuntime();
+  const homeQuery = useQuery({ ...createHomeQuery(api), refetchInterval: useSnapshotRefetchInterval() });
+  const invitationsQuery = useQuery(createReceivedInvitationsQuery(api));
   const address = homeQuery.data?.addresses[0];
   const showEvents = () => navigation.navigate('Intercom', { section: 'events' });
 
@@ -34,7 +38,10 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
     >
       <QueryBoundary query={homeQuery} skeleton={<HomeSkeleton />}>
         {home => (
-          <ScreenScroll onRefresh={homeQuery.refetch}>
+          <ScreenScroll onRefresh={() => Promise.all([homeQuery.refetch(), invitationsQuery.refetch()])}>
+            {invitationsQuery.data?.map(invitation => (
+              <ReceivedInvitationCard key={invitation.id} invitation={invitation} />
+            ))}
             {home.account && address ? (
               <>
                 {home.intercoms.length > 0 && <CallReadinessBanner />}

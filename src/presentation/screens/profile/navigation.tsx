@@ -1,13 +1,41 @@
-import { RootStack } from '../../navigation/navigators';
+import { RootStack, Tabs } from '../../navigation/navigators';
+import { GuestPassesScreen } from '../guestPasses/GuestPassesScreen';
+import { NewGuestPassScreen } from '../guestPasses/NewGuestPassScreen';
+import { HouseholdMemberScreen } from '../household/HouseholdMemberScreen';
+import { HouseholdScreen } from '../household/HouseholdScreen';
+import { AddressesScreen } from './AddressesScreen';
+import { AppearanceScreen } from './AppearanceScreen';
+import { DevicesScreen } from './DevicesScreen';
+import { NotificationSettingsScreen } from './NotificationSettingsScreen';
+import { PersonalDetailsScreen } from './PersonalDetailsScreen';
+import { ProfileScreen } from './ProfileScreen';
 
 export type ProfileRoutes = {
+  PersonalDetails: undefined;
+  Addresses: undefined;
   Household: undefined;
+  HouseholdMember: { userId: string };
   NotificationSettings: undefined;
+  Appearance: undefined;
+  Devices: undefined;
   GuestPasses: { intercomId: string };
+  NewGuestPass: { intercomId: string };
 };
 
-export const profileScreens = <RootStack.Group>{null}</RootStack.Group>;
+export const profileScreens = (
+  <RootStack.Group>
+    <RootStack.Screen name="PersonalDetails" component={PersonalDetailsScreen} />
+    <RootStack.Screen name="Addresses" component={AddressesScreen} />
+    <RootStack.Screen name="Household" component={HouseholdScreen} />
+    <RootStack.Screen name="HouseholdMember" component={HouseholdMemberScreen} />
+    <RootStack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
+    <RootStack.Screen name="Appearance" component={AppearanceScreen} />
+    <RootStack.Screen name="Devices" component={DevicesScreen} />
+    <RootStack.Screen name="GuestPasses" component={GuestPassesScreen} />
+    <RootStack.Screen name="NewGuestPass" component={NewGuestPassScreen} />
+  </RootStack.Group>
+);
 
 export function useProfileTab() {
-  return null;
+  return <Tabs.Screen name="Profile" component={ProfileScreen} />;
 }

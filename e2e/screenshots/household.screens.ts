@@ -1,0 +1,43 @@
+import { getButton, getText } from '../support/fixtures';
+import { getInviteePhone, invitePhone, openProfileItem } from '../support/profile';
+import { test } from '../support/screenshots';
+
+test('the household as its holder sees it', async ({ page, context, t, flat, signIn, captureScreen }) => {
+  await invitePhone(flat, getInviteePhone(flat));
+  await signIn(flat.holderPhone);
+  await openProfileItem(page, t, t('profile.menu.Household'));
+  await getText(page, t('household.sent.heading')).waitFor();
+  await captureScreen('household');
+  await context.setOffline(true);
+  await captureScreen('household-offline');
+  await context.setOffline(false);
+  await getButton(page, t('household.invite.action')).click();
+  await page.getByLabel(t('household.invite.phone')).fill(flat.memberPhone);
+  await getButton(page, t('household.invite.send')).click();
+  await getText(page, t('errors.already_member')).waitFor();
+  await captureScreen('household-invite');
+  await getButton(page, t('common.close')).click();
+  await getButton(page, t('household.sent.cancel')).click();
+  await captureScreen('household-cancel-invitation');
+  await getButton(page, t('household.sent.keep')).click();
+  await getText(page, 'Ilya Sokolov').click();
+  await captureScreen('household-member');
+  await getButton(page, t('household.member.remove')).click();
+  await captureScreen('household-member-removal');
+});
+
+test('the household as a member sees it', async ({ page, t, flat, signIn, captureScreen }) => {
+  await signIn(flat.restrictedMemberPhone);
+  await openProfileItem(page, t, t('profile.menu.Household'));
+  await getText(page, 'Ilya Sokolov').waitFor();
+  await captureScreen('household-restricted');
+  await getButton(page, t('household.leave.action')).click();
+  await captureScreen('household-leave');
+});
+
+test('an invitation to a user without a contract', async ({ page, t, flat, signIn, captureScreen }) => {
+  await invitePhone(flat, getInviteePhone(flat));
+  await signIn(getInviteePhone(flat));
+  await getButton(page, t('household.received.accept')).waitFor();
+  await captureScreen('household-invitation-no-contract');
+});

@@ -1,0 +1,85 @@
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { ReceivedInvitationResponse } from '../../../domain/api';
+import { formatPhone } from '../../../domain/phone';
+import {
+  acceptInvitation,
+  createReceivedInvitationsQuery,
+  declineInvitation,
+} from '../../../infrastructure/services/household.service';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Card, Divider } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { OfflineNote } from '../../components/QueryBoundary';
+import { showToast } from '../../components/toasts';
+import { SPACE } from '../../constants/layout';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useRuntime } from '../../providers/RuntimeContext';
+import { Avatar } from '../profile/Avatar';
+
+export function ReceivedInvitationCard({ invitation }: { invitation: ReceivedInvitationResponse }) {
+  const { t } = useTranslation();
+  const { api, queryClient } = useRuntime();
+  const { formatFlat } = useFormatters();
+  const isOnline = useIsOnline();
+  const { inviterName } = invitation;
+  const inviterPhone = formatPhone(invitation.inviterPhone);
+  const acceptMutation = useMutation({
+    mutationFn: () => acceptInvitation(api, invitation.id),
+    async onSuccess() {
+      showToast({ title: t('household.received.accepted') });
+      // The server has selected the new contract, so the cached data belongs to another account.
+      await queryClient.resetQueries();
+    },
+  });
+  const declineMutation = useMutation({
+    mutationFn: () => declineInvitation(api, invitation.id),
+    onSuccess: () => queryClient.invalidateQueries(createReceivedInvitationsQuery(api)),
+  });
+
+  return (
+    <Card hasPadding={false}>
+      <ListRow
+        title={t('household.received.title', { name: inviterName || inviterPhone })}
+        subtitle={inviterName && inviterPhone}
+        leading={<Avatar name={inviterName} />}
+      />
+      <Divider />
+      <View style={styles.body}>
+        <View>
+          <AppText variant="heading">{invitation.addresses.map(formatFlat).join('\n')}</AppText>
+          <AppText color="secondary">{t('household.received.message')}</AppText>
+        </View>
+        <View style={styles.actions}>
+          <Button
+            label={t('household.received.decline')}
+            appearance="tinted"
+            size="compact"
+            isDisabled={!isOnline || acceptMutation.isPending}
+            isPending={declineMutation.isPending}
+            onPress={declineMutation.mutate}
+            style={styles.action}
+          />
+          <Button
+            label={t('household.received.accept')}
+            size="compact"
+            isDisabled={!isOnline || declineMutation.isPending}
+            isPending={acceptMutation.isPending}
+            onPress={acceptMutation.mutate}
+            style={styles.action}
+          />
+        </View>
+        <OfflineNote />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { gap: SPACE.md, padding: SPACE.lg },
+  actions: { flexDirection: 'row', gap: SPACE.sm },
+  action: { flex: 1 },
+});

@@ -1,0 +1,36 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatPhone } from '../../../domain/phone';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { SPACE } from '../../constants/layout';
+import { Avatar } from './Avatar';
+
+interface PersonCardProps {
+  person: { name: string; phone: string };
+  trailing?: ReactNode;
+}
+
+/** The children go under the phone number. */
+export function PersonCard({ person: { name, phone }, trailing, children }: PropsWithChildren<PersonCardProps>) {
+  return (
+    <Card style={styles.card}>
+      <Avatar name={name} isLarge />
+      <View style={styles.texts}>
+        <AppText variant="subheading">{name || formatPhone(phone)}</AppText>
+        {name ? (
+          <AppText variant="caption" color="secondary">
+            {formatPhone(phone)}
+          </AppText>
+        ) : null}
+        {children}
+      </View>
+      {trailing}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  texts: { flex: 1 },
+});
