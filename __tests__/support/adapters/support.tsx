@@ -1,3 +1,3 @@
 export function createFakeSupportAdapters() {
-  return {};
+  return { selectPhotos: jest.fn(async () => []) };
 }

@@ -1,0 +1,94 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { createOrderTypesQuery } from '../../../infrastructure/services/order.service';
+import { Button } from '../../components/Button';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { MessageState } from '../../components/MessageState';
+import { NoContractState } from '../../components/NoContractState';
+import { OfflineNote, QueryBoundary } from '../../components/QueryBoundary';
+import { ScreenLayout } from '../../components/ScreenLayout';
+import { ScreenScroll } from '../../components/ScreenScroll';
+import { ListSkeleton } from '../../components/Skeleton';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
+import { useSelectedContract } from '../../hooks/useUser';
+import { useShowTab } from '../../navigation/useShowTab';
+import { useRuntime } from '../../providers/RuntimeContext';
+import { OrderFormFields } from './OrderFormFields';
+import { useOrderForm, type OrderChoices } from './useOrderForm';
+
+export function NewOrderScreen() {
+  const { t } = useTranslation();
+  const showTab = useShowTab();
+  const typesQuery = useQuery(createOrderTypesQuery(useRuntime().api, useFormatters().language));
+  const addresses = useSelectedContract()?.addresses ?? [];
+
+  if (typesQuery.data?.length && addresses.length) {
+    return <OrderForm orderTypes={typesQuery.data} addresses={addresses} />;
+  }
+  return (
+    <ScreenLayout title={t('newOrder.title')}>
+      <QueryBoundary query={typesQuery} skeleton={<ListSkeleton />}>
+        {() => (
+          <ScreenScroll onRefresh={typesQuery.refetch}>
+            {addresses.length ? (
+              <MessageState icon="tools" title={t('newOrder.noTypesTitle')} message={t('newOrder.noTypesMessage')}>
+                <Button label={t('orders.askSupport')} onPress={() => showTab('Support', { section: 'chat' })} />
+              </MessageState>
+            ) : (
+              <NoContractState />
+            )}
+          </ScreenScroll>
+        )}
+      </QueryBoundary>
+    </ScreenLayout>
+  );
+}
+
+function OrderForm(choices: OrderChoices) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const showTab = useShowTab();
+  const isOnline = useIsOnline();
+  const isVisible = useIsScreenVisible();
+  const { formik, today, isSending, isSent } = useOrderForm(choices);
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  usePreventRemove(formik.dirty && !isSent, ({ data }) => setBlockedAction(data.action));
+
+  // Leaving closes every screen above the tabs, so it waits while a call covers the form.
+  const showOrders = useEffectEvent(() => showTab('Support', { section: 'orders' }));
+  useEffect(() => {
+    if (isSent && isVisible) {
+      showOrders();
+    }
+  }, [isSent, isVisible]);
+
+  return (
+    <ScreenLayout
+      title={t('newOrder.title')}
+      footer={
+        <>
+          <Button label={t('newOrder.send')} isDisabled={!isOnline} isPending={isSending} onPress={formik.submitForm} />
+          <OfflineNote />
+        </>
+      }
+    >
+      <ScreenScroll>
+        <OrderFormFields {...choices} formik={formik} today={today} />
+      </ScreenScroll>
+      <ConfirmSheet
+        isOpen={blockedAction !== null}
+        onClose={() => setBlockedAction(null)}
+        title={t('newOrder.discardTitle')}
+        message={t('newOrder.discardMessage')}
+        confirmLabel={t('newOrder.discard')}
+        cancelLabel={t('newOrder.keepEditing')}
+        isDestructive
+        onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
+      />
+    </ScreenLayout>
+  );
+}

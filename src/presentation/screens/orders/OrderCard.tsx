@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { OrderResponse, OrderStatus } from '../../../domain/api';
+import { isOrderOpen, ORDER_STEPS } from '../../../domain/orders';
+import { AppText } from '../../components/AppText';
+import { Badge } from '../../components/Badge';
+import { Card } from '../../components/Card';
+import { IconDisc } from '../../components/Icon';
+import { RADII, SPACE } from '../../constants/layout';
+import { createThemedStyles } from '../../providers/PaletteContext';
+import { ORDER_ICONS, ORDER_STATUS_TONES } from './orderAppearance';
+
+interface OrderCardProps {
+  order: OrderResponse;
+  subtitle: string;
+  hasProgress: boolean;
+}
+
+export function OrderCard({ order, subtitle, hasProgress }: OrderCardProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { icon, tone } = ORDER_ICONS[order.icon];
+  return (
+    <Card style={styles.card}>
+      <View style={styles.header}>
+        <IconDisc name={icon} tone={isOrderOpen(order) ? tone : 'neutral'} />
+        <View style={styles.grow}>
+          <AppText variant="bodyStrong">{order.typeName}</AppText>
+          <AppText variant="caption" color="secondary">
+            {subtitle}
+          </AppText>
+        </View>
+        <Badge label={t(`orders.statuses.${order.status}`)} tone={ORDER_STATUS_TONES[order.status]} />
+      </View>
+      {hasProgress && <OrderProgress status={order.status} />}
+    </Card>
+  );
+}
+
+/** Hidden from screen readers, which get the status from the badge. */
+function OrderProgress({ status }: { status: OrderStatus }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const currentIndex = ORDER_STEPS.indexOf(status);
+  return (
+    <View aria-hidden style={styles.steps}>
+      {ORDER_STEPS.map((step, index) => (
+        <View key={step} style={styles.step}>
+          <View style={[styles.bar, index <= currentIndex && styles.reachedBar]} />
+          <AppText variant="tiny" color={index === currentIndex ? 'text' : 'secondary'} numberOfLines={1}>
+            {t(`orders.statuses.${step}`)}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(palette => ({
+  card: { gap: SPACE.md },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  grow: { flex: 1 },
+  steps: { flexDirection: 'row', gap: SPACE.xs },
+  step: { flex: 1, gap: 6 },
+  bar: { height: 4, borderRadius: RADII.full, backgroundColor: palette.tones.neutral.tint },
+  reachedBar: { backgroundColor: palette.primaryFill },
+}));

@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, SectionList, StyleSheet, View } from 'react-native';
+import type { OrderResponse } from '../../../domain/api';
+import { isOrderOpen } from '../../../domain/orders';
+import { createOrdersQuery } from '../../../infrastructure/services/order.service';
+import { Button } from '../../components/Button';
+import { MessageState } from '../../components/MessageState';
+import { OfflineNote, QueryBoundary } from '../../components/QueryBoundary';
+import { useScreenListProps } from '../../components/ScreenScroll';
+import { SectionHeading } from '../../components/SectionHeading';
+import { ListSkeleton } from '../../components/Skeleton';
+import { Touchable } from '../../components/Touchable';
+import { SPACE } from '../../constants/layout';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useRuntime } from '../../providers/RuntimeContext';
+import { OrderCard } from './OrderCard';
+
+function groupOrders(orders: OrderResponse[]) {
+  return [
+    { key: 'open', data: orders.filter(isOrderOpen) },
+    { key: 'earlier', data: orders.filter(order => !isOrderOpen(order)) },
+  ].filter(section => section.data.length > 0);
+}
+
+export function OrderList() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const ordersQuery = useInfiniteQuery(createOrdersQuery(useRuntime().api, useFormatters().language));
+  const listProps = useScreenListProps(ordersQuery.refetch);
+
+  return (
+    <QueryBoundary query={ordersQuery} skeleton={<ListSkeleton rowCount={3} />}>
+      {orders => (
+        <>
+          <SectionList
+            {...listProps}
+            sections={groupOrders(orders)}
+            stickySectionHeadersEnabled={false}
+            renderSectionHeader={({ section }) =>
+              section.key === 'earlier' ? <SectionHeading title={t('orders.earlier')} /> : null
+            }
+            renderItem={({ item }) => <OrderListItem order={item} />}
+            onEndReached={() => ordersQuery.hasNextPage && ordersQuery.fetchNextPage({ cancelRefetch: false })}
+            ListFooterComponent={ordersQuery.isFetchingNextPage ? <ActivityIndicator /> : null}
+            ListEmptyComponent={
+              <MessageState icon="tools" title={t('orders.emptyTitle')} message={t('orders.emptyMessage')} />
+            }
+          />
+          <View style={styles.footer}>
+            <Button
+              label={t('newOrder.title')}
+              icon="plus"
+              isDisabled={!isOnline}
+              onPress={() => navigation.navigate('NewOrder')}
+            />
+            <OfflineNote />
+          </View>
+        </>
+      )}
+    </QueryBoundary>
+  );
+}
+
+function OrderListItem({ order }: { order: OrderResponse }) {
+  const navigation = useNavigation();
+  const { formatDay, formatBuilding } = useFormatters();
+  const day = order.scheduledDate ?? order.preferredDate;
+  const subtitle = isOrderOpen(order)
+    ? `${formatDay(day, 'ddd D MMM')} · ${formatBuilding(order.address)}`
+    : formatDay(day, 'D MMM YYYY');
+  return (
+    <Touchable onPress={() => navigation.navigate('Order', { orderId: order.id })} style={styles.item}>
+      <OrderCard order={order} subtitle={subtitle} hasProgress={isOrderOpen(order)} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { marginBottom: SPACE.md },
+  footer: { gap: SPACE.sm, padding: SPACE.lg, paddingTop: SPACE.sm },
+});

@@ -1,0 +1,92 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { excludeDelivered } from '../../../domain/chat';
+import { getGivenName } from '../../../domain/names';
+import { createChatMessagesQuery } from '../../../infrastructure/services/chat.service';
+import type { ChatOutbox } from '../../../infrastructure/services/chatOutbox';
+import { QueryBoundary } from '../../components/QueryBoundary';
+import { SkeletonBlock } from '../../components/Skeleton';
+import { SPACE } from '../../constants/layout';
+import { useRuntime } from '../../providers/RuntimeContext';
+import { ChatActions } from './ChatActions';
+import { ChatComposer } from './ChatComposer';
+import { ChatMessageRow } from './ChatMessageRow';
+import { SpeechBubble } from './SpeechBubble';
+import { UnsentMessageRow } from './UnsentMessageRow';
+import { useReadReceipt } from './useReadReceipt';
+
+export function ChatSection({ outbox, userName }: { outbox: ChatOutbox; userName: string }) {
+  const { t } = useTranslation();
+  const listRef = useRef<FlatList>(null);
+  const messagesQuery = useInfiniteQuery(createChatMessagesQuery(useRuntime().api));
+  const outboxMessages = useStore(outbox.store, state => state.unsentMessages);
+  const unsentMessages = excludeDelivered(outboxMessages, messagesQuery.data ?? []);
+  const greeting = userName ? t('chat.namedGreeting', { name: getGivenName(userName) }) : t('chat.greeting');
+  useReadReceipt(messagesQuery.data?.[0]?.sequence);
+
+  function sendText(text: string) {
+    outbox.enqueueMessage(text);
+    listRef.current?.scrollToOffset({ offset: 0 });
+  }
+
+  // The list is inverted: its header is drawn under the newest message, and its footer above the oldest.
+  return (
+    <QueryBoundary query={messagesQuery} skeleton={<ChatSkeleton />}>
+      {messages => (
+        <>
+          <FlatList
+            ref={listRef}
+            inverted
+            data={messages}
+            renderItem={({ item, index }) => <ChatMessageRow message={item} previousMessage={messages[index + 1]} />}
+            contentContainerStyle={styles.list}
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="on-drag"
+            onEndReached={() => messagesQuery.hasNextPage && messagesQuery.fetchNextPage({ cancelRefetch: false })}
+            ListHeaderComponent={
+              <View style={styles.latest}>
+                {unsentMessages.map(message => (
+                  <UnsentMessageRow key={message.idempotencyKey} message={message} outbox={outbox} />
+                ))}
+                <ChatActions
+                  answer={unsentMessages.length === 0 && messages[0]?.kind === 'answer' ? messages[0] : undefined}
+                  hasSuggestions={messages.length + unsentMessages.length === 0}
+                  onSuggestionPress={sendText}
+                />
+              </View>
+            }
+            ListFooterComponent={
+              messagesQuery.hasNextPage ? (
+                <ActivityIndicator animating={messagesQuery.isFetchingNextPage} />
+              ) : (
+                <SpeechBubble from="bot" authorName={t('chat.assistant')} text={greeting} />
+              )
+            }
+          />
+          <ChatComposer outbox={outbox} onSend={sendText} />
+        </>
+      )}
+    </QueryBoundary>
+  );
+}
+
+export function ChatSkeleton() {
+  return (
+    <>
+      <SkeletonBlock width="70%" height={72} />
+      <View style={styles.ownSkeleton}>
+        <SkeletonBlock width="50%" height={52} />
+      </View>
+      <SkeletonBlock width="80%" height={112} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
+  latest: { gap: SPACE.sm, paddingTop: SPACE.md },
+  ownSkeleton: { alignItems: 'flex-end' },
+});

@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import type { UserResponse } from '../../../domain/api';
+import { Badge } from '../../components/Badge';
+import { NoContractState } from '../../components/NoContractState';
+import { QueryBoundary } from '../../components/QueryBoundary';
+import { ScreenLayout } from '../../components/ScreenLayout';
+import { ScreenScroll } from '../../components/ScreenScroll';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { useUserQuery } from '../../hooks/useUser';
+import type { TabScreenProps } from '../../navigation/routes';
+import { OrderList } from '../orders/OrderList';
+import { ChatSection, ChatSkeleton } from './ChatSection';
+import { useChatOutbox } from './useChatOutbox';
+
+export function SupportScreen({ route, navigation }: TabScreenProps<'Support'>) {
+  const { t } = useTranslation();
+  const userQuery = useUserQuery();
+  const selectedSection = route.params?.section ?? 'chat';
+
+  return (
+    <ScreenLayout
+      title={t('tabs.Support')}
+      headerRight={<Badge label={t('support.alwaysOpen')} tone="success" />}
+      headerBottom={
+        <SegmentedControl
+          value={selectedSection}
+          onChange={section => navigation.setParams({ section })}
+          options={[
+            { value: 'chat', label: t('support.chat') },
+            { value: 'orders', label: t('support.orders') },
+          ]}
+        />
+      }
+    >
+      {userQuery.data ? (
+        <SupportSection section={selectedSection} user={userQuery.data} />
+      ) : (
+        <QueryBoundary query={userQuery} skeleton={<ChatSkeleton />}>
+          {() => null}
+        </QueryBoundary>
+      )}
+    </ScreenLayout>
+  );
+}
+
+/** Owns the outbox, so that sending goes on while the orders are shown. */
+function SupportSection({ section, user }: { section: 'chat' | 'orders'; user: UserResponse }) {
+  const outbox = useChatOutbox(user.id);
+  if (section === 'chat') {
+    return <ChatSection outbox={outbox} userName={user.name} />;
+  }
+  return user.accountId ? (
+    <OrderList />
+  ) : (
+    <ScreenScroll>
+      <NoContractState />
+    </ScreenScroll>
+  );
+}
