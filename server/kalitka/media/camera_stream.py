@@ -9,11 +9,12 @@ from kalitka.errors import AppError
 from kalitka.media.context import MediaContext
 from kalitka.media.hls.live_buffer import LiveBuffer
 from kalitka.media.ingest.gop_cache import GopCache
+from kalitka.media.ingest.muxer import Part
 from kalitka.media.ingest.rtsp import RtspIngest
 from kalitka.media.models import CameraStatus
 from kalitka.media.pictures import SNAPSHOT_WIDTH, render_last_frame
 from kalitka.media.recording.recorder import RecordedFile, Recorder
-from kalitka.media.video import EncodedFrame, Part
+from kalitka.media.video import EncodedFrame
 
 
 class CameraOfflineError(AppError):

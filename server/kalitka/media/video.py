@@ -1,10 +1,8 @@
-"""Encoded H.264 video, and the fMP4 units that it is packaged into."""
+"""Encoded H.264 video."""
 
 from dataclasses import dataclass
-from datetime import datetime
 from fractions import Fraction
 from typing import Any, TypeAlias
-from uuid import UUID
 
 import av
 
@@ -30,22 +28,14 @@ class EncodedFrame:
 
 
 @dataclass(frozen=True, slots=True)
-class ContinuousRange:
-    """A period with continuous timestamps and constant SPS and PPS."""
+class Sample:
+    """A video or audio frame of an MP4 track, with timestamps from the start of its continuous range."""
 
-    id: UUID
-    init_section: bytes
-
-
-@dataclass(frozen=True, slots=True)
-class Part:
-    """One fMP4 fragment. The parts from one keyframe to the next, concatenated, are a segment."""
-
-    continuous_range: ContinuousRange
     data: bytes
-    started_at: datetime
-    duration_ticks: int
-    ends_segment: bool
+    pts: int
+    dts: int
+    duration: int
+    is_keyframe: bool
 
 
 def extract_parameter_sets(data: bytes) -> bytes:

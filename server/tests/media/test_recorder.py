@@ -12,7 +12,7 @@ from kalitka.media.recording.recorder import Recorder
 from kalitka.media.recording.storage import FootageStorage
 from tests.support.media import count_video_frames, get_test_video, package_frames
 
-PARTS_PER_SECOND = 3
+PARTS_PER_SECOND = 5
 
 
 @pytest.fixture

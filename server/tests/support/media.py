@@ -35,9 +35,9 @@ def count_video_frames(mp4_data):
         return len(list(container.decode(video=0)))
 
 
-def package_frames(frames, read_audio_samples=lambda: b""):
+def package_frames(frames):
     parts = []
-    packager = StreamPackager(read_audio_samples, parts.append)
+    packager = StreamPackager(lambda: b"", parts.append)
     for frame in frames:
         packager.add_frame(frame)
     packager.end_range()

@@ -4,7 +4,8 @@ import asyncio
 from collections import deque
 from dataclasses import dataclass, field
 
-from kalitka.media.video import TICKS_PER_SECOND, ContinuousRange, Part
+from kalitka.media.ingest.muxer import ContinuousRange, Part
+from kalitka.media.video import TICKS_PER_SECOND
 
 SEGMENT_COUNT = 8
 

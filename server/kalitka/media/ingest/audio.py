@@ -7,9 +7,11 @@ from fractions import Fraction
 import av
 from av.audio.codeccontext import AudioCodecContext
 
-from kalitka.media.video import AvPacket
+from kalitka.media.video import AvPacket, Sample
 
-SAMPLE_RATE = 8000
+# An AAC frame has 1,024 samples and the encoder holds two, so at G.711's 8 kHz live audio would trail by 0.3 s.
+SAMPLE_RATE = 16_000
+AUDIO_TIME_BASE = Fraction(1, SAMPLE_RATE)
 BYTES_PER_SAMPLE = 4
 SAMPLE_FORMAT = "fltp"
 AAC_FRAME_SAMPLES = 1024
@@ -31,7 +33,7 @@ class AudioDecoder:
     def add_packet(self, packet: AvPacket) -> None:
         self._payloads.append(bytes(packet))
 
-    def read_samples(self) -> bytes:
+    def read_pcm(self) -> bytes:
         if self._codec is None or not self._payloads:
             return b""
         # G.711 has no framing, so one decoder call serves the whole batch.
@@ -54,7 +56,7 @@ class AacEncoder:
         self._pending_samples = b""
         self._encoded_sample_count = 0
 
-    def encode_until(self, samples: bytes, end_seconds: float, *, is_final: bool) -> list[AvPacket]:
+    def encode_until(self, samples: bytes, end_seconds: float, *, is_final: bool) -> list[Sample]:
         end_sample_index = round(end_seconds * SAMPLE_RATE)
         missing_count = end_sample_index - self._encoded_sample_count
         min_count = missing_count + AAC_FRAME_SAMPLES if is_final else missing_count - MAX_LAG_SAMPLES
@@ -66,15 +68,19 @@ class AacEncoder:
         self._pending_samples = available[whole_frames_size:]
         packets = self._encode_samples(available[:whole_frames_size]) if whole_frames_size else []
         if is_final:
-            packets = [packet for packet in packets + self._codec.encode(None) if (packet.pts or 0) < end_sample_index]
+            packets += self._codec.encode(None)
         # The encoder's priming packet has a negative timestamp, which a fragment cannot store.
-        return [packet for packet in packets if (packet.pts or 0) >= 0]
+        return [
+            Sample(bytes(packet), packet.pts, packet.pts, AAC_FRAME_SAMPLES, is_keyframe=True)
+            for packet in packets
+            if packet.pts is not None and packet.pts >= 0 and not (is_final and packet.pts >= end_sample_index)
+        ]
 
     def _encode_samples(self, samples: bytes) -> list[AvPacket]:
         frame = av.AudioFrame(SAMPLE_FORMAT, "mono", len(samples) // BYTES_PER_SAMPLE)
         frame.planes[0].update(samples)
         frame.sample_rate = SAMPLE_RATE
-        frame.time_base = Fraction(1, SAMPLE_RATE)
+        frame.time_base = AUDIO_TIME_BASE
         frame.pts = self._encoded_sample_count
         self._encoded_sample_count += frame.samples
         return self._codec.encode(frame)

@@ -4,24 +4,19 @@ from collections import deque
 from collections.abc import Callable
 from dataclasses import replace
 from datetime import UTC, datetime
-from uuid import uuid4
-
-import av
+from itertools import count
 
 from kalitka.media.ingest.audio import AacEncoder
-from kalitka.media.ingest.muxer import FragmentMuxer
+from kalitka.media.ingest.muxer import ContinuousRange, Part
 from kalitka.media.video import (
     TICKS_PER_SECOND,
-    VIDEO_TIME_BASE,
-    AvPacket,
-    ContinuousRange,
     EncodedFrame,
-    Part,
+    Sample,
     extract_parameter_sets,
 )
 
-# Just under 0.4 s, so that timestamp jitter does not add a frame to a part.
-MIN_PART_TICKS = round(0.39 * TICKS_PER_SECOND)
+# Just under 0.2 s, so that timestamp jitter does not add a frame to a part.
+MIN_PART_TICKS = round(0.19 * TICKS_PER_SECOND)
 MAX_TIMESTAMP_STEP_TICKS = 2 * TICKS_PER_SECOND
 MAX_SEGMENT_TICKS = 30 * TICKS_PER_SECOND
 DEFAULT_FRAME_TICKS = TICKS_PER_SECOND // 25
@@ -31,8 +26,8 @@ CLOCK_SAMPLE_COUNT = 250
 class StreamPackager:
     """Starts a new continuous range at the first keyframe after any discontinuity."""
 
-    def __init__(self, read_audio_samples: Callable[[], bytes], on_part: Callable[[Part], None]) -> None:
-        self._read_audio_samples = read_audio_samples
+    def __init__(self, read_pcm: Callable[[], bytes], on_part: Callable[[Part], None]) -> None:
+        self._read_pcm = read_pcm
         self._on_part = on_part
         self._range: RangePackager | None = None
 
@@ -42,8 +37,8 @@ class StreamPackager:
         if self._range:
             self._range.add_frame(frame)
         elif frame.is_keyframe:
-            self._read_audio_samples()  # Discards the audio from before the keyframe.
-            self._range = RangePackager(frame, self._read_audio_samples, self._on_part)
+            self._read_pcm()  # Discards the audio from before the keyframe.
+            self._range = RangePackager(frame, self._read_pcm, self._on_part)
 
     def end_range(self) -> None:
         ended_range, self._range = self._range, None
@@ -54,14 +49,12 @@ class StreamPackager:
 class RangePackager:
     """Packages one continuous range, with timestamps from 0."""
 
-    def __init__(
-        self, keyframe: EncodedFrame, read_audio_samples: Callable[[], bytes], on_part: Callable[[Part], None]
-    ) -> None:
-        self._read_audio_samples = read_audio_samples
+    def __init__(self, keyframe: EncodedFrame, read_pcm: Callable[[], bytes], on_part: Callable[[Part], None]) -> None:
+        self._read_pcm = read_pcm
         self._on_part = on_part
-        self._muxer = FragmentMuxer(keyframe)
-        self._audio_encoder = AacEncoder(self._muxer.audio_codec)
-        self._range_id = uuid4()
+        self._continuous_range = ContinuousRange(keyframe)
+        self._audio_encoder = AacEncoder(self._continuous_range.audio_codec)
+        self._part_numbers = count(1)
         self._parameter_sets = extract_parameter_sets(keyframe.data)
         self._origin_dts = self._keyframe_dts = keyframe.dts
         self._frame_ticks = DEFAULT_FRAME_TICKS
@@ -88,11 +81,8 @@ class RangePackager:
         self._append_frame(frame)
 
     def close(self) -> None:
-        try:
-            if self._part_frames:
-                self._emit_part(self._part_frames[-1].dts + self._frame_ticks, ends_segment=True, ends_range=True)
-        finally:
-            self._muxer.close()
+        if self._part_frames:
+            self._emit_part(self._part_frames[-1].dts + self._frame_ticks, ends_segment=True, ends_range=True)
 
     def _append_frame(self, frame: EncodedFrame) -> None:
         self._part_frames.append(frame)
@@ -101,27 +91,20 @@ class RangePackager:
     def _emit_part(self, end_dts: int, *, ends_segment: bool, ends_range: bool = False) -> None:
         frames, self._part_frames = self._part_frames, []
         next_timestamps = [frame.dts for frame in frames[1:]] + [end_dts]
-        video_packets = list(map(self._create_packet, frames, next_timestamps))
         end_seconds = (end_dts - self._origin_dts) / TICKS_PER_SECOND
-        audio_packets = self._audio_encoder.encode_until(self._read_audio_samples(), end_seconds, is_final=ends_range)
-        init_section, fragment = self._muxer.mux_fragment(video_packets, audio_packets)
         # The frame with the least network delay ties media time to server time; the camera's clock is ignored.
         start_timestamp = min(self._clock_offsets) + frames[0].dts / TICKS_PER_SECOND
-        self._on_part(
-            Part(
-                continuous_range=ContinuousRange(self._range_id, init_section),
-                data=fragment,
-                started_at=datetime.fromtimestamp(start_timestamp, UTC),
-                duration_ticks=end_dts - frames[0].dts,
-                ends_segment=ends_segment,
-            )
+        part = Part(
+            continuous_range=self._continuous_range,
+            number=next(self._part_numbers),
+            video_samples=list(map(self._create_sample, frames, next_timestamps)),
+            audio_samples=self._audio_encoder.encode_until(self._read_pcm(), end_seconds, is_final=ends_range),
+            started_at=datetime.fromtimestamp(start_timestamp, UTC),
+            duration_ticks=end_dts - frames[0].dts,
+            ends_segment=ends_segment,
         )
+        self._on_part(part)
 
-    def _create_packet(self, frame: EncodedFrame, next_dts: int) -> AvPacket:
-        packet = av.Packet(frame.data)
-        packet.time_base = VIDEO_TIME_BASE
-        packet.dts = frame.dts - self._origin_dts
-        packet.pts = max(frame.pts, frame.dts) - self._origin_dts
-        packet.duration = next_dts - frame.dts
-        packet.is_keyframe = frame.is_keyframe
-        return packet
+    def _create_sample(self, frame: EncodedFrame, next_dts: int) -> Sample:
+        pts, dts = max(frame.pts, frame.dts) - self._origin_dts, frame.dts - self._origin_dts
+        return Sample(frame.data, pts, dts, next_dts - frame.dts, frame.is_keyframe)

@@ -11,9 +11,10 @@ from av.container import InputContainer
 
 from kalitka.clock import Clock
 from kalitka.media.ingest.audio import AudioDecoder
+from kalitka.media.ingest.muxer import Part
 from kalitka.media.ingest.packager import StreamPackager
 from kalitka.media.models import CameraStatus
-from kalitka.media.video import TICKS_PER_SECOND, AvPacket, EncodedFrame, Part, extract_parameter_sets
+from kalitka.media.video import TICKS_PER_SECOND, AvPacket, EncodedFrame, extract_parameter_sets
 
 logger = logging.getLogger(__name__)
 
@@ -127,7 +128,7 @@ class RtspIngest:
         audio_streams = container.streams.audio[:1]
         audio_decoder = AudioDecoder(audio_streams[0].codec_context if audio_streams else None)
         frame_reader = FrameReader(video_stream.codec_context.extradata or b"", self.report)
-        packager = StreamPackager(audio_decoder.read_samples, self._on_part)
+        packager = StreamPackager(audio_decoder.read_pcm, self._on_part)
         try:
             for packet in container.demux(video_stream, *audio_streams):
                 if self._stop_requested.is_set() or not packet.size:

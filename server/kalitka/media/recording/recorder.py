@@ -7,8 +7,9 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 from kalitka.clock import from_epoch_ms, to_epoch_ms
+from kalitka.media.ingest.muxer import Part
 from kalitka.media.recording.storage import FootageStorage
-from kalitka.media.video import TICKS_PER_SECOND, Part
+from kalitka.media.video import TICKS_PER_SECOND
 
 logger = logging.getLogger(__name__)
 
@@ -72,7 +73,7 @@ class Recorder:
         )
 
     def _append_segment(self, file: RecordedFile, parts: list[Part]) -> RecordedFile:
-        data = b"".join(part.data for part in parts)
+        data = parts[0].continuous_range.mux_fragment(parts)
         with self._storage.get_recording_path(file.camera_id, file.started_at).open("ab") as output:
             output.write(data)
         duration_ticks = sum(part.duration_ticks for part in parts)
