@@ -51,7 +51,10 @@ class ServerTimeMiddleware:
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
         async def send_with_time(message: Message) -> None:
             if message["type"] == "http.response.start":
-                MutableHeaders(scope=message)[SERVER_TIME_HEADER] = str(to_epoch_ms(self.clock.now()))
+                headers = MutableHeaders(scope=message)
+                headers[SERVER_TIME_HEADER] = str(to_epoch_ms(self.clock.now()))
+                # A phone's HTTP cache would replay an old time, and would write private responses to disk.
+                headers.setdefault("Cache-Control", "no-store")
             await send(message)
 
         await self.app(scope, receive, send_with_time)

@@ -32,7 +32,10 @@ async def get_or_create_user(session: AsyncSession, phone: str, now: datetime) -
     """Return the user with `phone`, who is the holder of every open contract that has this phone."""
     await session.execute(insert(User).values(phone=phone).on_conflict_do_nothing())
     user = (await session.scalars(select(User).where(User.phone == phone))).one()
-    accounts = await session.scalars(select(Account).where(Account.holder_phone == phone, Account.closed_at.is_(None)))
+    # The lock waits for a change of holder that is in progress, which would otherwise be undone here.
+    accounts = await session.scalars(
+        select(Account).where(Account.holder_phone == phone, Account.closed_at.is_(None)).with_for_update(read=True)
+    )
     holder_values = {"role": Role.HOLDER, "restricted_billing": False}
     for account in accounts:
         user.name = user.name or account.holder_name

@@ -16,6 +16,7 @@ from kalitka.gateways.door_relay import PanelRefusedError, PanelTimeoutError
 from kalitka.intercoms.models import Intercom, IntercomEvent, IntercomEventType, OpenAttempt, OpenOutcome
 from kalitka.intercoms.schemas import EventsChangedEvent
 from kalitka.media.requests import StoreSnapshotRequest, notify_media_nodes
+from kalitka.monitoring.metrics import DOOR_PULSES
 from kalitka.realtime.publisher import publish_to_accounts
 
 # The app waits 5 s; the remainder is for the response to reach it.
@@ -107,8 +108,10 @@ async def pulse_relay_before_deadline(
         await context.gateways.door_relay.pulse_relay(intercom.panel, (attempt.deadline_at - now).total_seconds())
     except (PanelTimeoutError, PanelRefusedError) as error:
         attempt.outcome = OpenOutcome.REFUSED if isinstance(error, PanelRefusedError) else OpenOutcome.TIMEOUT
+        DOOR_PULSES.labels(attempt.outcome).inc()
         await session.commit()
         raise
+    DOOR_PULSES.labels(OpenOutcome.OPENED).inc()
 
 
 async def record_opening(

@@ -10,10 +10,12 @@ from fastapi import APIRouter, WebSocket, WebSocketDisconnect
 from pydantic import ValidationError
 
 from kalitka.auth.sessions import Resident, authenticate_resident
-from kalitka.calls.schemas import CallEvent
+from kalitka.calls.models import CallState
+from kalitka.calls.schemas import CallEvent, CallResponse
 from kalitka.calls.service import record_call_delivery
 from kalitka.context import AppContext, Context
 from kalitka.errors import UnauthenticatedError
+from kalitka.monitoring.metrics import RING_LATENCY_SECONDS
 from kalitka.realtime.events import PongEvent
 from kalitka.realtime.hub import EventQueue, RealtimeHub
 from kalitka.schemas import ApiRequest
@@ -76,9 +78,15 @@ async def send_events(websocket: WebSocket, queue: EventQueue, context: AppConte
             message = await queue.get()
             event_type = json.loads(message)["type"]
             if event_type == "call":
-                async with context.create_session.begin() as session:
-                    await record_call_delivery(session, CallEvent.model_validate_json(message).call.id, device_id)
+                await record_ring(context, CallEvent.model_validate_json(message).call, device_id)
             await websocket.send_text(message)
             if event_type == "session_revoked":
                 await websocket.close(UNAUTHENTICATED_CLOSE_CODE)
                 return
+
+
+async def record_ring(context: AppContext, call: CallResponse, device_id: UUID) -> None:
+    if call.state is CallState.RINGING:
+        async with context.create_session.begin() as session:
+            await record_call_delivery(session, call.id, device_id)
+        RING_LATENCY_SECONDS.observe((context.clock.now() - call.started_at).total_seconds())

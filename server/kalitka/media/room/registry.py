@@ -4,6 +4,7 @@ import asyncio
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, select
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from kalitka.calls.lifecycle import CALL_DURATION, finish_calls, start_call
 from kalitka.calls.models import Call, CallEndReason, CallState
@@ -18,6 +19,12 @@ from kalitka.media.room.room import Room
 from kalitka.media.sip.dialog import BUSY_HERE, TEMPORARILY_UNAVAILABLE, PanelDialog
 
 
+async def may_take_part(session: AsyncSession, call: Call, device_id: UUID) -> bool:
+    if call.answered_device_id not in (None, device_id):
+        return False
+    return await find_viewable_intercom(session, device_id, call.intercom_id) is not None
+
+
 class RoomRegistry:
     def __init__(self, context: MediaContext, cameras: CameraRegistry) -> None:
         self.rooms: dict[UUID, Room] = {}
@@ -28,9 +35,8 @@ class RoomRegistry:
         """Ring the household, and return when the call is over."""
         async with self._context.create_session() as session:
             call = await start_call(session, self._context.settings, intercom, self._context.clock.now())
-            # The room exists before the commit tells phones to join it.
-            self.rooms[call.id] = self._create_room(intercom, dialog)
             await session.commit()
+            self.rooms[call.id] = self._create_room(intercom, dialog)
         try:
             # The node keeps its own deadline, so that the panel is released even if the database is down.
             await asyncio.wait_for(dialog.ended.wait(), CALL_DURATION.total_seconds())
@@ -62,22 +68,17 @@ class RoomRegistry:
             return
         async with self._context.create_session() as session:
             call = await session.get(Call, call_id)
-            excluded_device_ids = [
-                device_id
-                for device_id in list(room.peers)
-                if not call
-                or call.answered_device_id not in (None, device_id)
-                or not await find_viewable_intercom(session, device_id, call.intercom_id)
-            ]
-        if call and call.ended_at:
-            await self._close_room(call_id, TEMPORARILY_UNAVAILABLE if call.state is CallState.MISSED else BUSY_HERE)
-        elif call and call.answered_device_id in excluded_device_ids:
-            await self._finish_calls(Call.id == call_id, CallEndReason.INTERRUPTED)
-        elif call and call.answered_device_id:
-            room.connect_audio(call.answered_device_id)
-        elif not call and (room.dialog is None or room.dialog.ended.is_set()):
+            device_ids = list(room.peers)
+            allowed_ids = [item for item in device_ids if call and await may_take_part(session, call, item)]
+        if call is None or call.state is CallState.MISSED:
             await self._close_room(call_id)
-        await asyncio.gather(*map(room.remove_peer, excluded_device_ids))
+        elif call.ended_at:
+            await self._close_room(call_id, BUSY_HERE)
+        elif call.answered_device_id in device_ids and not allowed_ids:
+            await self._finish_calls(Call.id == call_id, CallEndReason.INTERRUPTED)
+        elif call.answered_device_id:
+            room.connect_audio(call.answered_device_id)
+        await asyncio.gather(*(room.remove_peer(item) for item in device_ids if item not in allowed_ids))
 
     async def sync_all_rooms(self) -> None:
         for call_id in list(self.rooms):
