@@ -2,10 +2,11 @@ from datetime import date
 from enum import StrEnum
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import AwareDatetime, Field
 
 from kalitka.invoices.models import SupplierKind
-from kalitka.schemas import ApiModel, Money
+from kalitka.invoices.registry import DEFAULT_COLUMNS, IDENTIFIER_PATTERN
+from kalitka.schemas import ApiModel, ApiRequest, Money
 
 
 class InvoiceStatus(StrEnum):
@@ -27,3 +28,31 @@ class InvoiceResponse(ApiModel):
     status: InvoiceStatus
     due_date: date | None
     pending_payment_id: UUID | None = Field(description="While set, the invoice cannot be paid again.")
+
+
+class RegistryOptions(ApiRequest):
+    period: str = Field(pattern=r"^20[0-9]{2}-(0[1-9]|1[0-2])$", description="The billed month, as YYYY-MM.")
+    as_of: AwareDatetime = Field(
+        description="The time up to which the balances include payments, such as 2027-01-01T00:00+03:00."
+    )
+    due_date: date | None = Field(default=None, description="Shown to residents, as YYYY-MM-DD.")
+    supplier: str | None = Field(
+        default=None, pattern=IDENTIFIER_PATTERN, description="The supplier's code, for a file with no #SERVICE line."
+    )
+    supplier_name: str | None = Field(default=None, max_length=100, description="Required for a new supplier.")
+    supplier_kind: SupplierKind | None = Field(default=None, description="Selects the supplier's icon.")
+    columns: str = Field(
+        default=DEFAULT_COLUMNS,
+        max_length=500,
+        description="The column order. Only account, amount, address and contract are read. "
+        "The word header reads the order from the file's header row.",
+    )
+
+
+class RegistryUploadOptions(RegistryOptions):
+    encoding: str | None = Field(default=None, max_length=30)
+    dry_run: bool = False
+
+
+class LinkUtilityAccountRequest(ApiRequest):
+    contract_no: str = Field(max_length=100)

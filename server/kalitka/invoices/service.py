@@ -4,6 +4,7 @@ from decimal import Decimal
 from uuid import UUID
 
 from sqlalchemy import func, or_, select
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kalitka.invoices.models import Invoice, Supplier, UtilityAccount
@@ -32,6 +33,10 @@ PENDING_PAYMENT_ID = (
     )
     .limit(1)
     .scalar_subquery()
+)
+UPSERT_UTILITY_ACCOUNT = insert(UtilityAccount).on_conflict_do_update(
+    index_elements=[UtilityAccount.supplier_code, UtilityAccount.number],
+    set_={"account_id": insert(UtilityAccount).excluded.account_id},
 )
 
 

@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Identity, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from kalitka.accounts.models import Account
 from kalitka.database import Base, UuidPrimaryKey
 from kalitka.invoices.models import Invoice
 from kalitka.localization import Language
@@ -22,6 +23,9 @@ class CardBrand(StrEnum):
     VISA = "visa"
     MASTERCARD = "mastercard"
     MIR = "mir"
+
+
+CARD_BRAND_NAMES = {CardBrand.VISA: "Visa", CardBrand.MASTERCARD: "Mastercard", CardBrand.MIR: "MIR"}
 
 
 class FailureReason(StrEnum):
@@ -83,7 +87,18 @@ class Payment(Base):
     refund_due_at: Mapped[datetime | None] = mapped_column(index=True)
     receipt_email_due_at: Mapped[datetime | None] = mapped_column(index=True)
 
+    account: Mapped[Account] = relationship(lazy="raise")
     items: Mapped[list["PaymentItem"]] = relationship(lazy="raise", order_by="PaymentItem.position")
+
+    @property
+    def receipt_no(self) -> str:
+        return f"{self.number:06d}"
+
+    @property
+    def card_label(self) -> str:
+        """Such as "MIR •••• 0004"; empty until a card has been entered."""
+        brand_name = CARD_BRAND_NAMES[self.card_brand] if self.card_brand else ""
+        return f"{brand_name} {self.card_mask or ''}".strip()
 
     @property
     def refunded_amount(self) -> Decimal:
