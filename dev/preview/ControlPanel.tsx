@@ -1,4 +1,5 @@
 import { useStore } from 'zustand';
+import cards from '../cards.json';
 import logins from '../logins.json';
 import { offlineSwitch } from './adapters/network';
 import { sendDevRequest, useDevResource, type SentSms } from './devApi';
@@ -11,12 +12,29 @@ const TEST_LOGINS = {
   'No contract': logins.noContractPhone,
   Contract: logins.contractNo,
 };
+const TEST_CARDS = {
+  MIR: cards.mir,
+  Visa: cards.visa,
+  Mastercard: cards.mastercard,
+  Declined: cards.declined,
+  Slow: cards.slowConfirmation,
+  '3-D Secure': cards.threeDSecure,
+  '3-D Secure code': cards.threeDSecureCode,
+};
 
 interface PanelStatus {
   id: string;
   name: string;
   relayPulseCount: number;
   callState: string;
+}
+
+function ValueList({ valuesByLabel }: { valuesByLabel: Record<string, string> }) {
+  return Object.entries(valuesByLabel).map(([label, value]) => (
+    <p key={label}>
+      {label} <code>{value}</code>
+    </p>
+  ));
 }
 
 export function ControlPanel() {
@@ -28,11 +46,10 @@ export function ControlPanel() {
   return (
     <aside className="control-panel">
       <h2>Test logins</h2>
-      {Object.entries(TEST_LOGINS).map(([role, login]) => (
-        <p key={role}>
-          {role} <code>{login}</code>
-        </p>
-      ))}
+      <ValueList valuesByLabel={TEST_LOGINS} />
+
+      <h2>Test cards (any future date and CVC)</h2>
+      <ValueList valuesByLabel={TEST_CARDS} />
 
       <h2>Panels (flat {logins.flatNumber})</h2>
       {panels.map(panel => (

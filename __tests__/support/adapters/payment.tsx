@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+
 export function createFakePaymentAdapters() {
-  return {};
+  return { BankPage: props => <View testID="bank-page" {...props} /> };
 }

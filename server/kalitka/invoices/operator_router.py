@@ -3,9 +3,9 @@ from typing import Annotated
 
 from fastapi import APIRouter, Path, Query, Request
 
-from kalitka.backoffice.lookups import get_open_account
 from kalitka.backoffice.imports.job import ImportJob, ImportSummary, run_importer
 from kalitka.backoffice.imports.text import decode_text
+from kalitka.backoffice.lookups import get_open_account
 from kalitka.context import Context, DbSession
 from kalitka.errors import NotFoundError
 from kalitka.invoices.importer import RegistryImporter

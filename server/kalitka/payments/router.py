@@ -69,12 +69,18 @@ async def create_payment(
 
 @router.get("/payments")
 async def list_payments(
-    resident: CurrentResident, page: RequestedPage, session: DbSession, presenter: Presenter
+    resident: CurrentResident,
+    page: RequestedPage,
+    session: DbSession,
+    presenter: Presenter,
+    status: PaymentStatus | None = None,
 ) -> Page[PaymentResponse]:
     """List the account's payments, newest first."""
     if resident.account is None:
         return Page(items=[], next_cursor=None)
     query = PAYMENTS_WITH_ITEMS.where(Payment.account_id == resident.account.id)
+    if status:
+        query = query.where(Payment.status == status)
     payments = await session.scalars(page.restrict_query(query, Payment.created_at, Payment.id))
     responses = [presenter.build_response(payment) for payment in payments]
     return page.build_page(responses, lambda payment: (payment.created_at, payment.id))

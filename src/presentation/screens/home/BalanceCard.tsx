@@ -1,31 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import type { AccountResponse } from '../../../domain/api';
 import { toKopecks } from '../../../domain/money';
 import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { SPACE } from '../../constants/layout';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useCanManageBilling } from '../../hooks/useUser';
+import { useDueNote } from '../payments/useDueNote';
 
-export function BalanceCard({ account }: { account: AccountResponse; isPaymentEnabled: boolean }) {
+export function BalanceCard({ account, isPaymentEnabled }: { account: AccountResponse; isPaymentEnabled: boolean }) {
   const { t } = useTranslation();
-  const { formatAmount, formatDay } = useFormatters();
-
-  function describeDueAmount(): string {
-    if (toKopecks(account.dueAmount) === 0) {
-      return t('home.nothingDue');
-    }
-    const amount = formatAmount(account.dueAmount);
-    return account.dueDate ? t('home.dueBy', { amount, day: formatDay(account.dueDate) }) : t('home.due', { amount });
-  }
+  const { formatAmount } = useFormatters();
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const canPay = useCanManageBilling() && isPaymentEnabled;
+  const dueNote = useDueNote(account);
 
   return (
-    <Card>
-      <AppText variant="caption" color="secondary">
-        {t('home.balance')}
-      </AppText>
-      <AppText variant="title">{formatAmount(account.balance)}</AppText>
-      <AppText variant="caption" color="secondary">
-        {describeDueAmount()}
-      </AppText>
+    <Card style={styles.card}>
+      <View style={styles.texts}>
+        <AppText variant="caption" color="secondary">
+          {t('home.balance')}
+        </AppText>
+        <AppText variant="title">{formatAmount(account.balance)}</AppText>
+        <AppText variant="caption" color={dueNote.isOverdue ? 'error' : 'secondary'}>
+          {dueNote.text}
+        </AppText>
+      </View>
+      {canPay && (
+        <Button
+          label={t(toKopecks(account.dueAmount) > 0 ? 'checkout.pay' : 'topUp.action')}
+          appearance="tinted"
+          size="compact"
+          isDisabled={!isOnline}
+          onPress={() => navigation.navigate('TopUp')}
+        />
+      )}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  texts: { flex: 1 },
+});

@@ -1,4 +1,8 @@
-import { RootStack } from '../../navigation/navigators';
+import { RootStack, Tabs } from '../../navigation/navigators';
+import { PaymentsScreen } from './PaymentsScreen';
+import { ReceiptScreen } from './ReceiptScreen';
+import { SavedCardsScreen } from './SavedCardsScreen';
+import { TopUpScreen } from './TopUpScreen';
 
 export type PaymentsRoutes = {
   SavedCards: undefined;
@@ -6,8 +10,14 @@ export type PaymentsRoutes = {
   TopUp: undefined;
 };
 
-export const paymentsScreens = <RootStack.Group>{null}</RootStack.Group>;
+export const paymentsScreens = (
+  <RootStack.Group>
+    <RootStack.Screen name="SavedCards" component={SavedCardsScreen} />
+    <RootStack.Screen name="Receipt" component={ReceiptScreen} />
+    <RootStack.Screen name="TopUp" component={TopUpScreen} />
+  </RootStack.Group>
+);
 
 export function usePaymentsTab() {
-  return null;
+  return <Tabs.Screen name="Payments" component={PaymentsScreen} />;
 }

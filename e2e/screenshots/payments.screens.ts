@@ -1,0 +1,132 @@
+import type { Page } from '@playwright/test';
+import cards from '../../dev/cards.json';
+import logins from '../../dev/logins.json';
+import { fillCard, getBankPage, payByCard, submitBankPage } from '../support/bankPage';
+import { getButton, getTab, getText } from '../support/fixtures';
+import { failRequests, stallRequests, test } from '../support/screenshots';
+import { API_URL } from '../support/stack';
+
+function pressPay(page: Page) {
+  return page.getByRole('button', { name: /^(Pay|Оплатить) \d/ }).click();
+}
+
+test('paying bills', async ({ page, t, flat, signIn, captureScreen }) => {
+  await signIn(flat.holderPhone);
+  await getTab(page, t('tabs.Payments')).click();
+  await getText(page, 'City Power').waitFor();
+  await captureScreen('payments-bills');
+  await pressPay(page);
+  await submitBankPage(page);
+  await captureScreen('payments-card-invalid');
+  await getButton(page, t('common.close')).click();
+  await captureScreen('payments-bills-unfinished');
+  await getText(page, t('bills.details')).click();
+  await getText(page, t('receipt.unfinished')).waitFor();
+  await captureScreen('payments-receipt-unfinished');
+  await getButton(page, t('checkout.continue')).click();
+  await payByCard(page, cards.declined);
+  await getButton(page, t('receipt.tryAgain')).waitFor();
+  await captureScreen('payments-receipt-failed');
+  await getButton(page, t('receipt.tryAgain')).click();
+  await pressPay(page);
+  await fillCard(page, cards.threeDSecure);
+  await getBankPage(page).getByRole('switch').check();
+  await captureScreen('payments-card');
+  await submitBankPage(page);
+  await getBankPage(page)
+    .getByLabel(/Code|Код/)
+    .fill(cards.threeDSecureCode);
+  await captureScreen('payments-card-code');
+  await submitBankPage(page);
+  await getButton(page, t('receipt.share')).waitFor();
+  await captureScreen('payments-receipt');
+  await getButton(page, t('common.done')).click();
+  await getText(page, t('bills.allPaid')).waitFor();
+  await captureScreen('payments-bills-paid');
+  await getTab(page, t('payments.sections.history')).click();
+  await page.getByRole('button', { name: t('payments.statuses.failed') }).waitFor();
+  await captureScreen('payments-history');
+});
+
+test('a slow payment with a refused item', async ({ page, t, flat, signIn, captureScreen }) => {
+  await signIn(flat.holderPhone);
+  await getTab(page, t('tabs.Payments')).click();
+  const amountInput = page.getByLabel(t('checkout.amountToPay')).first();
+  await amountInput.fill('20000');
+  await pressPay(page);
+  await captureScreen('payments-bills-invalid');
+  await amountInput.fill('13.13');
+  await pressPay(page);
+  await payByCard(page, cards.slowConfirmation);
+  await getText(page, t('receipt.pending')).waitFor();
+  await captureScreen('payments-receipt-pending');
+  await getText(page, t('receipt.itemRefused')).waitFor({ timeout: 40_000 });
+  await captureScreen('payments-receipt-refund');
+});
+
+test('top-up and saved cards', async ({ page, t, signIn, captureScreen }) => {
+  await signIn(logins.holderPhone);
+  await getButton(page, t('checkout.pay')).scrollIntoViewIfNeeded();
+  await captureScreen('payments-home');
+  await getButton(page, t('checkout.pay')).click();
+  const cardSelector = page.getByRole('button', { name: t('checkout.payWith') });
+  await cardSelector.waitFor();
+  await captureScreen('payments-top-up');
+  await cardSelector.click();
+  await captureScreen('payments-top-up-cards');
+  await getButton(page, t('common.close')).click();
+  await pressPay(page);
+  await getBankPage(page).getByLabel('CVC').waitFor();
+  await captureScreen('payments-card-saved');
+  await getButton(page, t('common.close')).click();
+  await captureScreen('payments-top-up-unfinished');
+  await getButton(page, t('checkout.cancel')).click();
+  await cardSelector.waitFor();
+  await page.reload();
+  await getTab(page, t('tabs.Profile')).click();
+  await getButton(page, t('cards.title')).click();
+  const removeButton = page.getByRole('button', { name: '0004' });
+  await removeButton.waitFor();
+  await captureScreen('payments-saved-cards');
+  await removeButton.click();
+  await captureScreen('payments-saved-cards-remove');
+});
+
+test('bills of a restricted member', async ({ page, t, signIn, captureScreen }) => {
+  await signIn(logins.restrictedMemberPhone);
+  await getTab(page, t('tabs.Payments')).click();
+  await getText(page, t('bills.restricted')).waitFor();
+  await captureScreen('payments-bills-restricted');
+});
+
+test('Payments without data', async ({ page, context, t, flat, signIn, captureScreen }) => {
+  const reopenPayments = async () => {
+    await page.reload();
+    await getTab(page, t('tabs.Payments')).click();
+  };
+  await stallRequests(page, '/invoices');
+  await page.route(`${API_URL}/payments`, route => route.fulfill({ json: { items: [], nextCursor: null } }));
+  await signIn(flat.holderPhone);
+  await getTab(page, t('tabs.Profile')).click();
+  await getButton(page, t('cards.title')).click();
+  await getText(page, t('cards.emptyTitle')).waitFor();
+  await captureScreen('payments-saved-cards-empty');
+  await reopenPayments();
+  await captureScreen('payments-bills-loading');
+  await getTab(page, t('payments.sections.history')).click();
+  await getText(page, t('payments.emptyTitle')).waitFor();
+  await captureScreen('payments-history-empty');
+  await failRequests(page, '/invoices');
+  await reopenPayments();
+  await getText(page, t('states.errorTitle')).waitFor();
+  await captureScreen('payments-bills-error');
+  await page.route(`${API_URL}/invoices`, route => route.fulfill({ json: [] }));
+  await getButton(page, t('common.retry')).click();
+  await getText(page, t('bills.emptyTitle')).waitFor();
+  await captureScreen('payments-bills-empty');
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await reopenPayments();
+  await getText(page, 'City Power').waitFor();
+  await context.setOffline(true);
+  await captureScreen('payments-bills-offline');
+});

@@ -1,0 +1,110 @@
+import { useNavigation } from '@react-navigation/native';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, SectionList, StyleSheet, View } from 'react-native';
+import type { PaymentResponse } from '../../../domain/api';
+import { groupBy } from '../../../domain/collections';
+import { createPaymentHistoryQuery } from '../../../infrastructure/services/payments.service';
+import { AppText } from '../../components/AppText';
+import { Badge } from '../../components/Badge';
+import { Button } from '../../components/Button';
+import { ListCardItem } from '../../components/Card';
+import { IconDisc } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
+import { MessageState } from '../../components/MessageState';
+import { useScreenListProps } from '../../components/ScreenScroll';
+import { SectionHeading } from '../../components/SectionHeading';
+import { ListSkeleton } from '../../components/Skeleton';
+import { SPACE } from '../../constants/layout';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useTimeZone } from '../../hooks/useUser';
+import { useShowTab } from '../../navigation/useShowTab';
+import { useRuntime } from '../../providers/RuntimeContext';
+import { ContractBoundary } from '../billing/ContractBoundary';
+import { useMonthFormatter } from '../billing/useMonthFormatter';
+import { STATUS_ICONS, SUPPLIER_ICONS, type TonedIcon } from './appearance';
+import { usePaymentTexts } from './usePaymentTexts';
+
+export function HistorySection() {
+  const { formatInstant } = useFormatters();
+  const formatMonth = useMonthFormatter();
+  const timeZone = useTimeZone();
+  const historyQuery = useInfiniteQuery(createPaymentHistoryQuery(useRuntime().api));
+  const listProps = useScreenListProps(historyQuery.refetch);
+
+  function groupPaymentsByMonth(payments: PaymentResponse[]) {
+    const groups = groupBy(payments, payment => formatInstant(payment.createdAt, timeZone, 'YYYY-MM'));
+    return [...groups].map(([month, data]) => ({ key: month, title: formatMonth(month), data }));
+  }
+
+  return (
+    <ContractBoundary query={historyQuery} skeleton={<ListSkeleton rowCount={6} />}>
+      {payments => (
+        <SectionList
+          {...listProps}
+          contentContainerStyle={[listProps.contentContainerStyle, styles.list]}
+          sections={groupPaymentsByMonth(payments)}
+          stickySectionHeadersEnabled={false}
+          renderSectionHeader={({ section }) => <SectionHeading title={section.title} />}
+          renderItem={({ item, index, section }) => (
+            <ListCardItem index={index} itemCount={section.data.length}>
+              <PaymentRow payment={item} timeZone={timeZone} />
+            </ListCardItem>
+          )}
+          onEndReached={() => historyQuery.hasNextPage && historyQuery.fetchNextPage({ cancelRefetch: false })}
+          ListFooterComponent={historyQuery.isFetchingNextPage ? <ActivityIndicator style={styles.spinner} /> : null}
+          ListEmptyComponent={NoPaymentsState}
+        />
+      )}
+    </ContractBoundary>
+  );
+}
+
+function getPaymentIcon({ items }: PaymentResponse): TonedIcon {
+  if (items.length > 1) {
+    return { name: 'receipt-text-outline', tone: 'accent' };
+  }
+  return items[0].supplierKind ? SUPPLIER_ICONS[items[0].supplierKind] : { name: 'wallet-outline', tone: 'success' };
+}
+
+function PaymentRow({ payment, timeZone }: { payment: PaymentResponse; timeZone: string }) {
+  const { formatAmount, formatInstant } = useFormatters();
+  const { describePurpose, describeStatus } = usePaymentTexts();
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      title={describePurpose(payment)}
+      subtitle={[formatInstant(payment.createdAt, timeZone, 'D MMM'), payment.cardMask].filter(Boolean).join(' · ')}
+      leading={<IconDisc {...getPaymentIcon(payment)} />}
+      trailing={
+        <View style={styles.trailing}>
+          <AppText variant="bodyStrong" color={payment.status === 'succeeded' ? 'text' : 'secondary'}>
+            {formatAmount(payment.amount)}
+          </AppText>
+          <Badge label={describeStatus(payment)} tone={STATUS_ICONS[payment.status].tone} />
+        </View>
+      }
+      onPress={() => navigation.navigate('Receipt', { paymentId: payment.id })}
+    />
+  );
+}
+
+function NoPaymentsState() {
+  const { t } = useTranslation();
+  const showTab = useShowTab();
+  return (
+    <MessageState icon="history" title={t('payments.emptyTitle')} message={t('payments.emptyMessage')}>
+      <Button
+        label={t('payments.seeBills')}
+        appearance="tinted"
+        onPress={() => showTab('Payments', { section: 'bills' })}
+      />
+    </MessageState>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingTop: SPACE.xs },
+  spinner: { marginTop: SPACE.lg },
+  trailing: { alignItems: 'flex-end', gap: 2 },
+});

@@ -1,0 +1,25 @@
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { createThemedStyles } from '../../providers/PaletteContext';
+
+export function SummaryCard({ label, amount, note }: { label: string; amount: string; note: string }) {
+  const styles = useStyles();
+  return (
+    <Card accessible style={styles.card}>
+      <AppText variant="caption" color="white" style={styles.dimmed}>
+        {label}
+      </AppText>
+      <AppText variant="display" color="white">
+        {amount}
+      </AppText>
+      <AppText variant="caption" color="white" style={styles.dimmed}>
+        {note}
+      </AppText>
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(palette => ({
+  card: { gap: 2, backgroundColor: palette.primaryFill },
+  dimmed: { opacity: 0.92 },
+}));

@@ -1,0 +1,27 @@
+import type { CardBrand, PaymentStatus, SupplierKind } from '../../../domain/api';
+import type { IconName } from '../../components/Icon';
+import type { Tone } from '../../constants/colors';
+
+export interface TonedIcon {
+  name: IconName;
+  tone: Tone;
+}
+
+export const SUPPLIER_ICONS: Record<SupplierKind, TonedIcon> = {
+  electricity: { name: 'flash', tone: 'warning' },
+  heating: { name: 'radiator', tone: 'error' },
+  water: { name: 'water', tone: 'primary' },
+  gas: { name: 'fire', tone: 'accent' },
+  housing: { name: 'home-city-outline', tone: 'success' },
+  waste: { name: 'recycle', tone: 'success' },
+  other: { name: 'receipt-text-outline', tone: 'neutral' },
+};
+
+export const STATUS_ICONS: Record<PaymentStatus, TonedIcon> = {
+  pending: { name: 'clock-outline', tone: 'warning' },
+  succeeded: { name: 'check', tone: 'success' },
+  failed: { name: 'close', tone: 'error' },
+  refunded: { name: 'credit-card-refund-outline', tone: 'neutral' },
+};
+
+export const CARD_TONES: Record<CardBrand, Tone> = { mir: 'success', visa: 'primary', mastercard: 'warning' };
