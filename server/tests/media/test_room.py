@@ -3,6 +3,7 @@ from types import SimpleNamespace
 from unittest.mock import AsyncMock
 
 from kalitka.media.room import aiortc_hooks
+from kalitka.media.room.peer import RoomPeer
 from tests.support.servers import wait_until
 
 
@@ -44,6 +45,18 @@ async def test_phone_that_did_not_answer_gets_no_audio(sip_call, join_room, memb
 
 async def test_room_token_ends_with_the_call(sip_call, join_room, client):
     await client.post(f"/calls/{sip_call.id}/decline")
+
+    assert (await join_room(sip_call.details["roomToken"])).response.json()["code"] == "call_ended"
+
+
+async def test_join_that_the_end_of_the_call_interrupts_returns_call_ended(sip_call, join_room, node, monkeypatch):
+    answer_offer = RoomPeer.answer_offer
+
+    async def end_call_and_answer_offer(*arguments):
+        await node.rooms.interrupt_calls()
+        return await answer_offer(*arguments)
+
+    monkeypatch.setattr(RoomPeer, "answer_offer", end_call_and_answer_offer)
 
     assert (await join_room(sip_call.details["roomToken"])).response.json()["code"] == "call_ended"
 

@@ -3,10 +3,11 @@
 from collections.abc import Callable
 
 from aiortc import RTCBundlePolicy, RTCConfiguration, RTCPeerConnection, RTCRtpSender, RTCSessionDescription
-from aiortc.exceptions import InvalidAccessError, OperationError
+from aiortc.exceptions import InvalidAccessError, InvalidStateError, OperationError
 from aiortc.rtcrtpparameters import RTCRtpCodecCapability
 from aiortc.rtp import RtpPacket
 
+from kalitka.calls.service import CallEndedError
 from kalitka.config import MediaSettings
 from kalitka.errors import ValidationFailedError
 from kalitka.media.ingest.gop_cache import GopCache
@@ -34,6 +35,8 @@ class RoomPeer:
         try:
             await self._connection.setRemoteDescription(RTCSessionDescription(sanitize_offer(offer_sdp), "offer"))
             await self._connection.setLocalDescription(await self._connection.createAnswer())
+        except InvalidStateError as error:
+            raise CallEndedError("the room closed during the join") from error
         except (ValueError, LookupError, AssertionError, InvalidAccessError, OperationError) as error:
             raise ValidationFailedError(f"sdp is not an acceptable offer: {error}") from error
         if video:
