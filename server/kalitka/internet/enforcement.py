@@ -1,17 +1,17 @@
 """Stores each account's current internet state, and queues the RADIUS Disconnect that applies it."""
 
-from collections.abc import Collection, Sequence
+from collections.abc import Collection, Mapping
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, func, literal, select
+from sqlalchemy import ARRAY, ColumnElement, DateTime, Text, Uuid, any_, func, literal, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Mapped
 
 from kalitka.accounts.models import Account
 from kalitka.internet.events import InternetChangedEvent
-from kalitka.internet.models import BlockReason, InternetControl, Line, PendingDisconnect
+from kalitka.internet.models import InternetControl, Line, PendingDisconnect
 from kalitka.internet.state import InternetState, StateInputs, compute_internet_state, select_state_inputs
 from kalitka.realtime.publisher import publish_to_accounts
 
@@ -21,21 +21,19 @@ def is_any_of(column: Mapped[UUID], ids: Collection[UUID]) -> ColumnElement[bool
     return column == any_(literal(list(ids), ARRAY(Uuid)))
 
 
-async def lock_controls(session: AsyncSession, account_ids: Collection[UUID]) -> Sequence[InternetControl]:
+async def lock_controls(session: AsyncSession, account_ids: Collection[UUID]) -> None:
     """Lock the accounts' controls until the transaction ends, creating those that do not exist."""
     await session.execute(
         insert(InternetControl)
         .from_select(["account_id"], select(Account.id).where(is_any_of(Account.id, account_ids)).order_by(Account.id))
         .on_conflict_do_nothing()
     )
-    controls = await session.scalars(
-        select(InternetControl)
+    await session.execute(
+        select(InternetControl.account_id)
         .where(is_any_of(InternetControl.account_id, account_ids))
         .order_by(InternetControl.account_id)
         .with_for_update()
-        .execution_options(populate_existing=True)
     )
-    return controls.all()
 
 
 async def enforce_internet_state(
@@ -45,26 +43,47 @@ async def enforce_internet_state(
 
     Call it in the transaction that changes their debt, services, addresses or contract. The caller commits.
     """
-    controls = await lock_controls(session, account_ids)
+    await lock_controls(session, account_ids)
     # A separate statement, so that it sees whatever was committed while the locks were awaited.
-    rows = await session.execute(select_state_inputs().where(is_any_of(Account.id, account_ids)))
-    states = {row.InternetControl.account_id: compute_internet_state(StateInputs.from_row(row), now) for row in rows}
-    changed_account_ids, toggled_account_ids = [], []
-    for control in controls:
-        state = states[control.account_id]
-        if state == InternetState(control.enforced_reason, control.override_until, control.next_transition_at):
-            continue
-        changed_account_ids.append(control.account_id)
-        if state.blocked != (control.enforced_reason is not BlockReason.NONE):
+    rows = await session.execute(
+        select_state_inputs().where(is_any_of(Account.id, account_ids)).execution_options(populate_existing=True)
+    )
+    states, changed_states, toggled_account_ids = {}, {}, []
+    for row in rows:
+        control = row.InternetControl
+        enforced_state = InternetState(control.enforced_reason, control.override_until, control.next_transition_at)
+        state = states[control.account_id] = compute_internet_state(StateInputs.from_row(row), now)
+        if state != enforced_state:
+            changed_states[control.account_id] = state
+        if state.blocked != enforced_state.blocked:
             toggled_account_ids.append(control.account_id)
-        control.enforced_reason = state.reason
-        control.override_until = state.override_until
-        control.next_transition_at = state.next_transition_at
-    if toggled_account_ids:
+    if changed_states:
+        await store_states(session, changed_states)
         await queue_disconnects(session, toggled_account_ids, now)
-    if changed_account_ids:
-        await publish_to_accounts(session, changed_account_ids, InternetChangedEvent())
+        await publish_to_accounts(session, changed_states, InternetChangedEvent())
     return states
+
+
+async def store_states(session: AsyncSession, states: Mapping[UUID, InternetState]) -> None:
+    """Write all rows with one statement, since thousands of blocks start in the same minute."""
+    time_array = ARRAY(DateTime(timezone=True))
+    rows = func.unnest(
+        literal(list(states), ARRAY(Uuid)),
+        literal([state.reason for state in states.values()], ARRAY(Text)),
+        literal([state.override_until for state in states.values()], time_array),
+        literal([state.next_transition_at for state in states.values()], time_array),
+    )
+    columns = rows.table_valued("account_id", "reason", "override_until", "next_transition_at").render_derived().c
+    await session.execute(
+        update(InternetControl)
+        .where(InternetControl.account_id == columns.account_id)
+        .values(
+            enforced_reason=columns.reason,
+            override_until=columns.override_until,
+            next_transition_at=columns.next_transition_at,
+        )
+        .execution_options(synchronize_session=False)
+    )
 
 
 async def queue_disconnects(session: AsyncSession, account_ids: Collection[UUID], now: datetime) -> None:

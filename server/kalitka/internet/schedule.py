@@ -11,7 +11,7 @@ from kalitka.billing.subscriptions import ServiceCode, require_service
 from kalitka.errors import AppError
 from kalitka.internet.enforcement import enforce_internet_state, lock_controls
 from kalitka.internet.events import InternetChangedEvent
-from kalitka.internet.models import ScheduleRule
+from kalitka.internet.models import InternetControl, ScheduleRule
 from kalitka.internet.rule_merging import merge_rules
 from kalitka.internet.schemas import ScheduleRequest, ScheduleResponse, ScheduleRuleResponse, WeeklyBlockResponse
 from kalitka.internet.state import load_state_inputs
@@ -42,8 +42,13 @@ async def load_schedule(session: AsyncSession, account_id: UUID) -> ScheduleResp
     )
 
 
+async def load_locked_control(session: AsyncSession, account_id: UUID) -> InternetControl:
+    await lock_controls(session, [account_id])
+    return await session.get_one(InternetControl, account_id, populate_existing=True)
+
+
 async def replace_rules(session: AsyncSession, account_id: UUID, request: ScheduleRequest, now: datetime) -> None:
-    (control,) = await lock_controls(session, [account_id])
+    control = await load_locked_control(session, account_id)
     if request.revision not in (None, control.schedule_revision):
         raise ScheduleChangedError(f"revision={request.revision} is not current_revision={control.schedule_revision}")
     previous_ids = set(
@@ -68,7 +73,7 @@ async def replace_rules(session: AsyncSession, account_id: UUID, request: Schedu
 
 async def unblock_internet(session: AsyncSession, account_id: UUID, now: datetime) -> None:
     """End a manual block, and override the scheduled block that is in progress."""
-    (control,) = await lock_controls(session, [account_id])
+    control = await load_locked_control(session, account_id)
     await require_service(session, account_id, ServiceCode.INTERNET)
     inputs = await load_state_inputs(session, account_id)
     if inputs.has_overdue_debt:
@@ -80,6 +85,6 @@ async def unblock_internet(session: AsyncSession, account_id: UUID, now: datetim
 
 
 async def block_internet(session: AsyncSession, account_id: UUID, now: datetime) -> None:
-    (control,) = await lock_controls(session, [account_id])
+    control = await load_locked_control(session, account_id)
     control.is_manually_blocked, control.override_until = True, None
     await enforce_internet_state(session, [account_id], now)
