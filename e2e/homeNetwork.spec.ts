@@ -22,7 +22,7 @@ test('acceptance check 7: scheduled blackout', async ({ page, flat }) => {
 
   await getButton(page, 'Turn on now').click();
 
-  await expect(getText(page, new RegExp(`Schedule paused until .*${end.format('HH:mm')}`))).toBeVisible();
+  await expect(getText(page, `Schedule paused until ${end.format('HH:mm')}`)).toBeVisible();
   const state = await callApiAsMember(flat, 'GET', '/internet');
   expect([state.blocked, Date.parse(state.overrideUntil)]).toEqual([false, end.valueOf()]);
 });

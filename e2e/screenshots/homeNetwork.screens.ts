@@ -80,12 +80,13 @@ test('network status', async ({ page, t, flat, signIn, captureScreen }) => {
   await setFault('line_down');
   await getText(page, t('networkStatus.diagnoses.outage.title')).waitFor();
   await captureScreen('network-outage');
+  const { accountId } = await callApiAsMember(flat, 'GET', '/me');
   for (const status of [
     buildNetworkStatus({ diagnosis: 'router_offline', router: 'offline' }),
     buildNetworkStatus({ diagnosis: 'router_unknown', router: 'unknown' }),
     buildNetworkStatus({ diagnosis: 'blocked' }),
   ]) {
-    await replaceResponse(page, '/network/check', status);
+    await replaceResponse(page, '/network/check', { ...status, accountId });
     await checkButton.click();
     await getText(page, t(`networkStatus.diagnoses.${status.diagnosis}.advice`)).waitFor();
     await captureScreen(`network-${status.diagnosis.replace('_', '-')}`);

@@ -28,6 +28,7 @@ export function createNetworkStatusQuery(api: ApiClient) {
 
 export async function restartNetworkCheck(api: ApiClient, queryClient: QueryClient): Promise<void> {
   const status = await api.request('post', '/network/check');
+  // A check takes seconds, in which the user may have switched to another address.
   queryClient.setQueryData(createNetworkStatusQuery(api).queryKey, cached =>
     cached?.accountId === status.accountId ? status : cached,
   );

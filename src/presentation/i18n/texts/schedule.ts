@@ -27,7 +27,7 @@ export const scheduleTexts = defineTexts(
         'It stays off for every device at home until you turn it on. This app and the intercom keep working.',
       turnOffConfirm: 'Turn off',
       turnedOnToast: 'Internet turned on',
-      reconnectNote: 'Your router may take a moment to reconnect.',
+      reconnectNote: 'Give your router a moment.',
     },
     schedule: {
       title: 'Internet schedule',
@@ -104,7 +104,7 @@ export const scheduleTexts = defineTexts(
         'Его не будет на всех домашних устройствах, пока вы его не включите. Приложение и домофон продолжат работать.',
       turnOffConfirm: 'Выключить',
       turnedOnToast: 'Интернет снова включён',
-      reconnectNote: 'Роутеру нужно немного времени, чтобы подключиться.',
+      reconnectNote: 'Роутер скоро подключится.',
     },
     schedule: {
       title: 'Расписание интернета',
