@@ -26,6 +26,24 @@ test('Home shows no warning on a phone that will ring', async () => {
   expect(screen.queryByText(HOME_WARNING)).toBeNull();
 });
 
+test('Home warns when calls are turned off for this phone', async () => {
+  server.setResponse('get', '/me/notifications', { notifyCalls: false });
+
+  await renderSignedInApp();
+
+  expect(await screen.findByText(/Intercom calls are off on this phone/)).toBeVisible();
+});
+
+test('an iPhone is told that calls ring only while the app is open', async () => {
+  adapters.push.ringSettings.canRingInBackground = false;
+  await renderSignedInApp();
+  await pressControl(/Profile/);
+
+  await pressControl(/Call check/);
+
+  expect(await screen.findByText(/calls ring only while Kalitka is open/)).toBeVisible();
+});
+
 test('a fix button requests its setting and updates the result', async () => {
   await renderCallCheck();
 

@@ -1,4 +1,4 @@
-import { getButton, getText } from '../support/fixtures';
+import { getButton, getTab, getText } from '../support/fixtures';
 import { failRequests, test } from '../support/screenshots';
 
 test('Call check on Android', async ({ page, context, t, flat, signIn, captureScreen }) => {
@@ -28,7 +28,7 @@ test('Call check on Android', async ({ page, context, t, flat, signIn, captureSc
 test('Call check on iOS', async ({ page, t, flat, signIn, captureScreen }) => {
   async function openCallCheck() {
     await page.goto('/?platform=ios');
-    await page.getByRole('tab', { name: t('tabs.Profile') }).click();
+    await getTab(page, t('tabs.Profile')).click();
     await getText(page, t('callCheck.readiness.foregroundOnly.badge')).click();
   }
 
@@ -40,4 +40,13 @@ test('Call check on iOS', async ({ page, t, flat, signIn, captureScreen }) => {
   await page.unrouteAll();
   await openCallCheck();
   await captureScreen('call-check-ios');
+});
+
+test('Call check with calls turned off', async ({ page, t, flat, signIn, captureScreen }) => {
+  await page.route('**/me/notifications', route => route.fulfill({ json: { notifyCalls: false } }));
+  await signIn(flat.holderPhone);
+  await getText(page, t('callCheck.homeAction')).waitFor();
+  await captureScreen('call-check-muted-home');
+  await getText(page, t('callCheck.homeAction')).click();
+  await captureScreen('call-check-muted');
 });

@@ -25,6 +25,7 @@ export const callCheckTexts = defineTexts(
           title: 'No connection',
           message: 'Calls can’t reach this phone until it reconnects.',
         },
+        muted: { badge: 'Off', title: 'Calls are turned off', message: 'Only a test call will ring on this phone.' },
         blocked: {
           badge: 'May not ring',
           title: 'Calls may not ring',
@@ -75,7 +76,11 @@ export const callCheckTexts = defineTexts(
       ringNow: 'Ring now',
       ringLocked: 'Test on the lock screen',
       countdown: 'Lock your phone now. It will ring in {{seconds}}\u00A0s.',
-      homeWarning: 'Intercom calls may not ring on this phone.',
+      unmute: 'Notification settings',
+      homeWarnings: {
+        muted: 'Intercom calls are off on this phone.',
+        blocked: 'Intercom calls may not ring on this phone.',
+      },
       homeAction: 'Fix it',
       permissionTitle: 'Don’t miss a visitor',
       permissionMessage: 'Your phone will ask you to allow these.',
@@ -113,6 +118,11 @@ export const callCheckTexts = defineTexts(
           badge: 'Нет связи',
           title: 'Нет соединения',
           message: 'Пока нет связи, звонки на этот телефон не придут.',
+        },
+        muted: {
+          badge: 'Выключены',
+          title: 'Звонки выключены',
+          message: 'На этот телефон придёт только проверочный звонок.',
         },
         blocked: {
           badge: 'Настройте',
@@ -164,7 +174,11 @@ export const callCheckTexts = defineTexts(
       ringNow: 'Позвонить сейчас',
       ringLocked: 'С блокировкой экрана',
       countdown: 'Заблокируйте телефон. Он зазвонит через {{seconds}}\u00A0с.',
-      homeWarning: 'Звонки домофона могут не приходить на этот телефон.',
+      unmute: 'Настройки уведомлений',
+      homeWarnings: {
+        muted: 'Звонки домофона на этом телефоне выключены.',
+        blocked: 'Звонки домофона могут не приходить на этот телефон.',
+      },
       homeAction: 'Исправить',
       permissionTitle: 'Не пропустите гостя',
       permissionMessage: 'Телефон попросит эти разрешения.',

@@ -1,9 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { requestCallSetting, type CallSettingName } from '../../../infrastructure/services/callCheck.service';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
 import { Card, ListCard } from '../../components/Card';
 import { IconDisc, type IconName } from '../../components/Icon';
 import { QueryBoundary } from '../../components/QueryBoundary';
@@ -23,6 +25,7 @@ import {
 } from './useCallReadiness';
 
 const READINESS_ICONS: Record<CallReadiness, IconName> = {
+  muted: 'phone-off-outline',
   blocked: 'bell-off-outline',
   disconnected: 'cloud-off-outline',
   incomplete: 'phone-alert-outline',
@@ -66,22 +69,34 @@ export function CallCheckScreen() {
 
 function ReadinessCard({ readiness }: { readiness: CallReadiness }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   return (
-    <Card style={styles.summary}>
-      <IconDisc name={READINESS_ICONS[readiness]} tone={READINESS_TONES[readiness]} size={56} />
-      <View style={styles.summaryText}>
-        <AppText role="heading" variant="heading">
-          {t(`callCheck.readiness.${readiness}.title`)}
-        </AppText>
-        <AppText variant="caption" color="secondary">
-          {t(`callCheck.readiness.${readiness}.message`)}
-        </AppText>
+    <Card style={styles.card}>
+      <View style={styles.summary}>
+        <IconDisc name={READINESS_ICONS[readiness]} tone={READINESS_TONES[readiness]} size={56} />
+        <View style={styles.summaryText}>
+          <AppText role="heading" variant="heading">
+            {t(`callCheck.readiness.${readiness}.title`)}
+          </AppText>
+          <AppText variant="caption" color="secondary">
+            {t(`callCheck.readiness.${readiness}.message`)}
+          </AppText>
+        </View>
       </View>
+      {readiness === 'muted' && (
+        <Button
+          label={t('callCheck.unmute')}
+          appearance="tinted"
+          size="compact"
+          onPress={() => navigation.navigate('NotificationSettings')}
+        />
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  card: { gap: SPACE.md },
   summary: { flexDirection: 'row', alignItems: 'center', gap: SPACE.lg },
   summaryText: { flex: 1, gap: 2 },
 });

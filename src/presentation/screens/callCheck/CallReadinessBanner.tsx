@@ -8,13 +8,14 @@ export function CallReadinessBanner() {
   const navigation = useNavigation();
   const readiness = useCallReadiness();
 
-  if (readiness !== 'blocked') {
+  if (readiness !== 'muted' && readiness !== 'blocked') {
     return null;
   }
   return (
     <Banner
       icon="bell-off-outline"
-      message={t('callCheck.homeWarning')}
+      tone={readiness === 'muted' ? 'neutral' : 'warning'}
+      message={t(`callCheck.homeWarnings.${readiness}`)}
       action={{ label: t('callCheck.homeAction'), onPress: () => navigation.navigate('CallCheck') }}
     />
   );
