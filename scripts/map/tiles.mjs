@@ -12,6 +12,7 @@ const isOneOf = (value, values) => values.split(' ').includes(value);
 
 /** A feature belongs to the first layer that matches its tags. */
 const LAYERS = [
+  { name: 'sea', isArea: true, matches: tags => tags.place === 'sea' },
   { name: 'buildings', isArea: true, minZoom: 15, matches: tags => tags.building && tags.building !== 'roof' },
   {
     name: 'water',

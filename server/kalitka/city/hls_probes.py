@@ -2,8 +2,10 @@
 
 import asyncio
 from concurrent.futures import ThreadPoolExecutor
+from contextlib import suppress
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from itertools import islice
 from uuid import UUID
 
 import av
@@ -19,6 +21,8 @@ PROBE_LIFETIME = timedelta(seconds=30)
 PROBE_TIMEOUT_SECONDS = 10
 MAX_CONCURRENT_PROBES = 16
 MAX_PROBES_PER_RUN = 64
+# A live stream that never yields a picture would otherwise be read without end.
+MAX_PROBED_PACKET_COUNT = 500
 HLS_OPTIONS = {
     # Without `file`, a playlist cannot name a path on this server.
     "protocol_whitelist": "http,https,tcp,tls,crypto",
@@ -80,11 +84,18 @@ async def probe_camera(context: AppContext, camera_id: UUID, hls_url: str) -> No
 
 def capture_frame(hls_url: str) -> CapturedFrame | None:
     """Decode the first frame of the newest segment, or return None if the stream has none. Blocks."""
-    try:
-        with av.open(
-            hls_url, "r", format="hls", container_options=HLS_OPTIONS, timeout=PROBE_TIMEOUT_SECONDS
-        ) as container:
-            picture = next(container.decode(video=0), None) if container.streams.video else None
-            return CapturedFrame(picture.pts, encode_jpeg(picture, THUMBNAIL_WIDTH)) if picture else None
-    except av.FFmpegError:
-        return None
+    with (
+        suppress(av.FFmpegError),
+        av.open(
+            hls_url,
+            "r",
+            format="hls",
+            container_options=HLS_OPTIONS,
+            metadata_errors="ignore",
+            timeout=PROBE_TIMEOUT_SECONDS,
+        ) as container,
+    ):
+        for packet in islice(container.demux(), MAX_PROBED_PACKET_COUNT):
+            if isinstance(packet.stream, av.VideoStream) and (pictures := packet.stream.decode(packet)):
+                return CapturedFrame(pictures[0].pts, encode_jpeg(pictures[0], THUMBNAIL_WIDTH))
+    return None

@@ -18,6 +18,7 @@ from tests.support.panels import MEDIA_NODE_NAME
 from tests.support.servers import serve_on_loopback, wait_until
 
 HEADER = "city,district,title,url,media_node\n"
+# Only stored, never probed.
 HLS_URL = "https://cameras.example/1.m3u8"
 
 

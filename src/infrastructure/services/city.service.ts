@@ -12,6 +12,8 @@ export function createCityCamerasQuery(api: ApiClient) {
     queryFn: () => api.request('get', '/cameras'),
     // Opening a camera must not download the whole list again.
     staleTime: 5 * MINUTE_MS,
+    // Thousands of signed addresses would add a megabyte to every save of the cache, and they expire within hours.
+    meta: { isMemoryOnly: true },
   });
 }
 

@@ -4,14 +4,13 @@ import { SectionList, StyleSheet, View } from 'react-native';
 import type { CityCameraResponse } from '../../../domain/api';
 import { CAMERAS_PER_ROW, groupCamerasByDistrict } from '../../../domain/cityCameras';
 import { AppText } from '../../components/AppText';
+import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
 import { useScreenListProps } from '../../components/ScreenScroll';
 import { SectionHeading } from '../../components/SectionHeading';
 import { SkeletonBlock } from '../../components/Skeleton';
 import { Snapshot } from '../../components/Snapshot';
 import { Touchable } from '../../components/Touchable';
-import { VideoLabel } from '../../components/video/VideoOverlays';
 import { SPACE, VIDEO_ASPECT_RATIO } from '../../constants/layout';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { LIST_WINDOW_SIZE } from '../city/listWindow';
@@ -57,11 +56,7 @@ function CameraCard({ camera, onPress }: { camera: CityCameraResponse; onPress()
     <Touchable disabled={!isOnline} onPress={onPress} style={styles.cell}>
       <Card hasPadding={false} style={styles.card}>
         <Snapshot url={thumbnailUrl} isDimmed={!isOnline || isCameraOffline} style={styles.thumbnail}>
-          {isCameraOffline && (
-            <VideoLabel text={t('cityCameras.offline')}>
-              <Icon name="cctv-off" size={14} color="white" />
-            </VideoLabel>
-          )}
+          {isCameraOffline && <Badge label={t('cityCameras.offline')} tone="neutral" />}
         </Snapshot>
         <AppText variant="labelStrong" numberOfLines={2} style={styles.title}>
           {camera.title}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { containsPoint } from '../../../domain/geo';
-import type { MapZone } from '../../../domain/parking';
+import type { MapZone, ZoneStatus } from '../../../domain/parking';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
@@ -15,6 +15,8 @@ import { describeCount } from './zoneAppearance';
 
 const ANCHOR_SIZE = 120;
 const MIN_MARKER_SPACING = { x: 52, y: 34 };
+const PRIORITY_BY_STATUS: Record<ZoneStatus, number> = { available: 2, almostFull: 2, full: 1, stale: 1, unknown: 0 };
+const SELECTED_PRIORITY = 3;
 
 interface ZoneMarkersProps {
   view: MapView;
@@ -23,13 +25,19 @@ interface ZoneMarkersProps {
   onZonePress(zone: MapZone): void;
 }
 
-/** Of the markers that would cover each other, keeps that of the selected zone or else the largest. */
+/** Of the markers that would cover each other, keeps the selected one, then one with free spaces, then the largest. */
 function listMarkedZones(zones: MapZone[], view: MapView, selectedZoneId?: string): MapZone[] {
   const worldSize = getWorldSize(view.zoom);
-  const getPriority = (zone: MapZone) => (zone.id === selectedZoneId ? Infinity : zone.capacity);
+  const getPriority = (zone: MapZone) =>
+    zone.id === selectedZoneId ? SELECTED_PRIORITY : PRIORITY_BY_STATUS[zone.status];
   const candidates = zones
     .filter(zone => containsPoint(view.bounds, zone.center))
-    .sort((first, second) => getPriority(second) - getPriority(first) || first.center.x - second.center.x);
+    .sort(
+      (first, second) =>
+        getPriority(second) - getPriority(first) ||
+        second.capacity - first.capacity ||
+        first.center.x - second.center.x,
+    );
 
   const markedZones: MapZone[] = [];
   for (const zone of candidates) {

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { G, Path } from 'react-native-svg';
+import { G, Path, type FillRule } from 'react-native-svg';
 import type { MapColors } from '../../../constants/mapColors';
 import { TILE_SIZE } from './mapCamera';
 import { STREET_MAP, useMapColors, type LayerName } from './streetMap';
@@ -11,6 +11,7 @@ const WIDTH_GROWTH_PER_ZOOM = 1.7;
 interface LayerStyle {
   layer: LayerName;
   fill?: keyof MapColors;
+  fillRule?: FillRule;
   stroke?: keyof MapColors;
   /** In points, at `REFERENCE_ZOOM`. */
   width?: number;
@@ -20,6 +21,7 @@ interface LayerStyle {
 
 /** In painting order. */
 const LAYER_STYLES: LayerStyle[] = [
+  { layer: 'sea', fill: 'water', fillRule: 'evenodd' },
   { layer: 'squares', fill: 'square' },
   { layer: 'parks', fill: 'park' },
   { layer: 'water', fill: 'water' },
@@ -52,12 +54,13 @@ export const StreetTile = memo(function StreetTile({ zoom, x, y }: TileAddress) 
 
   return (
     <G transform={`translate(${offset}) scale(${scale})`} strokeLinecap="round" strokeLinejoin="round">
-      {LAYER_STYLES.map(({ layer, fill, stroke, width = 0, fixedWidth = 0 }, index) =>
+      {LAYER_STYLES.map(({ layer, fill, fillRule, stroke, width = 0, fixedWidth = 0 }, index) =>
         paths?.[layer] ? (
           <Path
             key={index}
             d={paths[layer]}
             fill={fill ? colors[fill] : 'none'}
+            fillRule={fillRule}
             stroke={stroke && colors[stroke]}
             strokeWidth={(width * widthScale + fixedWidth) / scale}
           />

@@ -4,6 +4,7 @@ import { DARK_MAP_COLORS, LIGHT_MAP_COLORS, type MapColors } from '../../../cons
 import { useIsDark } from '../../../providers/PaletteContext';
 
 export type LayerName =
+  | 'sea'
   | 'parks'
   | 'water'
   | 'squares'

@@ -48,9 +48,8 @@ export function useMapCamera(initialCamera: MapCamera, area: MapBounds, size: Ma
       const reported = reportedCamera.get();
       const distance = Math.hypot(current.x - reported.x, current.y - reported.y) * getWorldSize(current.zoom);
       if (distance > RENDER_DISTANCE || roundZoomDown(current.zoom) !== roundZoomDown(reported.zoom)) {
-        // An animation updates its object in place, so both keep a copy.
-        reportedCamera.set({ ...current });
-        scheduleOnRN(setRenderedCamera, { ...current });
+        reportedCamera.set(current);
+        scheduleOnRN(setRenderedCamera, current);
       }
     },
   );
