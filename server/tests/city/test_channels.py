@@ -73,6 +73,12 @@ async def test_request_headers_are_cut_from_the_address(import_text, client):
     assert await list_channel_values(client, "streamUrl") == ["https://tv.example/a.m3u8"]
 
 
+async def test_import_warns_about_a_cleartext_stream(import_text):
+    summary = await import_text("channels", build_entry("A", url="http://tv.example/a.m3u8"))
+
+    assert "play only https://" in summary.warnings[0]
+
+
 async def test_relative_logo_is_dropped(import_text, client):
     await import_text("channels", build_entry("A", 'tvg-logo="a.png"'))
 

@@ -52,7 +52,7 @@ class ZoneProperties(ApiRequest):
 
     city: str
     code: str = Field(validation_alias=AliasChoices("code", "id"))
-    name: str
+    name: Annotated[str, AfterValidator(lambda name: " ".join(name.split()))]
     capacity: int = Field(ge=1, le=MAX_CAPACITY)
 
     @model_validator(mode="before")
