@@ -79,6 +79,14 @@ test.describe('parking map', () => {
     await expect.poll(getCounts).not.toEqual(await getCounts());
   });
 
+  test('with location blocked, the locate button offers the settings', async ({ page }) => {
+    await getMarker(page, 'Mikonkatu 22').waitFor();
+
+    await getButton(page, 'Show where I am').click();
+
+    await expect(getButton(page, 'Open settings')).toBeVisible();
+  });
+
   test('a drag pans it', async ({ page }) => {
     const initialY = await getMarkerY(page, 'Mikonkatu 22');
 
@@ -97,21 +105,31 @@ test.describe('parking map', () => {
     await expect.poll(async () => (await getMarkerGap(page)) / initialGap).toBeCloseTo(2, 1);
   });
 
-  test('a pinch zooms it', async ({ page, context }) => {
-    const initialGap = await getMarkerGap(page);
+  test('doubling the span of a pinch doubles its scale', async ({ page, context }) => {
     const session = await context.newCDPSession(page);
-
-    for (let offset = 50; offset <= 100; offset += 5) {
-      const touchPoints = [-offset, offset].map((x, id) => ({ id, x: 200 + x, y: 340 }));
-      await session.send('Input.dispatchTouchEvent', { type: offset === 50 ? 'touchStart' : 'touchMove', touchPoints });
+    async function sendPinch(type: 'touchStart' | 'touchMove', spans: number[]) {
+      for (const span of spans) {
+        const touchPoints = [-span / 2, span / 2].map((offset, id) => ({ id, x: 195 + offset, y: 340 }));
+        await session.send('Input.dispatchTouchEvent', { type, touchPoints });
+        await page.evaluate(() => new Promise(requestAnimationFrame));
+      }
     }
+    await getMarker(page, 'Mikonkatu 22').waitFor();
+    // The gesture is recognized only after the fingers have moved apart.
+    await sendPinch('touchStart', [100]);
+    await sendPinch('touchMove', [110, 120, 130, 140, 150, 160]);
+    const initialGap = await getMarkerGap(page);
 
-    await expect.poll(async () => (await getMarkerGap(page)) / initialGap).toBeGreaterThan(1.4);
+    await sendPinch('touchMove', [240, 320]);
+
+    await expect.poll(async () => (await getMarkerGap(page)) / initialGap).toBeCloseTo(2, 1);
   });
 });
 
 test.describe('a large city renders only what is near the screen', () => {
   const MAX_RENDERED_COUNT = 100;
+  // Appears at a zoom at which no marker is hidden by another.
+  const CLOSE_ZOOM_LABEL = 'Helsingin päärautatieasema';
   const zones = buildItems(500, index =>
     buildParkingZone(`Item ${index}`, { lat: 60.165 + (index % 25) * 0.00055, lon: 24.936 + index * 0.000033 }),
   );
@@ -152,6 +170,7 @@ test.describe('a large city renders only what is near the screen', () => {
 
     await getText(page, /^Item \d+$/).click();
 
-    await expect.poll(() => getMarker(page, '').count()).toBeLessThan(30);
+    await page.getByText(CLOSE_ZOOM_LABEL).first().waitFor();
+    await expectFewElements(getMarker(page, ''));
   });
 });

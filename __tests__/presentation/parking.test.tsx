@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildParkingZone, PHONE_POSITION } from '../../dev/fixtures/city';
 import { buildHome } from '../../dev/fixtures/home';
 import { MINUTE_MS } from '../../src/domain/time';
+import { getAppRuntime } from '../../src/presentation/providers/appRuntime';
 import { adapters, pressControl, renderSignedInApp, server } from '../support/renderApp';
 
 beforeEach(() => {
@@ -61,6 +62,16 @@ test.each(['denied', 'blocked'])('with location %s, shows only the centre of the
   await renderParkingMap();
 
   expect(await findMarker('')).toHaveAccessibleName(/Central Avenue/);
+});
+
+test('with location denied, the locate button asks for it', async () => {
+  adapters.permissions.checkPermission.mockResolvedValue('denied');
+  await renderParkingMap();
+  await waitFor(() => expect(getAppRuntime(adapters).queryClient.isFetching()).toBe(0));
+
+  await pressControl('Show where I am');
+
+  await waitFor(() => expect(adapters.permissions.requestPermission).toHaveBeenCalledWith('location'));
 });
 
 test('with the phone outside the map, shows only the centre of the city', async () => {

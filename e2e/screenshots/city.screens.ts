@@ -71,6 +71,8 @@ test('parking', async ({ page, context, t, captureScreen }) => {
   await captureScreen('parking');
   await getButton(page, t('parking.zoomOut')).click();
   await captureScreen('parking-zoomed-out');
+  await getButton(page, t('parking.locate')).click();
+  await captureScreen('parking-location-blocked');
   await allowLocation(context);
   await page.reload();
   await getButton(page, t('cityLinks.Parking')).click();

@@ -22,22 +22,22 @@ export const LIGHT_MAP_COLORS = {
 export type MapColors = typeof LIGHT_MAP_COLORS;
 
 export const DARK_MAP_COLORS: MapColors = {
-  land: '#141D2F',
-  park: '#15352F',
-  water: '#123458',
-  square: '#1B263A',
-  building: '#212D43',
-  buildingOutline: '#2B3952',
-  railway: '#36445C',
-  path: '#2C3E4E',
-  road: '#36455E',
-  roadCasing: '#101827',
-  majorRoad: '#515C72',
-  majorRoadCasing: '#101827',
-  streetLabel: '#DCE3EE',
-  parkLabel: '#86D6A8',
-  landmarkLabel: '#A9BDF2',
-  labelHalo: '#141D2F',
+  land: '#2C384D',
+  park: '#27554A',
+  water: '#204A7C',
+  square: '#334056',
+  building: '#39475F',
+  buildingOutline: '#44536D',
+  railway: '#4B5A73',
+  path: '#47626B',
+  road: '#566680',
+  roadCasing: '#242F42',
+  majorRoad: '#74819A',
+  majorRoadCasing: '#242F42',
+  streetLabel: '#F1F5F9',
+  parkLabel: '#A7EBC4',
+  landmarkLabel: '#C3D3FB',
+  labelHalo: '#263145',
 };
 
 /** The fills under a marker's white count, in both themes. */

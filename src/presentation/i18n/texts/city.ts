@@ -87,6 +87,9 @@ export const cityTexts = defineTexts(
       locate: 'Show where I am',
       phonePosition: 'You are here',
       outsideMap: 'You’re outside the parking map',
+      locationBlockedTitle: 'Location access is off',
+      locationBlockedMessage:
+        'Allow it to see where you are and which zones are nearest. Your location stays on this phone.',
       mapCredit: '© OpenStreetMap contributors',
       emptyTitle: 'No parking zones yet',
       emptyMessage: 'Zones will appear here as their sensors are switched on. Check back later.',
@@ -188,6 +191,9 @@ export const cityTexts = defineTexts(
       locate: 'Показать, где я',
       phonePosition: 'Вы здесь',
       outsideMap: 'Вы за пределами карты парковок',
+      locationBlockedTitle: 'Нет доступа к геопозиции',
+      locationBlockedMessage:
+        'Разрешите его, чтобы видеть себя на карте и ближайшие парковки. Геопозиция останется на телефоне.',
       mapCredit: '© Участники OpenStreetMap',
       emptyTitle: 'Парковок пока нет',
       emptyMessage: 'Они появятся здесь, когда заработают датчики. Загляните позже.',

@@ -9,6 +9,7 @@ import { FIXED_COLORS } from '../../constants/colors';
 import { RADII } from '../../constants/layout';
 import { POSITION_DOT_COLOR, POSITION_HALO_COLOR } from '../../constants/mapColors';
 import type { PhoneLocation } from '../../hooks/usePhoneLocation';
+import { LocationBlockedSheet } from './LocationBlockedSheet';
 import { LabelLayer } from './map/LabelLayer';
 import { MapAnchor } from './map/MapAnchor';
 import { getWorldSize, type MapSize } from './map/mapCamera';
@@ -42,6 +43,7 @@ interface ParkingMapProps {
 export function ParkingMap({ ref, area, size, zones, selectedZoneId, location, onZonePress }: ParkingMapProps) {
   const { t } = useTranslation();
   const [isFollowing, setIsFollowing] = useState(true);
+  const [isBlockedSheetOpen, setIsBlockedSheetOpen] = useState(false);
   const cityCamera = { ...getBoundsCenter(area), zoom: CITY_ZOOM };
   const { view, gesture, moveCamera } = useMapCamera(cityCamera, area, size, () => setIsFollowing(false));
   const phonePoint = useMemo(() => {
@@ -76,6 +78,10 @@ export function ParkingMap({ ref, area, size, zones, selectedZoneId, location, o
   function locatePhone() {
     setIsFollowing(true);
     centerMap();
+    if (location.problem === 'blocked') {
+      setIsBlockedSheetOpen(true);
+      return;
+    }
     location.resolveProblem();
     if (location.problem === 'unavailable' || (location.position && !phonePoint)) {
       const title = t(location.position ? 'parking.outsideMap' : 'location.unavailable.message');
@@ -101,6 +107,7 @@ export function ParkingMap({ ref, area, size, zones, selectedZoneId, location, o
         </View>
       </GestureDetector>
       <MapControls hasPosition={phonePoint !== null} onZoom={changeZoom} onLocate={locatePhone} />
+      <LocationBlockedSheet isOpen={isBlockedSheetOpen} onClose={() => setIsBlockedSheetOpen(false)} />
     </>
   );
 }

@@ -15,8 +15,8 @@ import { describeCount } from './zoneAppearance';
 
 const ANCHOR_SIZE = 120;
 const MIN_MARKER_SPACING = { x: 52, y: 34 };
-const PRIORITY_BY_STATUS: Record<ZoneStatus, number> = { available: 2, almostFull: 2, full: 1, stale: 1, unknown: 0 };
-const SELECTED_PRIORITY = 3;
+const PRIORITY_BY_STATUS: Record<ZoneStatus, number> = { available: 3, almostFull: 2, full: 1, stale: 1, unknown: 0 };
+const SELECTED_PRIORITY = 4;
 
 interface ZoneMarkersProps {
   view: MapView;

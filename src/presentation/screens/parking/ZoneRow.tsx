@@ -26,4 +26,4 @@ export function ZoneRow({ zone, onPress }: { zone: MapZone; onPress(zone: MapZon
   );
 }
 
-const styles = StyleSheet.create({ trailing: { alignItems: 'flex-end' } });
+const styles = StyleSheet.create({ trailing: { alignItems: 'flex-end', gap: 2 } });
