@@ -75,7 +75,7 @@ async def rtsp_camera(import_camera, panel):
 
 
 async def test_cameras_are_listed_by_district_and_title(import_text, client):
-    rows = [f"Northport,{names},{HLS_URL}\n" for names in ("Riverside,A", "Central,C", "Central,B")]
+    rows = [f"Northport,{names},{HLS_URL},\n" for names in ("Riverside,A", "Central,C", "Central,B")]
 
     await import_text("cameras", HEADER + "".join(rows))
 
@@ -83,7 +83,7 @@ async def test_cameras_are_listed_by_district_and_title(import_text, client):
 
 
 async def test_camera_of_another_city_returns_404(import_text, client, other_city, execute_statement):
-    await import_text("cameras", f"{HEADER}Southport,Central,Pier,{HLS_URL}")
+    await import_text("cameras", f"{HEADER}Southport,Central,Pier,{HLS_URL},")
     camera_id = (await execute_statement(select(CityCamera.id))).scalar_one()
 
     assert (await client.get(f"/cameras/{camera_id}/preview")).status_code == 404
@@ -158,7 +158,7 @@ async def test_import_keeps_the_id_of_a_camera_whose_source_changes(rtsp_camera,
 
 @pytest.mark.parametrize("title", ["Market Square", "Another camera"])
 async def test_import_deletes_an_unused_rtsp_source(rtsp_camera, import_text, execute_statement, panel, title):
-    await import_text("cameras", f"{HEADER}Northport,Central,{title},{HLS_URL}")
+    await import_text("cameras", f"{HEADER}Northport,Central,{title},{HLS_URL},")
 
     assert (await execute_statement(select(Camera.id))).scalars().all() == [panel.camera_id]
 
@@ -166,11 +166,11 @@ async def test_import_deletes_an_unused_rtsp_source(rtsp_camera, import_text, ex
 @pytest.mark.parametrize(
     ("rows", "expected_message"),
     [
-        ("Northport,Central,Pier,rtsp://cameras.example/1", "row 2, column media_node"),
-        ("Northport,Central,Pier,file:///video.m3u8", "row 2, column url: expected"),
-        ("Northport,Central,Pier,https://admin:secret@cameras.example/1", "row 2, column url: an HLS address is sent"),
-        (f"Nowhere,Central,Pier,{HLS_URL}", "no city has this name"),
-        (f"Northport,Central,Pier,{HLS_URL}\n" * 2, "row 3: row 2 has the same district and title"),
+        ("Northport,Central,Pier,rtsp://cameras.example/1,", "row 2, column media_node"),
+        ("Northport,Central,Pier,file:///video.m3u8,", "row 2, column url: expected"),
+        ("Northport,Central,Pier,https://admin:secret@cameras.example/1,", "row 2, column url: an HLS address is sent"),
+        (f"Nowhere,Central,Pier,{HLS_URL},", "no city has this name"),
+        (f"Northport,Central,Pier,{HLS_URL},\n" * 2, "row 3: row 2 has the same district and title"),
         ("", "no rows"),
     ],
 )

@@ -10,7 +10,7 @@ import { ScreenLayout } from '../../components/ScreenLayout';
 import { VideoMessage } from '../../components/video/VideoOverlays';
 import { VideoPlayer } from '../../components/video/VideoPlayer';
 import { FIXED_COLORS } from '../../constants/colors';
-import { MIN_TOUCH_SIZE, RADII, SPACE } from '../../constants/layout';
+import { MIN_TOUCH_SIZE, SPACE } from '../../constants/layout';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRuntime } from '../../providers/RuntimeContext';
 import { ChannelLogo } from './ChannelLogo';

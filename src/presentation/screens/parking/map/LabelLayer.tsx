@@ -23,7 +23,7 @@ export function LabelLayer({ view: { camera, zoom, bounds } }: { view: MapView }
   );
 }
 
-const HaloLabel = memo(function HaloLabel({ label, camera }: { label: MapLabel; camera: MapView['camera'] }) {
+const HaloLabel = memo(({ label, camera }: { label: MapLabel; camera: MapView['camera'] }) => {
   const colors = useMapColors();
   const textProps = {
     x: LABEL_WIDTH / 2,

@@ -43,7 +43,7 @@ export interface TileAddress {
 }
 
 /** Draws one tile's streets. Beyond the closest bundled zoom, it magnifies a part of the enclosing tile. */
-export const StreetTile = memo(function StreetTile({ zoom, x, y }: TileAddress) {
+export const StreetTile = memo(({ zoom, x, y }: TileAddress) => {
   const colors = useMapColors();
   const sourceZoom = Math.min(zoom, STREET_MAP.maxZoom);
   const magnification = 2 ** (zoom - sourceZoom);
