@@ -1,5 +1,5 @@
 import { createFlat, createSessionToken } from '../support/devServer';
-import { getButton, getTab, getText } from '../support/fixtures';
+import { expect, getButton, getTab, getText } from '../support/fixtures';
 import { getInviteePhone, invitePhone, openProfileItem } from '../support/profile';
 import { failRequests, stallRequests, test } from '../support/screenshots';
 
@@ -52,11 +52,12 @@ test('settings and devices', async ({ page, t, flat, signIn, captureScreen }) =>
 test('two addresses', async ({ page, t, flat, signIn, captureScreen }) => {
   await invitePhone(await createFlat(), flat.holderPhone);
   await signIn(flat.holderPhone);
-  await getButton(page, t('household.received.accept')).waitFor();
+  await getButton(page, t('household.received.accept')).scrollIntoViewIfNeeded();
   await captureScreen('household-invitation');
   await getButton(page, t('household.received.accept')).click();
   await openProfileItem(page, t, t('profile.menu.Addresses'));
   await page.getByRole('radio', { checked: false }).waitFor();
+  await expect(getText(page, t('household.received.accepted'))).not.toBeInViewport();
   await captureScreen('profile-addresses');
 });
 

@@ -36,7 +36,6 @@ async def get_household(
         session, context.clock.now(), Invitation.account_id == account.id, Invitation.inviter_id == resident.user.id
     )
     return HouseholdResponse(
-        account_id=account.id,
         members=await members.list_members(session, account.id),
         invitations=[SentInvitationResponse.model_validate(invitation) for invitation in sent_invitations],
     )

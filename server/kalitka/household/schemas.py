@@ -25,7 +25,6 @@ class SentInvitationResponse(ApiModel):
 
 
 class HouseholdResponse(ApiModel):
-    account_id: UUID
     members: list[MemberResponse]
     invitations: list[SentInvitationResponse] = Field(description="Empty unless the caller is the holder.")
 

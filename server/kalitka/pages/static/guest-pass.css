@@ -43,6 +43,7 @@ h1 {
   place-content: center;
   padding: 16px;
   text-align: center;
+  text-wrap: balance;
 }
 .illustration,
 .disc {

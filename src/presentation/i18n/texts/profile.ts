@@ -47,7 +47,7 @@ export const profileTexts = defineTexts(
         note: 'This doesn’t close the contract',
         title: 'Delete your profile?',
         message:
-          'Your name, email, saved cards and guest passes will be erased from the app. You’ll be signed out everywhere and leave the households you joined. This can’t be undone.\n\nA contract in your name stays open, and its fees are still charged.',
+          'Your name, email, saved cards, support chat and guest passes will be erased from the app. You’ll be signed out everywhere and leave the households you joined. This can’t be undone.\n\nA contract in your name stays open, and its fees are still charged.',
         done: 'Profile deleted',
       },
       notifications: {
@@ -67,7 +67,7 @@ export const profileTexts = defineTexts(
         current: 'This phone',
         others: 'Other devices',
         noOthers: 'You aren’t signed in anywhere else.',
-        lastSeen: 'Active: {{day}}',
+        lastSeen: 'Last active {{day}}',
         signOutTitle: 'Sign out on {{name}}?',
         signOutMessage: 'It signed in on {{day}}. It will lose the door and calls at once.',
         signOutAction: 'Sign out device',
@@ -119,7 +119,7 @@ export const profileTexts = defineTexts(
         note: 'Договор не будет закрыт',
         title: 'Удалить профиль?',
         message:
-          'Имя, почта, сохранённые карты и пропуска будут удалены из приложения. Вы выйдете на всех устройствах и покинете адреса, куда вас добавили. Отменить это нельзя.\n\nДоговор на ваше имя продолжит действовать, плата по нему будет начисляться.',
+          'Имя, почта, сохранённые карты, чат с поддержкой и пропуска будут удалены из приложения. Вы выйдете на всех устройствах и покинете адреса, куда вас добавили. Отменить это нельзя.\n\nДоговор на ваше имя продолжит действовать, плата по нему будет начисляться.',
         done: 'Профиль удалён',
       },
       notifications: {
@@ -139,7 +139,7 @@ export const profileTexts = defineTexts(
         current: 'Этот телефон',
         others: 'Другие устройства',
         noOthers: 'На других устройствах вход не выполнен.',
-        lastSeen: 'В сети: {{day}}',
+        lastSeen: 'В сети {{day}}',
         signOutTitle: 'Выйти на {{name}}?',
         signOutMessage: 'Вход выполнен {{day}}. Устройство сразу потеряет доступ к двери и звонкам.',
         signOutAction: 'Завершить сеанс',

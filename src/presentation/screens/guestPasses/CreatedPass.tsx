@@ -26,14 +26,7 @@ export function CreatedPass({ guestPass, url, intercom }: CreateGuestPassRespons
     <ScreenLayout
       title={name}
       subtitle={panelName}
-      footer={
-        <Button
-          label={t('guestPasses.share')}
-          icon="share-variant"
-          isPending={shareMutation.isPending}
-          onPress={shareMutation.mutate}
-        />
-      }
+      footer={<Button label={t('guestPasses.share')} icon="share-variant" onPress={shareMutation.mutate} />}
     >
       <ScreenScroll>
         <MessageState

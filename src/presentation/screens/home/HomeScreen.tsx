@@ -26,6 +26,9 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
   const { api } = useRuntime();
   const homeQuery = useQuery({ ...createHomeQuery(api), refetchInterval: useSnapshotRefetchInterval() });
   const invitationsQuery = useQuery(createReceivedInvitationsQuery(api));
+  const invitationCards = invitationsQuery.data?.map(invitation => (
+    <ReceivedInvitationCard key={invitation.id} invitation={invitation} />
+  ));
   const address = homeQuery.data?.addresses[0];
   const showEvents = () => navigation.navigate('Intercom', { section: 'events' });
 
@@ -39,20 +42,21 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
       <QueryBoundary query={homeQuery} skeleton={<HomeSkeleton />}>
         {home => (
           <ScreenScroll onRefresh={() => Promise.all([homeQuery.refetch(), invitationsQuery.refetch()])}>
-            {invitationsQuery.data?.map(invitation => (
-              <ReceivedInvitationCard key={invitation.id} invitation={invitation} />
-            ))}
             {home.account && address ? (
               <>
                 {home.intercoms.length > 0 && <CallReadinessBanner />}
                 <EntranceCard intercoms={home.intercoms} updatedAtMs={homeQuery.dataUpdatedAt} />
+                {invitationCards}
                 <BalanceCard account={home.account} isPaymentEnabled={home.paymentsEnabled} />
                 <HomeNetworkCards home={home} />
                 <CityQuickLinks isParkingEnabled={home.parkingEnabled} />
                 {home.intercoms.length > 0 && <RecentVisitors events={home.recentEvents} onSeeAll={showEvents} />}
               </>
             ) : (
-              <NoContractState />
+              <>
+                {invitationCards}
+                <NoContractState />
+              </>
             )}
           </ScreenScroll>
         )}

@@ -26,15 +26,20 @@ import { SentInvitationRow } from './SentInvitationRow';
 export function HouseholdScreen({ navigation }: ScreenProps<'Household'>) {
   const { t } = useTranslation();
   const { formatFlat } = useFormatters();
+  const userQuery = useUserQuery();
   const contract = useSelectedContract();
   const householdQuery = useQuery({ ...createHouseholdQuery(useRuntime().api), enabled: contract !== undefined });
 
   if (!contract) {
     return (
       <ScreenLayout title={t('profile.menu.Household')}>
-        <ScreenScroll>
-          <NoContractState />
-        </ScreenScroll>
+        <QueryBoundary query={userQuery} skeleton={<ListSkeleton rowCount={3} />}>
+          {() => (
+            <ScreenScroll>
+              <NoContractState />
+            </ScreenScroll>
+          )}
+        </QueryBoundary>
       </ScreenLayout>
     );
   }
@@ -55,7 +60,7 @@ export function HouseholdScreen({ navigation }: ScreenProps<'Household'>) {
           <ScreenScroll onRefresh={householdQuery.refetch}>
             <ListCard>
               {members.map(member => (
-                <MemberRow
+                <HouseholdMemberRow
                   key={member.userId}
                   member={member}
                   onPress={
@@ -84,7 +89,7 @@ export function HouseholdScreen({ navigation }: ScreenProps<'Household'>) {
   );
 }
 
-function MemberRow({ member, onPress }: { member: MemberResponse; onPress?(): void }) {
+function HouseholdMemberRow({ member, onPress }: { member: MemberResponse; onPress?(): void }) {
   const { t } = useTranslation();
   const isCurrentUser = useUserQuery().data?.id === member.userId;
   const phone = formatPhone(member.phone);

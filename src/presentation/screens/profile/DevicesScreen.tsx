@@ -2,7 +2,6 @@ import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { SignedInDeviceResponse } from '../../../domain/api';
-import { getDay } from '../../../domain/time';
 import { createDevicesQuery, signOutDevice } from '../../../infrastructure/services/profile.service';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -69,7 +68,7 @@ function OtherDevices({ devices }: { devices: SignedInDeviceResponse[] }) {
 function OtherDeviceRow({ device }: { device: SignedInDeviceResponse }) {
   const { t } = useTranslation();
   const { api, queryClient } = useRuntime();
-  const { formatInstant, formatRelativeDay } = useFormatters();
+  const { formatInstant } = useFormatters();
   const timeZone = useTimeZone();
   const name = device.name || t('profile.devices.unnamed');
   const signOut = useConfirmedAction({
@@ -83,7 +82,7 @@ function OtherDeviceRow({ device }: { device: SignedInDeviceResponse }) {
       <ListRow
         title={name}
         subtitle={t('profile.devices.lastSeen', {
-          day: formatRelativeDay(getDay(device.lastSeenAt, timeZone), timeZone),
+          day: formatInstant(device.lastSeenAt, timeZone, 'D MMMM'),
         })}
         leading={<IconDisc name="cellphone" tone="neutral" />}
         trailing={
