@@ -8,12 +8,12 @@ from uuid import UUID, uuid4
 from zoneinfo import ZoneInfo
 
 from sqlalchemy import delete, select
-from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kalitka.accounts.identifiers import normalize_contract_no
 from kalitka.accounts.models import Account, City, Membership, Role, User
 from kalitka.accounts.service import get_or_create_user
+from kalitka.backoffice.bulk_insert import insert_rows
 from kalitka.backoffice.lookups import matches_any
 from kalitka.backoffice.provisioning.addresses import replace_addresses
 from kalitka.backoffice.provisioning.doors import DoorChanges
@@ -113,10 +113,9 @@ def find_skip_reason(account: Account | None, draft: AccountDraft, now: datetime
 
 
 async def insert_accounts(session: AsyncSession, drafts: Mapping[UUID, AccountDraft], now: datetime) -> None:
-    if not drafts:
-        return
-    await session.execute(
-        insert(Account),
+    await insert_rows(
+        session,
+        Account,
         [
             {
                 "id": account_id,
@@ -173,18 +172,20 @@ async def add_services(session: AsyncSession, drafts: Mapping[UUID, AccountDraft
     )
     stored_services = {(row.account_id, row.code) for row in rows}
     new_services = [
-        (account_id, code, draft.internet_tariff_id if code is ServiceCode.INTERNET else None)
+        (account_id, code)
         for account_id, draft in drafts.items()
         for code in draft.services
         if (account_id, code) not in stored_services
     ]
-    if new_services:
-        await session.execute(
-            insert(Subscription).values(state=ServiceState.ACTIVE, changed_at=now).on_conflict_do_nothing(),
-            [
-                {"account_id": account_id, "code": code, "tariff_id": tariff_id}
-                for account_id, code, tariff_id in new_services
-            ],
-            execution_options={"render_nulls": True},
-        )
-    return {account_id for account_id, _, _ in new_services}
+    values = [
+        {
+            "account_id": account_id,
+            "code": code,
+            "state": ServiceState.ACTIVE,
+            "changed_at": now,
+            "tariff_id": drafts[account_id].internet_tariff_id if code is ServiceCode.INTERNET else None,
+        }
+        for account_id, code in new_services
+    ]
+    await insert_rows(session, Subscription, values)
+    return {account_id for account_id, _ in new_services}

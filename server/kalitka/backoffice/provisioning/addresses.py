@@ -5,10 +5,11 @@ from collections.abc import Collection, Mapping, Sequence
 from dataclasses import dataclass, field
 from uuid import UUID, uuid4
 
-from sqlalchemy import delete, insert, select, update
+from sqlalchemy import delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kalitka.accounts.models import Address
+from kalitka.backoffice.bulk_insert import insert_rows
 from kalitka.backoffice.lookups import matches_any
 from kalitka.backoffice.provisioning.doors import DoorChanges, delete_intercoms, sync_intercoms
 from kalitka.backoffice.provisioning.locations import FlatLocation
@@ -77,9 +78,8 @@ async def write_address_changes(session: AsyncSession, changes: AddressChanges) 
     if changes.updated:
         await session.execute(update(Address), list(map(build_address_values, changes.updated)))
         await session.execute(update(Occupancy), list(map(build_occupancy_values, changes.updated)))
-    if changes.added:
-        await session.execute(insert(Address), list(map(build_address_values, changes.added)))
-        await session.execute(insert(Occupancy), list(map(build_occupancy_values, changes.added)))
+    await insert_rows(session, Address, list(map(build_address_values, changes.added)))
+    await insert_rows(session, Occupancy, list(map(build_occupancy_values, changes.added)))
 
 
 async def load_addresses_by_account(

@@ -2,12 +2,13 @@
 
 from collections.abc import Collection
 from typing import NamedTuple
-from uuid import UUID
+from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, Text, cast, delete, exists, insert, select, update
+from sqlalchemy import ColumnElement, Text, cast, delete, exists, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kalitka.accounts.models import Account, Address
+from kalitka.backoffice.bulk_insert import insert_rows
 from kalitka.backoffice.lookups import matches_any
 from kalitka.backoffice.provisioning.models import Occupancy, PanelFlat
 from kalitka.billing.subscriptions import ServiceCode, has_service
@@ -60,8 +61,9 @@ async def sync_intercoms(session: AsyncSession, flat_keys: Collection[str]) -> D
         await session.execute(
             update(Intercom), [{"id": stored[link].id, "dial_number": expected[link]} for link in renumbered]
         )
-    if added:
-        await session.execute(insert(Intercom), [{**link._asdict(), "dial_number": expected[link]} for link in added])
+    await insert_rows(
+        session, Intercom, [{"id": uuid4(), **link._asdict(), "dial_number": expected[link]} for link in added]
+    )
     if changed_account_ids := {account_ids[link.address_id] for link in removed + added}:
         await publish_to_accounts(session, changed_account_ids, AccessChangedEvent())
     return DoorChanges(len(added), unlinked)

@@ -4,11 +4,12 @@ from collections import Counter
 from collections.abc import Sequence
 from typing import NamedTuple
 
-from sqlalchemy import delete, insert
+from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
 from kalitka.accounts.models import City
+from kalitka.backoffice.bulk_insert import insert_rows
 from kalitka.backoffice.provisioning.doors import DoorChanges, sync_intercoms
 from kalitka.backoffice.provisioning.locations import FlatLocation, parse_flat_list
 from kalitka.backoffice.provisioning.lock import acquire_provisioning_lock
@@ -101,8 +102,7 @@ async def insert_panel_flats(session: AsyncSession, panel_id: str, flats: Sequen
         {"panel_id": panel_id, "flat_key": location.key, "dial_number": dial_number, **location._asdict()}
         for location, dial_number in flats
     ]
-    if values:
-        await session.execute(insert(PanelFlat), values)
+    await insert_rows(session, PanelFlat, values)
 
 
 def require_distinct_flats(panel_id: str, flats: Sequence[DialledFlat]) -> None:

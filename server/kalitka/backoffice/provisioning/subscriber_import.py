@@ -9,6 +9,7 @@ from functools import lru_cache, partial
 from typing import Annotated
 
 from pydantic import Field, PlainValidator, ValidationInfo, field_validator
+from sqlalchemy import sql
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kalitka.accounts.identifiers import normalize_contract_no, normalize_phone
@@ -39,6 +40,7 @@ from kalitka.config import ApiSettings, DatabaseSettings
 from kalitka.errors import AppError
 
 BATCH_SIZE = 1000
+ANALYZE_AFTER_CONTRACT_COUNT = 5 * BATCH_SIZE
 # The share of the progress bar that reading takes; saving takes the rest.
 READING_FRACTION = 0.2
 
@@ -136,6 +138,11 @@ async def import_subscribers(
         record_door_changes(job, result.doors, allow_unlink=allow_unlink)
         job.warnings += [f"skipped: {reason}" for reason in result.skip_reasons]
         saved_count += len(batch)
+        if saved_count == ANALYZE_AFTER_CONTRACT_COUNT:
+            # Autovacuum cannot see uncommitted rows, and without statistics each batch scans whole tables.
+            await session.execute(
+                sql.text("ANALYZE accounts, addresses, occupancies, intercoms, subscriptions, panel_flats")
+            )
         job.report_progress(READING_FRACTION + (1 - READING_FRACTION) * saved_count / len(drafts))
     await warn_about_contracts_without_door(session, job)
 
