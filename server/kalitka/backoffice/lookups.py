@@ -1,5 +1,7 @@
 """Finds accounts and cities by the names that the operator's requests and files use."""
 
+import re
+import unicodedata
 from collections.abc import Iterable
 from typing import TypeVar
 from uuid import UUID
@@ -41,7 +43,8 @@ async def find_open_account_ids(session: AsyncSession, contract_nos: Iterable[st
 
 
 def normalize_name(name: str) -> str:
-    return " ".join(name.casefold().replace("ё", "е").split())
+    """Drop case, punctuation and the difference between `ё` and `е`."""
+    return " ".join(re.findall(r"\w+", unicodedata.normalize("NFKC", name).casefold().replace("ё", "е")))
 
 
 async def load_cities_by_name(session: AsyncSession) -> dict[str, City]:

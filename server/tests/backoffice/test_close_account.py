@@ -45,6 +45,16 @@ async def test_ringing_call_ends_on_phone(close_account, context, intercom, clie
     assert [event["call"] for event in events if "call" in event][-1]["endReason"] == "interrupted"
 
 
+async def test_guest_pass_no_longer_opens_door(close_account, client, intercom, anonymous_client, gateways):
+    body = {"guestName": "Plumber", "isSingleUse": False, "durationMinutes": 60}
+    guest_pass = (await client.post(f"/intercoms/{intercom.id}/guest-passes", json=body)).json()
+    await close_account()
+
+    await anonymous_client.post(guest_pass["url"])
+
+    assert gateways.door_relay.pulse_count == 0
+
+
 async def test_internet_is_blocked(close_account, execute_statement):
     await close_account()
 

@@ -131,6 +131,8 @@ async def test_one_invalid_row_prevents_whole_import(import_subscribers, subscri
         (build_row(services="radio"), "row 2, column services, value 'radio'"),
         (build_row(tariff="gold"), "row 2, column internet_tariff, value 'gold'"),
         (build_row("4.81E+11"), "column contract_no, .* format the column as text"),
+        (build_row().replace(",9,", ",09.янв,"), "column building, .* format the column as text"),
+        (build_row().replace(",24,", ",24.0,"), "column flat, .* format the column as text"),
         (build_row().replace("Europe/Moscow", ""), "column city, value 'Northport': unknown city; give time_zone"),
         (build_row() + build_row("2").replace("Europe/Moscow", "Asia/Omsk"), "row 3, column time_zone"),
         (build_row() + build_row(phone="+79125550302"), "row 3, column holder_phone, .* differs"),

@@ -31,6 +31,10 @@ def test_decodes_unicode_and_windows_1251(encoding):
     assert decode_text("flat;name\r\n12А;Anna".encode(encoding)) == "flat;name\r\n12А;Anna"
 
 
+def test_composes_decomposed_letters():
+    assert decode_text("и\u0306".encode()) == "й"
+
+
 def test_decodes_named_encoding():
     assert decode_text("Анна;12".encode("koi8_r"), "koi8-r") == "Анна;12"
 
@@ -40,6 +44,7 @@ def test_decodes_named_encoding():
     [
         "full_name,amount\nАнна,12.50",
         "Full Name;AMOUNT\r\nАнна;12,50\r\n",
+        "ФИО;Сумма\nАнна;12,50\nИтого:;12,50\n",
         "Сумма\tФИО\r12.5\tАнна\r",
         "Долги, январь;;\n;;\nФИО;Сумма;\n\n Анна ;12,50;\n;;\n",
         'sep=,\nfull_name, amount\n# exported today\n"Анна", "12,50"\nfull_name, amount\n',
@@ -79,6 +84,11 @@ def test_rejects_duplicate_column():
 def test_rejects_unquoted_delimiter_in_value():
     with pytest.raises(InvalidFileError, match="row 2: has more cells than the header"):
         read_values("full_name,amount\nАнна,12,50")
+
+
+def test_rejects_unclosed_quote_that_hides_rows():
+    with pytest.raises(InvalidFileError, match="row 2: an unclosed quote"):
+        read_values('full_name,amount,note\nАнна,1,"late\nОлег,2,\n')
 
 
 def test_stops_at_error_limit():

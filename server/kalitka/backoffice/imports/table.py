@@ -11,6 +11,7 @@ from pydantic import BaseModel, ValidationError
 from kalitka.backoffice.imports.job import ImportJob, InvalidFileError
 
 DELIMITERS = (";", "\t", "|", ",")
+TOTAL_ROW_TITLES = ("total", "итого", "всего")
 MAX_ROWS_BEFORE_HEADER = 20
 PROGRESS_INTERVAL_ROWS = 500
 LINE_PATTERN = re.compile(r"[^\r\n]*(?:\r\n|\r|\n)|[^\r\n]+")
@@ -51,17 +52,17 @@ def read_table(
     """Yield the valid rows of `job.text`, and add an error to `job` for each invalid cell.
 
     `fields` gives the column order of a file that has no header row. Validators receive `context`.
-    Empty rows and `#` comment lines are skipped, and an empty cell takes its field's default.
+    Empty rows, totals rows and `#` comment lines are skipped, and an empty cell takes its field's default.
     """
     if fields is None:
         layout = find_header(job, row_type, delimiters)
     else:
         layout = TableLayout(find_delimiter(job.text, len(fields), delimiters), fields)
     line_count = job.text.count("\n") + 1
-    for row_number, cells in split_rows(job.text, layout.delimiter):
+    for row_number, cells in split_rows(job.text, layout.delimiter, len(layout.fields)):
         if row_number % PROGRESS_INTERVAL_ROWS == 0:
             job.report_progress(row_number / line_count)
-        if row_number <= layout.header_row_number or cells == layout.header_cells or is_comment(cells, layout):
+        if row_number <= layout.header_row_number or not is_data_row(cells, layout):
             continue
         if reason := find_row_defect(cells, layout, row_type):
             job.add_row_error(row_number, reason)
@@ -77,11 +78,13 @@ def split_into_batches(items: Iterable[ItemT], batch_size: int) -> Iterator[list
         yield batch
 
 
-def split_rows(text: str, delimiter: str) -> Iterator[tuple[int, list[str]]]:
+def split_rows(text: str, delimiter: str, column_count: int | None = None) -> Iterator[tuple[int, list[str]]]:
     """Yield the number and cells of each row that is not empty, with each cell's whitespace collapsed."""
     reader = csv.reader((line[0] for line in LINE_PATTERN.finditer(text)), delimiter=delimiter, skipinitialspace=True)
     try:
         for row_number, raw_cells in enumerate(reader, start=1):
+            if column_count and any("\n" in cell and cell.count(delimiter) >= column_count - 1 for cell in raw_cells):
+                raise InvalidFileError(f"row {row_number}: an unclosed quote joins the rows below it into one cell")
             cells = [" ".join(cell.split()) for cell in raw_cells]
             if any(cells):
                 yield row_number, cells
@@ -89,9 +92,13 @@ def split_rows(text: str, delimiter: str) -> Iterator[tuple[int, list[str]]]:
         raise InvalidFileError(f"line {reader.line_num}: {error}; look for an unclosed quote above it") from error
 
 
-def is_comment(cells: Sequence[str], layout: TableLayout) -> bool:
+def is_data_row(cells: Sequence[str], layout: TableLayout) -> bool:
+    if not layout.header_cells:
+        return not cells[0].startswith("#")
     # Below a header row, a row with several values is data even if its first value starts with "#".
-    return cells[0].startswith("#") and not (layout.header_cells and any(cells[1:]))
+    is_comment = cells[0].startswith("#") and not any(cells[1:])
+    is_total = next(filter(None, cells)).casefold().rstrip(":") in TOTAL_ROW_TITLES
+    return not (is_comment or is_total or cells == layout.header_cells)
 
 
 def find_row_defect(cells: Sequence[str], layout: TableLayout, row_type: type[TableRow]) -> str | None:

@@ -1,5 +1,6 @@
 """Turns the bytes of an imported file into text."""
 
+import unicodedata
 from pathlib import Path
 
 from charset_normalizer import from_bytes
@@ -19,7 +20,7 @@ def decode_text(content: bytes, encoding: str | None = None) -> str:
     match = max(matches, key=lambda match: match.encoding == "utf_8", default=None)
     if match is None:
         raise InvalidFileError(f"file is not text in any of encodings={encodings}; save a spreadsheet as CSV first")
-    return str(match)
+    return unicodedata.normalize("NFC", str(match))
 
 
 def read_text_file(path: Path, encoding: str | None = None) -> str:

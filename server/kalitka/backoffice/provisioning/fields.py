@@ -11,7 +11,15 @@ from kalitka.accounts.identifiers import normalize_contract_no
 from kalitka.backoffice.provisioning.locations import normalize_address_number
 
 PRINTABLE_PATTERN = r"^[^\x00-\x1f]*$"
-SCIENTIFIC_NOTATION_PATTERN = re.compile(r"\d([.,]\d+)?E\+\d+", re.IGNORECASE)
+MONTH_NAMES = "янв|фев|мар|апр|май|июн|июл|авг|сен|окт|ноя|дек|jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec"
+SPREADSHEET_CONVERSION_PATTERN = re.compile(
+    rf"""\d ([.,]\d+)? E\+ \d+                                      # 481200000001 as 4.81E+11
+       | \d+ [.,] 00?                                               # 7 as 7.0
+       | \d+ [.-] ({MONTH_NAMES}) | ({MONTH_NAMES}) [.-] \d+        # 12/1 as 12.янв
+       | \# (.+[!?] | N/A | Н/Д)                                    # a formula's error value
+    """,
+    re.IGNORECASE | re.VERBOSE,
+)
 
 
 @cache
@@ -29,8 +37,12 @@ def normalize_time_zone(name: str) -> str:
 def validate_contract_no(text: str) -> str:
     if not normalize_contract_no(text):
         raise ValueError("expected at least one letter or digit")
-    if SCIENTIFIC_NOTATION_PATTERN.fullmatch(text):
-        raise ValueError("a spreadsheet has rounded this number; format the column as text and export it again")
+    return reject_spreadsheet_conversion(text)
+
+
+def reject_spreadsheet_conversion(text: str) -> str:
+    if SPREADSHEET_CONVERSION_PATTERN.fullmatch(text):
+        raise ValueError("a spreadsheet has converted this value; format the column as text and export it again")
     return text
 
 
@@ -59,7 +71,9 @@ def normalize_rtsp_url(text: str) -> str:
 Name = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=100, pattern=PRINTABLE_PATTERN)]
 Identifier = Annotated[str, Field(pattern=r"^[A-Za-z0-9][A-Za-z0-9._-]{0,63}$")]
 ContractNo = Annotated[str, Field(max_length=40, pattern=PRINTABLE_PATTERN), AfterValidator(validate_contract_no)]
-AddressNumber = Annotated[str, Field(max_length=30), AfterValidator(normalize_address_number)]
+AddressNumber = Annotated[
+    str, Field(max_length=30), AfterValidator(reject_spreadsheet_conversion), AfterValidator(normalize_address_number)
+]
 TimeZone = Annotated[str, AfterValidator(normalize_time_zone)]
 BaseUrl = Annotated[str, Field(max_length=500), AfterValidator(normalize_base_url)]
 RtspUrl = Annotated[str, Field(max_length=500), AfterValidator(normalize_rtsp_url)]
