@@ -4,6 +4,7 @@ from sqlalchemy import insert, select, update
 from kalitka.accounts.models import Account
 from kalitka.backoffice.imports.job import InvalidFileError
 from kalitka.backoffice.imports.text import decode_text
+from kalitka.backoffice.provisioning.subscriber_import import BATCH_SIZE
 from kalitka.billing.models import Tariff
 from kalitka.billing.subscriptions import ServiceState, Subscription
 
@@ -141,3 +142,11 @@ async def test_one_invalid_row_prevents_whole_import(import_subscribers, subscri
 async def test_error_names_cause(import_subscribers, rows, expected_message):
     with pytest.raises(InvalidFileError, match=expected_message):
         await import_subscribers(HEADER + rows)
+
+
+async def test_rows_of_one_contract_may_be_more_than_a_batch_apart(import_subscribers, get_account):
+    other_rows = "".join(build_row(f"2-{index}") for index in range(BATCH_SIZE + 1))
+
+    await import_subscribers(HEADER + build_row("1") + other_rows + build_row("1").replace(",24,", ",25,"))
+
+    assert [address["flat"] for address in (await get_account("1"))["addresses"]] == ["24", "25"]

@@ -54,6 +54,18 @@ def read_table(
     `fields` gives the column order of a file that has no header row. Validators receive `context`.
     Empty rows, totals rows and `#` comment lines are skipped, and an empty cell takes its field's default.
     """
+    for row_number, values in read_raw_rows(job, row_type, fields, delimiters):
+        if row := validate_row(job, row_type, row_number, values, context):
+            yield row
+
+
+def read_raw_rows(
+    job: ImportJob,
+    row_type: type[TableRow],
+    fields: Sequence[str | None] | None = None,
+    delimiters: Sequence[str] = DELIMITERS,
+) -> Iterator[tuple[int, dict[str, str]]]:
+    """Yield each data row's number, and the text of its non-empty cells by field."""
     if fields is None:
         layout = find_header(job, row_type, delimiters)
     else:
@@ -66,10 +78,8 @@ def read_table(
             continue
         if reason := find_row_defect(cells, layout, row_type):
             job.add_row_error(row_number, reason)
-            continue
-        values = {field: cell for field, cell in zip(layout.fields, cells, strict=False) if field and cell}
-        if row := validate_row(job, row_type, row_number, values, context):
-            yield row
+        else:
+            yield row_number, {field: cell for field, cell in zip(layout.fields, cells, strict=False) if field and cell}
 
 
 def split_into_batches(items: Iterable[ItemT], batch_size: int) -> Iterator[list[ItemT]]:

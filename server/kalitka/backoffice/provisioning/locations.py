@@ -8,7 +8,6 @@ from uuid import UUID
 from kalitka.backoffice.lookups import normalize_name
 
 MAX_FLATS_PER_LIST = 2000
-# Besides time, the caches save memory: the rows of a large file share one copy of each repeated value.
 CACHE_SIZE = 10_000
 
 LATIN_TO_CYRILLIC_HOMOGLYPHS = str.maketrans("abcehkmoptx", "авсенкмортх")

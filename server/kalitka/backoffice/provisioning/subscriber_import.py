@@ -1,8 +1,8 @@
 """`kalitka import subscribers`: one row for each address of a contract."""
 
 import re
-import sys
-from collections.abc import Iterable
+from collections import Counter
+from collections.abc import AsyncIterator
 from dataclasses import replace
 from decimal import Decimal
 from functools import lru_cache, partial
@@ -17,9 +17,10 @@ from kalitka.accounts.models import City
 from kalitka.backoffice.imports.command import DryRunOption, EncodingOption, FileArgument, run_import_command
 from kalitka.backoffice.imports.fields import DateCell, MoneyCell
 from kalitka.backoffice.imports.job import ImportJob
-from kalitka.backoffice.imports.table import read_table, split_into_batches
+from kalitka.backoffice.imports.table import read_raw_rows, read_table
 from kalitka.backoffice.provisioning.accounts import (
     AccountDraft,
+    SaveResult,
     get_start_time,
     list_internet_tariff_ids,
     save_accounts,
@@ -40,9 +41,12 @@ from kalitka.config import ApiSettings, DatabaseSettings
 from kalitka.errors import AppError
 
 BATCH_SIZE = 1000
-ANALYZE_AFTER_CONTRACT_COUNT = 5 * BATCH_SIZE
-# The share of the progress bar that reading takes; saving takes the rest.
-READING_FRACTION = 0.2
+# Autovacuum cannot see uncommitted rows. With the statistics and cached plans of the empty tables, PostgreSQL
+# would scan whole tables for each batch.
+ANALYZE_AFTER_BATCH_COUNTS = (2, 8, 32)
+ANALYZE_STATEMENT = sql.text(
+    "ANALYZE accounts, addresses, occupancies, intercoms, subscriptions, statement_lines, panel_flats"
+)
 
 SERVICE_CODES_BY_NAME = {code.value: code for code in ServiceCode} | {
     "интернет": ServiceCode.INTERNET,
@@ -104,7 +108,7 @@ class SubscriberRow(BuildingRow):
     def require_known_tariff(cls, tariff_id: str, info: ValidationInfo[dict[str, list[str]]]) -> str:
         if tariff_id not in info.context["tariff_ids"]:
             raise ValueError(f"expected one of tariff_ids={info.context['tariff_ids']}")
-        return sys.intern(tariff_id)
+        return tariff_id
 
 
 def run_subscriber_import(
@@ -123,39 +127,49 @@ async def import_subscribers(
     session: AsyncSession, job: ImportJob, *, phone_regions: list[str], clock: Clock, allow_unlink: bool = False
 ) -> None:
     context = {"phone_regions": phone_regions, "tariff_ids": await list_internet_tariff_ids(session)}
-    reading_job = replace(job, report_progress=lambda fraction: job.report_progress(fraction * READING_FRACTION))
-    rows = read_table(reading_job, SubscriberRow, context=context)
-    drafts = await group_rows_by_contract(job, rows, CityResolver(session, job, clock))
-    job.raise_errors()
-
-    saved_count = 0
-    for batch in split_into_batches(drafts, BATCH_SIZE):
-        result = await save_accounts(session, batch, clock.now())
-        job.counts["contracts created"] += result.created_count
-        job.counts["contracts updated"] += result.updated_count
-        job.counts["contracts unchanged"] += result.unchanged_count
-        job.counts["contracts skipped"] += len(result.skip_reasons)
-        record_door_changes(job, result.doors, allow_unlink=allow_unlink)
-        job.warnings += [f"skipped: {reason}" for reason in result.skip_reasons]
-        saved_count += len(batch)
-        if saved_count == ANALYZE_AFTER_CONTRACT_COUNT:
-            # Autovacuum cannot see uncommitted rows, and without statistics each batch scans whole tables.
-            await session.execute(
-                sql.text("ANALYZE accounts, addresses, occupancies, intercoms, subscriptions, panel_flats")
-            )
-        job.report_progress(READING_FRACTION + (1 - READING_FRACTION) * saved_count / len(drafts))
+    batch_count = 0
+    async for batch in read_draft_batches(job, context, CityResolver(session, job, clock)):
+        # After an error, the rest of the file is read only to report further errors.
+        if not job.errors:
+            record_save_result(job, await save_accounts(session, batch, clock.now()), allow_unlink=allow_unlink)
+            batch_count += 1
+            if batch_count in ANALYZE_AFTER_BATCH_COUNTS:
+                await session.execute(ANALYZE_STATEMENT)
     await warn_about_contracts_without_door(session, job)
 
 
-async def group_rows_by_contract(
-    job: ImportJob, rows: Iterable[SubscriberRow], cities: CityResolver
-) -> list[AccountDraft]:
+async def read_draft_batches(
+    job: ImportJob, context: dict[str, list[str]], cities: CityResolver
+) -> AsyncIterator[list[AccountDraft]]:
+    """Yield contracts as soon as their last rows are read, so that memory holds only one batch of them."""
+    unread_row_counts = Counter(
+        normalize_contract_no(values.get("contract_no", ""))
+        for _, values in read_raw_rows(ImportJob(job.text), SubscriberRow)
+    )
     drafts: dict[str, AccountDraft] = {}
-    for row in rows:
-        if city := await cities.find_city(row):
-            key, draft = normalize_contract_no(row.contract_no), build_draft(row, city)
-            drafts[key] = merge_drafts(job, row, drafts[key], draft) if key in drafts else draft
-    return list(drafts.values())
+    batch = []
+    for row in read_table(job, SubscriberRow, context=context):
+        city = await cities.find_city(row)
+        if city is None:
+            continue
+        key, draft = normalize_contract_no(row.contract_no), build_draft(row, city)
+        drafts[key] = merge_drafts(job, row, drafts[key], draft) if key in drafts else draft
+        unread_row_counts[key] -= 1
+        if unread_row_counts[key] == 0:
+            batch.append(drafts.pop(key))
+        if len(batch) == BATCH_SIZE:
+            yield batch
+            batch = []
+    yield batch
+
+
+def record_save_result(job: ImportJob, result: SaveResult, *, allow_unlink: bool) -> None:
+    job.counts["contracts created"] += result.created_count
+    job.counts["contracts updated"] += result.updated_count
+    job.counts["contracts unchanged"] += result.unchanged_count
+    job.counts["contracts skipped"] += len(result.skip_reasons)
+    job.warnings += [f"skipped: {reason}" for reason in result.skip_reasons]
+    record_door_changes(job, result.doors, allow_unlink=allow_unlink)
 
 
 def build_draft(row: SubscriberRow, city: City) -> AccountDraft:
@@ -164,7 +178,7 @@ def build_draft(row: SubscriberRow, city: City) -> AccountDraft:
         holder_phone=row.holder_phone,
         holder_name=row.holder_name,
         started_at=get_start_time(row.start_date, city),
-        locations=(FlatLocation(city.id, sys.intern(row.street), row.building, row.flat),),
+        locations=(FlatLocation(city.id, row.street, row.building, row.flat),),
         services=row.services,
         internet_tariff_id=row.internet_tariff,
         opening_balance=row.opening_balance,
