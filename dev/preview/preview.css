@@ -132,3 +132,11 @@ body {
     cursor: pointer;
   }
 }
+
+/* On a phone, a multiline input grows with its text and a modal draws no focus ring. */
+.phone textarea {
+  field-sizing: content;
+}
+[aria-modal] :focus:not([role]) {
+  outline: none;
+}
