@@ -17,7 +17,7 @@ const test = base.extend<{ agentPage: Page }>({
     const agentPage = await openStaffPages(browser);
     await signInAsAgent(agentPage);
     await use(agentPage);
-    await agentPage.close();
+    await agentPage.context().close();
   },
 });
 
@@ -144,6 +144,23 @@ test('an unsent message survives a restart and is delivered once', async ({ page
 
   await getText(page, /Your balance is/).waitFor();
   await expect(page.getByText('How much do I owe?')).toHaveCount(1);
+});
+
+test('the agent keeps a typed reply across a new sign-in', async ({ page, agentPage, flat, signIn }) => {
+  await signIn(flat.holderPhone);
+  await askForAgent(page);
+  await agentPage.getByRole('link', { name: flat.contractNo }).click();
+  await agentPage.getByRole('textbox', { name: 'Reply' }).fill('A long reply');
+  await agentPage.context().clearCookies();
+  await agentPage.getByRole('alert').waitFor();
+  const secondTab = await agentPage.context().newPage();
+  await secondTab.goto(`${API_URL}/staff`);
+  await signInAsAgent(secondTab);
+  await agentPage.getByRole('alert').waitFor({ state: 'hidden' });
+
+  await getButton(agentPage, 'Send').click();
+
+  await expect(getText(page, 'A long reply')).toBeVisible();
 });
 
 test('a user without a contract reaches an agent', async ({ page, agentPage, signIn }) => {

@@ -64,7 +64,7 @@ test('explains why a photo over 10 MB was not added', async () => {
   adapters.support.selectPhotos.mockResolvedValue([{ uri: 'file:///large.jpg', sizeBytes: MAX_PHOTO_SIZE_BYTES + 1 }]);
   await fillComment('');
 
-  await pressControl('Add photo');
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Add photo' })));
 
   expect(await screen.findByText(/up to 10 MB each/)).toBeOnTheScreen();
 });

@@ -10,7 +10,8 @@ const PHOTO_PATHS = ['server/dev/artwork/courtyard.jpg', 'server/dev/artwork/str
 
 /** Opens the staff sign-in page in a desktop window of its own. */
 export async function openStaffPages(browser: Browser, options?: BrowserContextOptions): Promise<Page> {
-  const page = await browser.newPage({ viewport: { width: 1280, height: 800 }, ...options });
+  const context = await browser.newContext({ viewport: { width: 1280, height: 800 }, ...options });
+  const page = await context.newPage();
   await page.goto(`${API_URL}/staff`);
   return page;
 }

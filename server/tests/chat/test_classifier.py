@@ -31,6 +31,10 @@ def test_question_after_a_greeting_wins():
     assert classify_text("hi, no internet") is Intent.INTERNET_DOWN
 
 
+def test_intercom_that_does_not_call_me_is_not_a_callback_request():
+    assert classify_text("the intercom doesn't call me") is Intent.INTERCOM_NOT_RINGING
+
+
 def test_rules_name_only_existing_concepts():
     used_concepts = {
         concept

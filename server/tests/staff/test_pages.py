@@ -46,6 +46,10 @@ async def test_queue_links_to_a_waiting_chat(agent, chat_path):
     assert f'href="/staff{chat_path}"' in await agent.get_html("/chats")
 
 
+async def test_queue_quotes_the_residents_last_message(agent, chat_path):
+    assert ESCAPED_MARKUP in await agent.get_html("/chats")
+
+
 async def test_conversation_shows_the_account(agent, chat_path, flat):
     assert f"Contract {flat.account.contract_no}" in await agent.get_html(chat_path)
 

@@ -25,6 +25,10 @@ async function refreshLiveRegions() {
   const latestDocument = new DOMParser().parseFromString(await response.text(), 'text/html');
   localizeTimes(latestDocument);
   document.title = latestDocument.title;
+  // Signing in again in another tab replaces the token.
+  for (const field of document.querySelectorAll('[name=csrfToken]')) {
+    field.value = latestDocument.querySelector('[name=csrfToken]').value;
+  }
   for (const region of document.querySelectorAll('[data-live]')) {
     const latestRegion = latestDocument.getElementById(region.id);
     if (!region.isEqualNode(latestRegion)) {

@@ -40,7 +40,7 @@
       </div>
       <form method="post" action="{{ chat_url }}/reply" class="row composer">
         {{ parts.csrf_field() }}
-        <input type="hidden" name="idempotencyKey" value="{{ idempotency_key }}">
+        <input type="hidden" name="idempotencyKey" value="{{ idempotency_key }}" autocomplete="off">
         <textarea name="text" aria-label="{{ t('chats.reply') }}" placeholder="{{ t('chats.reply_hint') }}" rows="2" maxlength="{{ max_message_length }}" required autofocus>{{ submitted.get('text', '') }}</textarea>
         <button>{{ t('chats.send') }}</button>
       </form>

@@ -19,7 +19,7 @@
               <strong>{{ thread.user_name or thread.user_phone }}</strong>
               <small>{{ t('common.contract_no', number=thread.contract_no) if thread.contract_no else t('account.no_contract') }}</small>
             </span>
-            <span class="excerpt">{{ t('chats.handed_over') if thread.last_message.kind == 'handed_over' else thread.last_message.text }}</span>
+            <span class="excerpt">{{ thread.last_user_text or t('chats.handed_over') }}</span>
             <span class="secondary">{{ parts.local_time(thread.last_message.at) }}</span>
             {{ parts.chat_badge(thread) }}
           </a>

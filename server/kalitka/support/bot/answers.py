@@ -1,7 +1,6 @@
 """Answers an intent from the state of the resident's selected account."""
 
 from collections.abc import Awaitable, Callable
-from zoneinfo import ZoneInfo
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -48,7 +47,7 @@ async def compose_answer(
         membership=resident.membership,
         device=resident.device,
         language=language,
-        time_zone=ZoneInfo(addresses[0].city.time_zone if addresses else "UTC"),
+        city=addresses[0].city if addresses else None,
         now=context.clock.now(),
         are_payments_enabled=context.gateways.payments is not None,
     )

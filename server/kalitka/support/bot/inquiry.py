@@ -10,7 +10,7 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from kalitka.accounts.models import Account, Membership
+from kalitka.accounts.models import Account, City, Membership
 from kalitka.auth.models import DeviceSession
 from kalitka.billing.subscriptions import ServiceCode, has_service
 from kalitka.documents.formatting import format_date, format_date_time, format_money
@@ -35,9 +35,13 @@ class Inquiry:
     membership: Membership
     device: DeviceSession
     language: Language
-    time_zone: ZoneInfo
+    city: City | None
     now: datetime
     are_payments_enabled: bool
+
+    @property
+    def time_zone(self) -> ZoneInfo:
+        return ZoneInfo(self.city.time_zone if self.city else "UTC")
 
     def translate_text(self, key: str, **values: object) -> str:
         return translate_text(key, self.language, **{name: self.format_value(value) for name, value in values.items()})

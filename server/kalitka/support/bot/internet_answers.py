@@ -1,10 +1,15 @@
 from kalitka.billing.subscriptions import ServiceCode
-from kalitka.internet.models import BlockReason, Line, LineState
+from kalitka.city.models import WifiNetwork
+from kalitka.internet.models import BlockReason, Line
+from kalitka.internet.network_status import diagnose_network
 from kalitka.internet.outages import find_account_outage
+from kalitka.internet.schemas import NetworkDiagnosis
 from kalitka.internet.state import InternetState, get_internet_state
 from kalitka.support.bot.inquiry import Answer, Inquiry
 from kalitka.support.bot.money_answers import get_top_up_link
 from kalitka.support.chat.models import ChatLink
+
+FAULT_DIAGNOSES = (NetworkDiagnosis.LINE_DOWN, NetworkDiagnosis.ROUTER_OFFLINE)
 
 
 def explain_block(inquiry: Inquiry, state: InternetState) -> Answer:
@@ -28,7 +33,8 @@ async def diagnose_internet(inquiry: Inquiry) -> Answer:
             text += "\n" + inquiry.translate_text("internet.outage_eta", time=outage.eta_at)
         return Answer(text, ChatLink.NETWORK_STATUS)
     line = await inquiry.session.get(Line, inquiry.account.id)
-    key = "internet.line_down" if line and line.reported_state is LineState.DOWN else "internet.no_fault"
+    diagnosis = diagnose_network(line, has_outage=False, is_blocked=False) if line else None
+    key = f"internet.{diagnosis}" if diagnosis in FAULT_DIAGNOSES else "internet.no_fault"
     return Answer(inquiry.translate_text(key), ChatLink.NETWORK_STATUS)
 
 
@@ -43,6 +49,10 @@ async def explain_schedule(inquiry: Inquiry) -> Answer:
 
 
 async def explain_wifi(inquiry: Inquiry) -> Answer:
-    if await inquiry.has_service(ServiceCode.INTERNET):
-        return Answer(inquiry.translate_text("internet.wifi"), ChatLink.CITY_WIFI)
-    return Answer(inquiry.translate_text("internet.wifi_no_service"), ChatLink.SERVICES)
+    if not await inquiry.has_service(ServiceCode.INTERNET):
+        return Answer(inquiry.translate_text("internet.wifi_no_service"), ChatLink.SERVICES)
+    network = await inquiry.session.get(WifiNetwork, inquiry.city.id) if inquiry.city else None
+    if network is None:
+        return Answer(inquiry.translate_text("internet.no_city_wifi"), ChatLink.NETWORK_STATUS)
+    # The password stays out of the chat, whose history the phone caches unencrypted.
+    return Answer(inquiry.translate_text("internet.wifi", ssid=network.ssid), ChatLink.CITY_WIFI)

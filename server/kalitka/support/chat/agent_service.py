@@ -16,9 +16,17 @@ from kalitka.support.wording import translate_text
 
 MAX_LISTED_THREAD_COUNT = 200
 
+LAST_USER_TEXT = (
+    select(ChatMessage.text)
+    .where(ChatMessage.thread_id == ChatThread.id, ChatMessage.author == ChatAuthor.USER)
+    .order_by(ChatMessage.sequence.desc())
+    .limit(1)
+    .correlate(ChatThread)
+    .scalar_subquery()
+)
 # The account is joined through the membership, so that a removed member is shown without a contract.
 THREADS_QUERY = (
-    select(ChatThread, User, ChatMessage, Account)
+    select(ChatThread, User, ChatMessage, Account, LAST_USER_TEXT)
     .join(User, User.id == ChatThread.user_id)
     .join(ChatMessage, (ChatMessage.thread_id == ChatThread.id) & (ChatMessage.sequence == ChatThread.last_sequence))
     .outerjoin(Membership, (Membership.user_id == User.id) & (Membership.account_id == ChatThread.account_id))
@@ -46,8 +54,9 @@ async def list_threads(session: AsyncSession, condition: ColumnElement[bool]) ->
             handed_over_at=thread.handed_over_at,
             agent_name=thread.agent_name,
             last_message=ChatMessageResponse.model_validate(last_message),
+            last_user_text=last_user_text,
         )
-        for thread, user, last_message, account in await session.execute(THREADS_QUERY.where(condition))
+        for thread, user, last_message, account, last_user_text in await session.execute(THREADS_QUERY.where(condition))
     ]
 
 

@@ -60,6 +60,7 @@ class ChatThreadResponse(ApiModel):
     handed_over_at: datetime | None
     agent_name: str | None
     last_message: ChatMessageResponse
+    last_user_text: str | None
 
 
 class ChatChangedEvent(RealtimeEvent):

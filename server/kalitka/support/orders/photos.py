@@ -1,6 +1,7 @@
 """Checks, stores and serves the photos of service orders."""
 
 import asyncio
+from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 from io import BytesIO
 from pathlib import Path
@@ -26,6 +27,9 @@ STORED_SIZE_PIXELS = (2048, 2048)
 UNATTACHED_PHOTO_LIFETIME = timedelta(days=1)
 # Counted from the start of the hour, so that phones can cache a photo.
 TOKEN_LIFETIME = timedelta(hours=2)
+
+# The largest accepted image takes 260 MB to decode, so only a few are converted at a time.
+conversion_executor = ThreadPoolExecutor(max_workers=2)
 
 
 class InvalidPhotoError(AppError):
@@ -63,7 +67,7 @@ def convert_to_jpeg(file: BinaryIO) -> bytes:
 
 async def store_photo(session: AsyncSession, context: AppContext, account_id: UUID, file: BinaryIO) -> OrderPhoto:
     """Commit the row before writing the file, so that a crash leaves no file that the clean-up job cannot find."""
-    content = await asyncio.to_thread(convert_to_jpeg, file)
+    content = await asyncio.get_running_loop().run_in_executor(conversion_executor, convert_to_jpeg, file)
     photo = OrderPhoto(account_id=account_id, uploaded_at=context.clock.now())
     session.add(photo)
     await session.commit()

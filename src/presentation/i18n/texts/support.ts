@@ -117,7 +117,7 @@ export const supportTexts = defineTexts(
       offlineNote: 'Для отправки сообщений нужен интернет',
       talkToPerson: 'Позвать оператора',
       notHelpful: 'Не помогло',
-      waiting: 'Ждём оператора. С этого экрана можно уйти.',
+      waiting: 'Ждём оператора. Чат можно закрыть.',
       suggestions: { balance: 'Мой баланс', internet: 'Нет интернета', intercom: 'Домофон не звонит' },
       links: {
         add_contract: 'Добавить договор',

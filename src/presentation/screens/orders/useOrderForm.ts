@@ -24,9 +24,9 @@ export function useOrderForm({ orderTypes, addresses }: OrderChoices) {
   const sendMutation = useMutation({
     mutationKey: SEND_MUTATION_KEY,
     mutationFn: sender.sendOrder,
-    onSuccess() {
+    onSuccess(order) {
       queryClient.invalidateQueries({ queryKey: ['orders'] });
-      showToast({ title: t('newOrder.sentToast'), message: t('orders.awaitingDate') });
+      showToast({ title: t('newOrder.sentToast'), message: order.typeName });
     },
   });
 

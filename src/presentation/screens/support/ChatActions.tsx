@@ -54,15 +54,6 @@ export function ChatActions({ answer, hasSuggestions, onSuggestionPress }: ChatA
           onPress={() => openLink(link, answer.linkSubjectId)}
         />
       )}
-      {answer && (
-        <Button
-          {...requestButtonProps}
-          label={t('chat.notHelpful')}
-          icon="thumb-down-outline"
-          isPending={unhelpfulMutation.isPending}
-          onPress={() => unhelpfulMutation.mutate(answer.id)}
-        />
-      )}
       <Button
         {...requestButtonProps}
         label={t('chat.talkToPerson')}
@@ -70,6 +61,16 @@ export function ChatActions({ answer, hasSuggestions, onSuggestionPress }: ChatA
         isPending={handoverMutation.isPending}
         onPress={handoverMutation.mutate}
       />
+      {answer && (
+        <Button
+          {...requestButtonProps}
+          label={t('chat.notHelpful')}
+          appearance="plain"
+          icon="thumb-down-outline"
+          isPending={unhelpfulMutation.isPending}
+          onPress={() => unhelpfulMutation.mutate(answer.id)}
+        />
+      )}
     </View>
   );
 }

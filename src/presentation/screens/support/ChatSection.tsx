@@ -7,6 +7,7 @@ import { excludeDelivered } from '../../../domain/chat';
 import { getGivenName } from '../../../domain/names';
 import { createChatMessagesQuery } from '../../../infrastructure/services/chat.service';
 import type { ChatOutbox } from '../../../infrastructure/services/chatOutbox';
+import { Card } from '../../components/Card';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { SkeletonBlock } from '../../components/Skeleton';
 import { SPACE } from '../../constants/layout';
@@ -74,19 +75,17 @@ export function ChatSection({ outbox, userName }: { outbox: ChatOutbox; userName
 }
 
 export function ChatSkeleton() {
-  return (
-    <>
-      <SkeletonBlock width="70%" height={72} />
-      <View style={styles.ownSkeleton}>
-        <SkeletonBlock width="50%" height={52} />
-      </View>
-      <SkeletonBlock width="80%" height={112} />
-    </>
-  );
+  return [styles.receivedSkeleton, styles.ownSkeleton, styles.receivedSkeleton].map((style, index) => (
+    <Card key={index} style={style}>
+      <SkeletonBlock width="90%" height={14} />
+      <SkeletonBlock width="55%" height={14} />
+    </Card>
+  ));
 }
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
   latest: { gap: SPACE.sm, paddingTop: SPACE.md },
-  ownSkeleton: { alignItems: 'flex-end' },
+  receivedSkeleton: { width: '80%', gap: SPACE.sm },
+  ownSkeleton: { width: '55%', gap: SPACE.sm, alignSelf: 'flex-end' },
 });
