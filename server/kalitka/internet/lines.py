@@ -18,8 +18,15 @@ from kalitka.realtime.publisher import publish_to_accounts
 SpeedMbps = Annotated[int, Field(gt=0, le=100_000)]
 
 
+def require_visible_characters(username: str) -> str:
+    # A user name with a stray character would match no login, so its line would never be blocked.
+    if " " in username or not username.isprintable():
+        raise ValueError("must not contain spaces or invisible characters")
+    return username
+
+
 class LineFields(BaseModel):
-    radius_username: str = Field(min_length=1, max_length=63)
+    radius_username: Annotated[str, Field(min_length=1, max_length=63), AfterValidator(require_visible_characters)]
     nas_address: Annotated[str, AfterValidator(lambda text: str(ip_address(text)))]
     acs_device_id: str | None = Field(default=None, min_length=1, max_length=128)
     tier_mbps: SpeedMbps

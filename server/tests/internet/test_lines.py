@@ -98,6 +98,7 @@ async def test_repeated_import_changes_nothing(import_rows, flat):
         ("0000;ilya;127.0.0.1;100", "row 3, column contract_no, value '0000': no open contract"),
         ("{first};ilya;127.0.0.1;100", "row 3, column contract_no.*an earlier row"),
         ("{second};anna;127.0.0.1;100", "row 3, column radius_username.*another contract"),
+        ("{second};il ya;127.0.0.1;100", "row 3, column radius_username.*spaces"),
         ("{second};ilya;nas-1;100", "row 3, column nas_address"),
         ("{second};ilya;127.0.0.1;1,000", "row 3, column tier_mbps.*thousands or decimals"),
         ("{second};ilya;127.0.0.1;0", "row 3, column tier_mbps"),
