@@ -47,7 +47,8 @@ async def load_network_summaries(session: AsyncSession, context: AppContext, acc
     row = result.one()
     gateways = context.gateways.home_network
     state = compute_internet_state(StateInputs.from_row(row), context.clock.now())
-    network = summarize_network(row.Line, has_outage=row.has_outage, is_blocked=state.blocked) if row.Line else None
+    is_blocked = state.blocked and gateways.radius is not None
+    network = summarize_network(row.Line, has_outage=row.has_outage, is_blocked=is_blocked) if row.Line else None
     return HomeNetworkSummaries(
         network=network if gateways.acs else None,
         internet=InternetStateResponse.from_state(account_id, state) if gateways.radius and row.Line else None,

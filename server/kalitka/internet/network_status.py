@@ -9,6 +9,7 @@ from uuid import UUID
 from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from kalitka.context import AppContext
 from kalitka.gateways.acs import AcsGateway, AcsUnavailableError
 from kalitka.internet.enforcement import is_any_of
 from kalitka.internet.events import NetworkChangedEvent
@@ -75,11 +76,12 @@ async def store_router_states(session: AsyncSession, states: Mapping[Line, Route
 
 
 async def check_network(
-    session: AsyncSession, acs: AcsGateway, line: Line, now: datetime, *, contacts_router: bool
+    session: AsyncSession, context: AppContext, acs: AcsGateway, line: Line, *, contacts_router: bool
 ) -> NetworkStatusResponse:
     """Ask the ACS about the router, and commit the result. With `contacts_router`, the ACS also calls the router."""
     # Ends the transaction before the calls to the ACS.
     await session.commit()
+    now = context.clock.now()
     has_answered = None
     try:
         if contacts_router and line.acs_device_id:
@@ -94,7 +96,9 @@ async def check_network(
     internet_state = await get_internet_state(session, line.account_id, now)
     await session.commit()
 
-    summary = summarize_network(line, has_outage=outage is not None, is_blocked=internet_state.blocked)
+    # Without RADIUS, no block is enforced.
+    is_blocked = internet_state.blocked and context.gateways.home_network.radius is not None
+    summary = summarize_network(line, has_outage=outage is not None, is_blocked=is_blocked)
     if has_answered is False and summary.diagnosis is NetworkDiagnosis.HEALTHY:
         summary.diagnosis = NetworkDiagnosis.ROUTER_UNRESPONSIVE
     return NetworkStatusResponse(

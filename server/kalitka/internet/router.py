@@ -60,7 +60,7 @@ async def block_internet(account: UnrestrictedAccount, session: DbSession, conte
 async def get_network_status(
     acs: Acs, line: AccountLine, session: DbSession, context: Context
 ) -> NetworkStatusResponse:
-    return await check_network(session, acs, line, context.clock.now(), contacts_router=False)
+    return await check_network(session, context, acs, line, contacts_router=False)
 
 
 @network_router.post("/network/check")
@@ -70,4 +70,4 @@ async def restart_network_check(
     """Have the ACS call the router now. The router is not rebooted."""
     now = context.clock.now()
     await enforce_rate_limit(session, f"network-check:{line.account_id}", CHECKS_PER_MINUTE, timedelta(minutes=1), now)
-    return await check_network(session, acs, line, now, contacts_router=True)
+    return await check_network(session, context, acs, line, contacts_router=True)

@@ -1,10 +1,11 @@
 from dataclasses import replace
 
 import pytest
-from sqlalchemy import event
+from sqlalchemy import event, update
 
 from dev.home_network.equipment import add_line, add_sockets
 from dev.home_network.fakes import FakeAcsGateway, FakeRadiusGateway, FakeSocketGateway
+from kalitka.accounts.models import Account
 from kalitka.gateways.home_network import HomeNetworkGateways
 from kalitka.home.network_summaries import load_network_summaries
 from tests.support.home_network import build_rule, get_json, save_rules
@@ -45,6 +46,15 @@ async def test_features_without_a_gateway_are_null(client):
     home = await get_json(client, "/home")
 
     assert (home["network"], home["internet"], home["sockets"]) == (None, None, None)
+
+
+@pytest.mark.usefixtures("equipment")
+@pytest.mark.parametrize("home_network", [HomeNetworkGateways(acs=FakeAcsGateway(faults=set()))])
+async def test_debt_is_not_diagnosed_as_a_block_without_radius(client, execute_statement):
+    await execute_statement(update(Account).values(has_overdue_debt=True))
+
+    assert (await get_json(client, "/home"))["network"]["diagnosis"] == "healthy"
+    assert (await get_json(client, "/network"))["diagnosis"] == "healthy"
 
 
 async def test_network_and_internet_are_null_without_a_line(client):
