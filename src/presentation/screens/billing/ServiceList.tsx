@@ -14,7 +14,7 @@ import { SPACE } from '../../constants/layout';
 import { useUserQuery } from '../../hooks/useUser';
 import { useRuntime } from '../../providers/RuntimeContext';
 import { ServiceChangeSheet } from './ServiceChangeSheet';
-import { ServiceRow } from './ServiceRow';
+import { SubscriptionRow } from './SubscriptionRow';
 import { useConfirmationToasts } from './useConfirmationToasts';
 
 interface ServiceListProps {
@@ -54,7 +54,7 @@ export function ServiceList({ services, refetchServices }: ServiceListProps) {
           <SectionHeading title={t('services.active')} />
           <ListCard>
             {connectedServices.map(service => (
-              <ServiceRow key={service.id} service={service} onToggle={() => openSheet(service)} />
+              <SubscriptionRow key={service.id} service={service} onToggle={() => openSheet(service)} />
             ))}
           </ListCard>
         </View>
@@ -65,7 +65,7 @@ export function ServiceList({ services, refetchServices }: ServiceListProps) {
           <View style={styles.cards}>
             {availableServices.map(service => (
               <Card key={service.id} hasPadding={false}>
-                <ServiceRow service={service} onToggle={() => openSheet(service)} />
+                <SubscriptionRow service={service} onToggle={() => openSheet(service)} />
                 <AppText color="secondary" style={styles.description}>
                   {t(`services.descriptions.${service.code}`)}
                 </AppText>

@@ -9,7 +9,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useCanManageBilling } from '../../hooks/useUser';
 import { ServiceIcon } from './ServiceIcon';
 
-export function ServiceRow({ service, onToggle }: { service: ServiceResponse; onToggle(): void }) {
+export function SubscriptionRow({ service, onToggle }: { service: ServiceResponse; onToggle(): void }) {
   const { t } = useTranslation();
   const { formatAmount } = useFormatters();
   const isOnline = useIsOnline();
