@@ -1,8 +1,9 @@
 import { useStore } from 'zustand';
+import agentLogin from '../agent-login.json';
 import cards from '../cards.json';
 import logins from '../logins.json';
 import { offlineSwitch } from './adapters/network';
-import { sendDevRequest, useDevResource, type SentSms } from './devApi';
+import { API_URL, sendDevRequest, useDevResource, type SentSms } from './devApi';
 
 const VISIBLE_SMS_COUNT = 3;
 const TEST_LOGINS = {
@@ -48,8 +49,16 @@ export function ControlPanel() {
       <h2>Test logins</h2>
       <ValueList valuesByLabel={TEST_LOGINS} />
 
-      <h2>Test cards (any future date and CVC)</h2>
-      <ValueList valuesByLabel={TEST_CARDS} />
+      <h2>SMS inbox</h2>
+      {!messages && <p>Waiting for the server…</p>}
+      {messages
+        ?.slice(-VISIBLE_SMS_COUNT)
+        .reverse()
+        .map((message, index) => (
+          <p key={index}>
+            {message.phone}: {message.text}
+          </p>
+        ))}
 
       <h2>Panels (flat {logins.flatNumber})</h2>
       {panels.map(panel => (
@@ -83,16 +92,15 @@ export function ControlPanel() {
         </label>
       ))}
 
-      <h2>SMS inbox</h2>
-      {!messages && <p>Waiting for the server…</p>}
-      {messages
-        ?.slice(-VISIBLE_SMS_COUNT)
-        .reverse()
-        .map((message, index) => (
-          <p key={index}>
-            {message.phone}: {message.text}
-          </p>
-        ))}
+      <h2>Test cards (any future date and CVC)</h2>
+      <ValueList valuesByLabel={TEST_CARDS} />
+
+      <h2>
+        <a href={`${API_URL}/staff`} target="_blank">
+          Support agent’s pages
+        </a>
+      </h2>
+      <ValueList valuesByLabel={{ Login: agentLogin.login, Password: agentLogin.password }} />
     </aside>
   );
 }
