@@ -115,7 +115,7 @@ export const supportTexts = defineTexts(
       deleteUnsent: 'Удалить неотправленное сообщение',
       tooLong: 'Слишком длинное сообщение: {{length}} / {{limit}}',
       offlineNote: 'Для отправки сообщений нужен интернет',
-      talkToPerson: 'Позвать оператора',
+      talkToPerson: 'К оператору',
       notHelpful: 'Не помогло',
       waiting: 'Ждём оператора. Чат можно закрыть.',
       suggestions: { balance: 'Мой баланс', internet: 'Нет интернета', intercom: 'Домофон не звонит' },

@@ -8,6 +8,7 @@ import { Badge } from '../../components/Badge';
 import { SPACE } from '../../constants/layout';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useTimeZone } from '../../hooks/useUser';
+import { GreetingBubble } from './GreetingBubble';
 import { SpeechBubble } from './SpeechBubble';
 
 interface ChatMessageRowProps {
@@ -34,6 +35,7 @@ export function ChatMessageRow({ message, previousMessage }: ChatMessageRowProps
           {formatRelativeDay(day, timeZone)}
         </AppText>
       )}
+      {message.sequence === 1 && <GreetingBubble />}
       {isNotice(message) ? (
         <View style={styles.notice}>
           <Badge label={message.text} tone={message.kind === 'agent_joined' ? 'success' : 'neutral'} />

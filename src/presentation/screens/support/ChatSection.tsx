@@ -1,10 +1,8 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { excludeDelivered } from '../../../domain/chat';
-import { getGivenName } from '../../../domain/names';
 import { createChatMessagesQuery } from '../../../infrastructure/services/chat.service';
 import type { ChatOutbox } from '../../../infrastructure/services/chatOutbox';
 import { Card } from '../../components/Card';
@@ -15,17 +13,15 @@ import { useRuntime } from '../../providers/RuntimeContext';
 import { ChatActions } from './ChatActions';
 import { ChatComposer } from './ChatComposer';
 import { ChatMessageRow } from './ChatMessageRow';
-import { SpeechBubble } from './SpeechBubble';
+import { GreetingBubble } from './GreetingBubble';
 import { UnsentMessageRow } from './UnsentMessageRow';
 import { useReadReceipt } from './useReadReceipt';
 
-export function ChatSection({ outbox, userName }: { outbox: ChatOutbox; userName: string }) {
-  const { t } = useTranslation();
+export function ChatSection({ outbox }: { outbox: ChatOutbox }) {
   const listRef = useRef<FlatList>(null);
   const messagesQuery = useInfiniteQuery(createChatMessagesQuery(useRuntime().api));
   const outboxMessages = useStore(outbox.store, state => state.unsentMessages);
   const unsentMessages = excludeDelivered(outboxMessages, messagesQuery.data ?? []);
-  const greeting = userName ? t('chat.namedGreeting', { name: getGivenName(userName) }) : t('chat.greeting');
   useReadReceipt(messagesQuery.data?.[0]?.sequence);
 
   function sendText(text: string) {
@@ -60,11 +56,10 @@ export function ChatSection({ outbox, userName }: { outbox: ChatOutbox; userName
               </View>
             }
             ListFooterComponent={
-              messagesQuery.hasNextPage ? (
-                <ActivityIndicator animating={messagesQuery.isFetchingNextPage} />
-              ) : (
-                <SpeechBubble from="bot" authorName={t('chat.assistant')} text={greeting} />
-              )
+              <>
+                {messages.length === 0 && <GreetingBubble />}
+                {messagesQuery.isFetchingNextPage && <ActivityIndicator />}
+              </>
             }
           />
           <ChatComposer outbox={outbox} onSend={sendText} />

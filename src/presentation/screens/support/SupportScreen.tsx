@@ -47,7 +47,7 @@ export function SupportScreen({ route, navigation }: TabScreenProps<'Support'>) 
 function SupportSection({ section, user }: { section: 'chat' | 'orders'; user: UserResponse }) {
   const outbox = useChatOutbox(user.id);
   if (section === 'chat') {
-    return <ChatSection outbox={outbox} userName={user.name} />;
+    return <ChatSection outbox={outbox} />;
   }
   return user.accountId ? (
     <OrderList />
