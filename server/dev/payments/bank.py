@@ -11,7 +11,7 @@ from pydantic import BaseModel, Field
 from dev.payments.cards import CARD_NAMES_BY_NUMBER, THREE_D_SECURE_CODE
 from kalitka.schemas import ApiModel
 
-SLOW_CONFIRMATION_DELAY = timedelta(seconds=12)
+SLOW_CONFIRMATION_DELAY = timedelta(seconds=8)
 
 
 class OrderStatus(IntEnum):

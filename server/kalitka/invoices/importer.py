@@ -55,10 +55,7 @@ class RegistryImporter:
     now: datetime
 
     async def __call__(self, session: AsyncSession, job: ImportJob) -> None:
-        if self.options.as_of > self.now:
-            raise InvalidFileError(f"as_of={self.options.as_of} is in the future, which would hide later payments")
-        if self.options.period > f"{self.now + MAX_PERIOD_LEAD:%Y-%m}":
-            raise InvalidFileError(f"period={self.options.period} is in the future, which would block later imports")
+        self._validate_dates()
         # In a thread, because the operator API shares its event loop with door requests.
         registry = await asyncio.to_thread(parse_registry, job, self.options.columns)
         supplier_code = await self._save_supplier(session, registry.supplier_code)
@@ -70,6 +67,14 @@ class RegistryImporter:
             job.report_progress(batch_index * BATCH_SIZE / len(registry.rows))
             await link_rows(session, job, supplier_code, rows, links, account_index)
             await self._save_invoices(session, job, [(row, links[row.account]) for row in rows if row.account in links])
+
+    def _validate_dates(self) -> None:
+        period, as_of = self.options.period, self.options.as_of
+        if as_of > self.now:
+            raise InvalidFileError(f"as_of={as_of} is in the future, which would hide later payments")
+        # A mistyped period would block later imports, and a mistyped as_of would subtract old payments again.
+        if period > (as_of + MAX_PERIOD_LEAD).date().isoformat():
+            raise InvalidFileError(f"period={period} starts over {MAX_PERIOD_LEAD.days} days after as_of={as_of}")
 
     async def _save_supplier(self, session: AsyncSession, file_code: str | None) -> str:
         options = self.options

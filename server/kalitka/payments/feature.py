@@ -11,7 +11,7 @@ payments_feature = Feature(
     routers=[invoices_router, router],
     operator_routers=[invoice_operations.operator_router, operator_router],
     public_routers=[public_router],
-    jobs=[Job(queue.process_due_rows, interval_seconds=2) for queue in WORK_QUEUES],
+    jobs=[Job(queue.process_due_rows, interval_seconds=5) for queue in WORK_QUEUES],
     max_body_bytes_by_path={"/operator/invoices/import": invoice_operations.MAX_REGISTRY_BYTES},
     import_commands={"invoices": import_invoices},
 )

@@ -67,6 +67,8 @@ async def resolve_transfer(
     payment, item = await lock_payment_item(session, item_id)
     if item.posting_state is PostingState.UNKNOWN:
         await finish_posting(session, payment, item, body.state, context.clock.now())
+        if body.state is PostingState.POSTED:
+            item.posted_at = body.posted_at or item.pay_sent_at
     elif item.posting_state is not body.state:
         raise ValidationFailedError(f"transaction_id={transaction_id} has state={item.posting_state}, not unknown")
     await session.commit()

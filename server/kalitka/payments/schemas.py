@@ -3,7 +3,7 @@ from decimal import Decimal
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import BeforeValidator, EmailStr, Field, field_validator
+from pydantic import AwareDatetime, BeforeValidator, ConfigDict, EmailStr, Field, field_validator
 
 from kalitka.backoffice.imports.fields import parse_money
 from kalitka.invoices.models import SupplierKind
@@ -22,6 +22,9 @@ def parse_amount(value: object) -> Decimal:
 
 
 class PaymentItemRequest(ApiRequest):
+    # A misspelt `invoiceId` must not turn the item into a top-up.
+    model_config = ConfigDict(extra="forbid")
+
     invoice_id: UUID | None = Field(default=None, description="Null tops up the provider's own balance.")
     amount: Annotated[Money, BeforeValidator(parse_amount)] = Field(examples=["1200.50", "1 200,50"])
 
@@ -107,3 +110,6 @@ class UnresolvedPaymentsResponse(ApiModel):
 
 class ResolveTransferRequest(ApiRequest):
     state: Literal[PostingState.POSTED, PostingState.REFUSED]
+    posted_at: AwareDatetime | None = Field(
+        default=None, description="When the supplier booked it, which tells whether a registry includes it."
+    )

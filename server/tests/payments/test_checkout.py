@@ -57,6 +57,12 @@ async def test_invoice_cannot_appear_twice_in_a_payment(client, invoice):
     assert response.status_code == 422
 
 
+async def test_misspelt_invoice_id_is_not_a_top_up(client, invoice):
+    response = await client.post("/payments", json={"items": [{"invoiceID": invoice["id"], "amount": "1"}]})
+
+    assert response.status_code == 422
+
+
 async def test_invoice_of_another_account_is_not_found(invoice, create_flat, sign_in):
     neighbour = await sign_in((await create_flat()).holder)
 
@@ -155,6 +161,12 @@ async def test_history_pages_list_each_payment_once(driver):
 
     assert [page["items"][0]["amount"] for page in (first_page, second_page)] == ["1000.00", "684.20"]
     assert second_page["nextCursor"] is None
+
+
+async def test_status_filter_finds_the_payment_to_resume(driver):
+    payment = await driver.start_payment()
+
+    assert (await driver.get_json("/payments?status=pending"))["items"] == [payment]
 
 
 async def test_payment_of_another_account_is_not_found(driver, create_flat, sign_in):

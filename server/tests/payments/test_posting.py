@@ -143,6 +143,20 @@ async def test_operators_refusal_refunds_an_unresolved_transfer(driver, unresolv
     assert (await driver.get_payment(unresolved_payment))["status"] == "refunded"
 
 
+async def test_transfer_resolved_after_a_registry_that_includes_it_is_counted_once(
+    driver, invoice, resolve_transfer, operator_client, clock
+):
+    options = {"supplier": "1001", "period": "2027-01", "asOf": clock.now().isoformat()}
+    await operator_client.post(
+        "/operator/invoices/import", params=options, content=f";;{invoice['utilityAccountNo']};9"
+    )
+    clock.advance(hours=1)
+
+    await resolve_transfer("posted")
+
+    assert (await driver.get_invoice())["unpaid"] == "9.00"
+
+
 async def test_resolved_transfer_cannot_be_changed(resolve_transfer):
     (await resolve_transfer("posted")).raise_for_status()
 

@@ -205,7 +205,8 @@ async def test_number_with_other_leading_zeros_is_refused(upload_registry, addre
         ("A;;77;10", {"columns": "name,account"}, "must name account and amount"),
         ("A;;77;10", {"asOf": "2027-01-10T00:00Z"}, "would hide later payments"),
         ("A;;77;10", {"asOf": "2027-01-01T00:00"}, "timezone"),
-        ("A;;77;10", {"period": "2072-01"}, "would block later imports"),
+        ("A;;77;10", {"period": "2072-01"}, "starts over 31 days after"),
+        ("A;;77;10", {"asOf": "20270101"}, "starts over 31 days after"),
     ],
 )
 async def test_invalid_registry_is_refused_with_its_cause(upload_registry, text, options, expected_message):
