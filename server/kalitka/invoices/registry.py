@@ -50,6 +50,8 @@ class Registry:
 
 def parse_registry(job: ImportJob, columns: str) -> Registry:
     """Return the rows of a file that is valid as a whole, or raise `InvalidFileError`."""
+    if not any(delimiter in job.text for delimiter in DELIMITERS):
+        raise InvalidFileError("file has no rows with cells separated by ';', '|' or a tab")
     rows_by_account: dict[str, RegistryRow] = {}
     for row in read_table(job, RegistryRow, fields=parse_columns(columns), delimiters=DELIMITERS):
         first_row = rows_by_account.setdefault(row.account, row)

@@ -6,7 +6,7 @@ from datetime import date
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from kalitka.accounts.models import Account, User
+from kalitka.accounts.models import User
 from kalitka.accounts.service import list_addresses
 from kalitka.context import AppContext
 from kalitka.documents.formatting import format_date_time, format_money, format_month
@@ -82,20 +82,17 @@ async def build_receipt(context: AppContext, payment: Payment, language: Languag
     if payment.confirmed_at is None:
         raise NotFoundError(f"payment_id={payment.id} has status={payment.status} and no receipt")
     async with context.create_session() as session:
-        account = await session.get_one(Account, payment.account_id)
-        addresses = await list_addresses(session, [account.id])
+        addresses = await list_addresses(session, [payment.account_id])
     texts = TEXTS[language]
     local_time = payment.confirmed_at.astimezone(ZoneInfo(addresses[0].city.time_zone if addresses else "UTC"))
     detail_rows = [
-        DocumentRow(texts.card, payment.card_label),
-        DocumentRow(texts.contract, account.contract_no),
-        DocumentRow(texts.bank_order, payment.bank_order_id or ""),
+        DocumentRow(texts.card, payment.card_label, f"{texts.bank_order} {payment.bank_order_id}"),
+        DocumentRow(texts.contract, payment.account.contract_no),
     ]
-    details = DocumentSection([row for row in detail_rows if row.value], texts.details)
     return Document(
         title=texts.title.format(receipt_no=payment.receipt_no),
         subtitle=format_date_time(local_time, language),
-        sections=[*build_item_sections(payment, language), details],
+        sections=[*build_item_sections(payment, language), DocumentSection(detail_rows, texts.details)],
     )
 
 

@@ -17,7 +17,7 @@ import { useShowTab } from '../../navigation/useShowTab';
 import { useRuntime } from '../../providers/RuntimeContext';
 import { ContractBoundary } from '../billing/ContractBoundary';
 import { InvoiceRow } from './InvoiceRow';
-import { SummaryCard } from './SummaryCard';
+import { AmountDueCard } from './AmountDueCard';
 import type { AmountField } from './useAmountForm';
 
 export function BillsSection({ query, fields }: { query: QueryState<InvoiceResponse[]>; fields: AmountField[] }) {
@@ -68,7 +68,9 @@ function BillsSummary({ invoices }: { invoices: InvoiceResponse[] }) {
     const day = formatDay(earliestDueDate, 'D MMMM');
     notes.push(t(earliestDueDate < today ? 'bills.overdue' : 'bills.dueBy', { day }));
   }
-  return <SummaryCard label={t('bills.unpaidTotal')} amount={formatKopecks(unpaidKopecks)} note={notes.join(' · ')} />;
+  return (
+    <AmountDueCard label={t('bills.unpaidTotal')} amount={formatKopecks(unpaidKopecks)} note={notes.join(' · ')} />
+  );
 }
 
 function NoBillsState() {

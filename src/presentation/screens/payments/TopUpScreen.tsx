@@ -22,7 +22,7 @@ import { ContractBoundary } from '../billing/ContractBoundary';
 import { AmountInput } from './AmountInput';
 import { CardSheet } from './CardSheet';
 import { CheckoutFooter } from './CheckoutFooter';
-import { SummaryCard } from './SummaryCard';
+import { AmountDueCard } from './AmountDueCard';
 import type { AmountField } from './useAmountForm';
 import { useCheckout } from './useCheckout';
 import { useDueNote } from './useDueNote';
@@ -71,7 +71,7 @@ function BalanceSummary({ account }: { account: AccountResponse }) {
   const { t } = useTranslation();
   const { formatAmount } = useFormatters();
   const dueNote = useDueNote(account);
-  return <SummaryCard label={t('home.balance')} amount={formatAmount(account.balance)} note={dueNote.text} />;
+  return <AmountDueCard label={t('home.balance')} amount={formatAmount(account.balance)} note={dueNote.text} />;
 }
 
 function TopUpForm({ account, field }: { account: AccountResponse; field: AmountField }) {

@@ -2,7 +2,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { createThemedStyles } from '../../providers/PaletteContext';
 
-export function SummaryCard({ label, amount, note }: { label: string; amount: string; note: string }) {
+export function AmountDueCard({ label, amount, note }: { label: string; amount: string; note: string }) {
   const styles = useStyles();
   return (
     <Card accessible style={styles.card}>
