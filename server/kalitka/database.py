@@ -8,7 +8,7 @@ from uuid import UUID, uuid4
 
 from alembic import command
 from alembic.config import Config
-from sqlalchemy import DateTime, Enum, MetaData, Numeric, Text, func, make_url, select
+from sqlalchemy import DateTime, Enum, MetaData, Numeric, Text, func, select
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, mapped_column
 
@@ -37,9 +37,16 @@ class Base(DeclarativeBase):
 
 
 def create_engine(database_url: str) -> AsyncEngine:
-    url = make_url(database_url).set(drivername="postgresql+asyncpg")
+    # asyncpg parses the address itself, because only then does it accept libpq options such as `sslmode`.
     # hide_parameters keeps phone numbers and secrets out of logged SQL errors.
-    return create_async_engine(url, pool_size=10, max_overflow=5, pool_pre_ping=True, hide_parameters=True)
+    return create_async_engine(
+        "postgresql+asyncpg://",
+        connect_args={"dsn": database_url},
+        pool_size=10,
+        max_overflow=5,
+        pool_pre_ping=True,
+        hide_parameters=True,
+    )
 
 
 def create_session_factory(engine: AsyncEngine) -> SessionFactory:

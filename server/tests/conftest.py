@@ -17,7 +17,7 @@ from kalitka.app import create_app
 from kalitka.auth.sessions import create_session_token
 from kalitka.backoffice.models import OperatorKey
 from kalitka.config import ApiSettings
-from kalitka.database import Base, migrate_database
+from kalitka.database import Base, create_engine, migrate_database
 from kalitka.gateways.registry import Gateways
 from kalitka.tokens import hash_random_token
 from tests.support.fakes import FakeClock, FakeDoorRelay
@@ -35,6 +35,14 @@ async def database_url():
     await asyncio.to_thread(migrate_database, url)
     yield url
     await drop_database(url)
+
+
+@pytest.fixture(scope="session")
+async def engine(database_url):
+    """Shared by all tests, since a new engine would compile and prepare every statement again."""
+    engine = create_engine(database_url)
+    yield engine
+    await engine.dispose()
 
 
 @pytest.fixture
@@ -59,14 +67,13 @@ def gateways():
 
 
 @pytest.fixture
-async def app(settings, gateways, clock):
+async def app(settings, gateways, clock, engine, monkeypatch):
     """The API without its scheduler: a test runs a job by calling it with `context`."""
-    app = create_app(settings, gateways, clock)
-    yield app
+    monkeypatch.setattr("kalitka.app.create_engine", lambda _database_url: engine)
+    yield create_app(settings, gateways, clock)
     deletions = "".join(f'DELETE FROM "{table.name}";' for table in reversed(Base.metadata.sorted_tables))
-    async with app.state.engine.begin() as connection:
+    async with engine.begin() as connection:
         await connection.execute(text(f"DO $$ BEGIN {deletions} END $$"))
-    await app.state.engine.dispose()
 
 
 @pytest.fixture

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam
+from sqlalchemy import bindparam, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kalitka.accounts.models import Account, Membership
@@ -40,7 +40,10 @@ async def authorize_media_token(context: MediaContext, signed_token: str) -> Cam
     token = MediaToken.verify(signed_token, context.settings.secret_key, now)
     async with context.create_session() as session:
         if token.intercom_id is None:
-            if await session.get(DeviceSession, token.device_id):
+            has_contract = exists().where(
+                DeviceSession.id == token.device_id, Membership.user_id == DeviceSession.user_id
+            )
+            if await session.scalar(select(has_contract)):
                 return CameraGrant(token.device_id, token.camera_id, archive_start=None)
         elif intercom := await find_viewable_intercom(session, token.device_id, token.intercom_id):
             return CameraGrant(token.device_id, intercom.panel.camera_id, get_archive_start(intercom, now))

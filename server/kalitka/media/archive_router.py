@@ -5,7 +5,7 @@ from pathlib import Path
 from tempfile import TemporaryDirectory
 from typing import Annotated
 
-from fastapi import APIRouter, Depends
+from fastapi import APIRouter, Depends, Request, Response
 from fastapi.responses import FileResponse
 from pydantic import Field
 
@@ -73,10 +73,13 @@ async def get_archive_playlist(start: EpochMs, end: EpochMs, grant: Grant, node:
 
 
 @router.get("/recordings/{started_at}.mp4", response_class=Mp4Response)
-async def get_recording(started_at: EpochMs, grant: Grant, node: Node) -> FileResponse:
+async def get_recording(started_at: EpochMs, request: Request, grant: Grant, node: Node) -> Response:
     path = node.context.storage.get_recording_path(grant.camera_id, from_epoch_ms(started_at))
     if not (is_within_grant(grant, from_epoch_ms(started_at)) and await asyncio.to_thread(path.exists)):
         raise NoFootageError(f"no recording with started_at={started_at}")
+    if "range" not in request.headers:
+        # `FileResponse` reads to the end, which passes its Content-Length if the file is still growing.
+        return Mp4Response(await asyncio.to_thread(path.read_bytes))
     return FileResponse(path, media_type=Mp4Response.media_type)
 
 

@@ -1,10 +1,11 @@
 from sqlalchemy import select, update
 
-from kalitka.calls.lifecycle import start_call
+from kalitka.calls.lifecycle import finish_calls, start_call
 from kalitka.calls.models import Call
 from kalitka.calls.service import expire_calls
 from kalitka.intercoms.models import Intercom, Panel
 from kalitka.media.app import create_media_app
+from kalitka.media.room import registry
 from kalitka.media.sip.authentication import MAX_FAILURE_COUNT
 from kalitka.tasks import TaskSet
 from tests.support.panels import SIP_PASSWORD
@@ -76,6 +77,18 @@ async def test_deadline_releases_the_panel(sip_call, context, clock):
 
 
 async def test_cancel_by_the_visitor_is_a_missed_call(sip_call, sip_panel, execute_statement):
+    sip_panel.hang_up()
+
+    assert await wait_for_final_state(execute_statement) == "missed"
+
+
+async def test_cancel_is_stored_after_a_database_failure(sip_call, sip_panel, execute_statement, monkeypatch):
+    async def fail_once(*_arguments):
+        monkeypatch.setattr(registry, "finish_calls", finish_calls)
+        raise ConnectionRefusedError
+
+    monkeypatch.setattr(registry, "finish_calls", fail_once)
+
     sip_panel.hang_up()
 
     assert await wait_for_final_state(execute_statement) == "missed"

@@ -1,9 +1,12 @@
 """The rooms of this node's calls, which follow the calls' rows."""
 
 import asyncio
+import logging
 from uuid import UUID
 
+from asyncpg import PostgresError
 from sqlalchemy import ColumnElement, select
+from sqlalchemy.exc import SQLAlchemyError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kalitka.calls.lifecycle import CALL_DURATION, finish_calls, start_call
@@ -17,6 +20,10 @@ from kalitka.media.context import MediaContext
 from kalitka.media.models import Camera
 from kalitka.media.room.room import Room
 from kalitka.media.sip.dialog import BUSY_HERE, TEMPORARILY_UNAVAILABLE, PanelDialog
+
+logger = logging.getLogger(__name__)
+
+RETRY_INTERVAL_SECONDS = 1
 
 
 async def may_take_part(session: AsyncSession, call: Call, device_id: UUID) -> bool:
@@ -44,8 +51,7 @@ class RoomRegistry:
         except TimeoutError:
             reason = CallEndReason.TIMEOUT
         await self._close_room(call.id)
-        # Changes nothing if a resident has already ended the call.
-        await self._finish_calls(Call.id == call.id, reason)
+        await self._store_call_end(call.id, reason)
 
     async def join_room(self, token: RoomToken, offer_sdp: str) -> str:
         async with self._context.create_session() as session:
@@ -104,6 +110,15 @@ class RoomRegistry:
             if room.dialog:
                 room.dialog.end_call(unanswered_status_code)
             await room.close()
+
+    async def _store_call_end(self, call_id: UUID, reason: CallEndReason) -> None:
+        """Retry until the database answers. This changes nothing if a resident has already ended the call."""
+        while True:
+            try:
+                return await self._finish_calls(Call.id == call_id, reason)
+            except (OSError, PostgresError, SQLAlchemyError) as error:
+                logger.warning("end of call_id=%s was not stored and will be retried: %s", call_id, error)
+                await asyncio.sleep(RETRY_INTERVAL_SECONDS)
 
     async def _finish_calls(self, condition: ColumnElement[bool], reason: CallEndReason) -> None:
         async with self._context.create_session.begin() as session:
