@@ -2,10 +2,11 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Depends, Response
-from sqlalchemy import func, select
+from sqlalchemy import exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
+from kalitka.accounts.models import Address, Membership
 from kalitka.auth.dependencies import CurrentResident
 from kalitka.auth.models import DeviceSession
 from kalitka.city.dependencies import AccountCity
@@ -45,8 +46,14 @@ def sign_cameras_token(context: AppContext, device_id: UUID, city_id: UUID) -> s
 
 async def verify_cameras_token(token: str, session: DbSession, context: Context) -> CityCamerasToken:
     claims = CityCamerasToken.verify(token, context.settings.secret_key, context.clock.now())
-    if await session.get(DeviceSession, claims.device_id) is None:
-        raise ForbiddenError(f"session with device_id={claims.device_id} was revoked")
+    has_address_in_city = exists().where(
+        DeviceSession.id == claims.device_id,
+        Membership.user_id == DeviceSession.user_id,
+        Address.account_id == Membership.account_id,
+        Address.city_id == claims.city_id,
+    )
+    if not await session.scalar(select(has_address_in_city)):
+        raise ForbiddenError(f"device_id={claims.device_id} no longer has access to city_id={claims.city_id}")
     return claims
 
 
