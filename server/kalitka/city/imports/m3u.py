@@ -10,7 +10,7 @@ DURATION_PATTERN = re.compile(r"\s*(?:-?[\d.]+)?")
 # An unquoted value after a comma is part of the name ("E=mc2"), unless its key is a hyphenated one such as tvg-id.
 ATTRIBUTE_PATTERN = re.compile(
     r"""(?: \s*,(?=\s*(?:\w+-[\w-]+=|\w+=")) )? \s*
-        (?P<key>[\w-]+) = (?: "(?P<double>[^"]*)" | '(?P<single>[^']*)' | (?P<unquoted>[^,]*?)(?=\s+[\w-]+=|,|$) )""",
+        (?P<key>[\w-]+) = (?: "(?P<double>[^"]*)" | '(?P<single>[^']*)' | (?P<unquoted>[^,]*?)(?=\s[\w-]+=|,|$) )""",
     re.VERBOSE,
 )
 STREAM_TAGS = ("#EXT-X-TARGETDURATION", "#EXT-X-STREAM-INF")

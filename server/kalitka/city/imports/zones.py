@@ -88,8 +88,10 @@ def read_features(job: ImportJob) -> Iterator[tuple[int, ZoneFeature]]:
     """Yield each valid feature with its number, from 1, and add an error to `job` for each other one."""
     try:
         collection = json.loads(job.text)
-    except json.JSONDecodeError as error:
+    except ValueError as error:
         raise InvalidFileError(f"file is not JSON: {error}") from error
+    except RecursionError as error:
+        raise InvalidFileError("file is not GeoJSON: its arrays or objects are nested too deeply") from error
     features = collection.get("features") if isinstance(collection, dict) else None
     if not isinstance(features, list) or not features:
         raise InvalidFileError("file is not a GeoJSON FeatureCollection with at least one feature")
