@@ -12,7 +12,7 @@ from sqlalchemy import Select, tuple_
 from sqlalchemy.orm import InstrumentedAttribute
 
 from kalitka.errors import ValidationFailedError
-from kalitka.schemas import ItemT, Page
+from kalitka.schemas import ItemT, Page, check_year
 
 SelectT = TypeVar("SelectT", bound=Select[*tuple[Any, ...]])
 
@@ -43,7 +43,7 @@ def encode_cursor(time: datetime, row_id: UUID) -> str:
 def decode_cursor(cursor: str) -> tuple[datetime, UUID]:
     try:
         time, row_id = urlsafe_b64decode(cursor).decode().split(" ")
-        return datetime.fromisoformat(time), UUID(row_id)
+        return check_year(datetime.fromisoformat(time)), UUID(row_id)
     except ValueError as error:
         raise ValidationFailedError(f"cursor={cursor!r} is not a nextCursor value") from error
 

@@ -1,13 +1,26 @@
 """Base classes and field types of all request and response bodies."""
 
+from datetime import datetime
 from decimal import Decimal
 from typing import Annotated, Generic, TypeVar
 
-from pydantic import BaseModel, ConfigDict, Field, PlainSerializer, field_validator
+from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict, Field, PlainSerializer, field_validator
 from pydantic.alias_generators import to_camel
 
 ItemT = TypeVar("ItemT")
 
+# Far enough from `datetime.min` and `datetime.max` that no time zone conversion overflows.
+MIN_YEAR = 1900
+MAX_YEAR = 2999
+
+
+def check_year(time: datetime) -> datetime:
+    if not MIN_YEAR <= time.year <= MAX_YEAR:
+        raise ValueError(f"year={time.year} is outside {MIN_YEAR}..{MAX_YEAR}")
+    return time
+
+
+Timestamp = Annotated[AwareDatetime, AfterValidator(check_year)]
 Money = Annotated[
     Decimal,
     Field(max_digits=12, decimal_places=2),

@@ -5,7 +5,6 @@ from typing import Annotated
 from zoneinfo import ZoneInfo
 
 from fastapi import APIRouter, Query
-from pydantic import AwareDatetime
 
 from kalitka.archive.index import ArchiveIndex, RecordedSegment
 from kalitka.archive.schemas import ArchiveDayResponse, PlaybackResponse, PlaybackSpan, RecordedRange
@@ -15,6 +14,7 @@ from kalitka.context import Context, DbSession
 from kalitka.intercoms.dependencies import OwnedIntercom
 from kalitka.intercoms.responses import IntercomPresenter
 from kalitka.media.hls.archive_playlist import MAX_PLAYLIST_DURATION
+from kalitka.schemas import Timestamp
 
 # Footage before the requested time lets the player rewind without another playlist.
 REWIND_MARGIN = timedelta(minutes=5)
@@ -60,7 +60,7 @@ async def get_archive_day(
 
 @router.get("/intercoms/{intercom_id}/archive/playback")
 async def get_playback(
-    intercom: OwnedIntercom, at: AwareDatetime, resident: CurrentResident, session: DbSession, context: Context
+    intercom: OwnedIntercom, at: Timestamp, resident: CurrentResident, session: DbSession, context: Context
 ) -> PlaybackResponse:
     """Return a playlist of up to one hour around `at`, or around the next footage after it."""
     now = context.clock.now()

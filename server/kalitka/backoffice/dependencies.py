@@ -8,7 +8,7 @@ from sqlalchemy import select
 
 from kalitka.backoffice.models import AuditEntry, OperatorKey
 from kalitka.context import Context, DbSession
-from kalitka.errors import UnauthenticatedError
+from kalitka.errors import UnauthenticatedError, ValidationFailedError
 from kalitka.tokens import hash_random_token
 
 operator_key_scheme = HTTPBearer(scheme_name="OperatorKey", auto_error=False)
@@ -33,6 +33,8 @@ async def audit_operator_request(
     request: Request, key: CurrentOperatorKey, session: DbSession, context: Context
 ) -> None:
     """Add an audit entry, which the handler's commit stores together with its change."""
+    if "\x00" in request.url.path:
+        raise ValidationFailedError("path must not contain U+0000, which PostgreSQL cannot store")
     if request.method != "GET":
         action = f"{request.method} {request.url.path}"
         session.add(AuditEntry(at=context.clock.now(), actor=f"key:{key.name}", action=action))

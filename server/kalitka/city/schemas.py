@@ -2,9 +2,9 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, AwareDatetime, Field, StringConstraints
+from pydantic import AfterValidator, Field, StringConstraints
 
-from kalitka.schemas import ApiModel, ApiRequest
+from kalitka.schemas import ApiModel, ApiRequest, Timestamp
 
 MAX_SSID_BYTES = 32
 
@@ -79,7 +79,7 @@ class ParkingReadingRequest(ApiRequest):
     city: str
     zone: str = Field(description="The zone's `code` in the imported GeoJSON.")
     free: int = Field(ge=0, strict=True)
-    measured_at: AwareDatetime
+    measured_at: Timestamp
 
 
 class ParkingReadingResponse(ApiModel):

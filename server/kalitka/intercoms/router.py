@@ -2,7 +2,6 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Query
-from pydantic import AwareDatetime
 
 from kalitka.auth.dependencies import CurrentResident
 from kalitka.calls.models import Call
@@ -13,7 +12,7 @@ from kalitka.intercoms.models import IntercomEvent
 from kalitka.intercoms.responses import IntercomPresenter
 from kalitka.intercoms.schemas import EventFilter, IntercomEventResponse, IntercomResponse, OpenDoorRequest
 from kalitka.pagination import RequestedPage
-from kalitka.schemas import Page
+from kalitka.schemas import Page, Timestamp
 
 router = APIRouter(tags=["intercoms"])
 
@@ -52,8 +51,8 @@ async def list_events(
     context: Context,
     event_filter: Annotated[EventFilter, Query(alias="filter")] = EventFilter.ALL,
     intercom_id: Annotated[UUID | None, Query(alias="intercomId")] = None,
-    since: AwareDatetime | None = None,
-    until: AwareDatetime | None = None,
+    since: Timestamp | None = None,
+    until: Timestamp | None = None,
 ) -> Page[IntercomEventResponse]:
     """List calls and door openings, newest first."""
     conditions = [events.FILTER_CONDITIONS[event_filter]]

@@ -3,13 +3,13 @@ from enum import StrEnum
 from typing import Literal
 from uuid import UUID
 
-from pydantic import AwareDatetime, Field
+from pydantic import Field
 
 from kalitka.accounts.schemas import AddressResponse
 from kalitka.calls.models import CallState
 from kalitka.intercoms.models import IntercomEventType
 from kalitka.realtime.events import RealtimeEvent
-from kalitka.schemas import ApiModel, ApiRequest
+from kalitka.schemas import ApiModel, ApiRequest, Timestamp
 
 
 class EventFilter(StrEnum):
@@ -32,7 +32,7 @@ class IntercomResponse(ApiModel):
 
 
 class OpenDoorRequest(ApiRequest):
-    expires_at: AwareDatetime | None = Field(
+    expires_at: Timestamp | None = Field(
         default=None, description="The server time after which the door must stay closed."
     )
 

@@ -5,7 +5,7 @@ from datetime import datetime
 from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import AfterValidator, AwareDatetime, Field, model_validator
+from pydantic import AfterValidator, Field, model_validator
 from sqlalchemy import Select, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
@@ -15,7 +15,7 @@ from kalitka.errors import NotFoundError, ValidationFailedError
 from kalitka.internet.events import NetworkChangedEvent
 from kalitka.internet.models import Outage
 from kalitka.realtime.publisher import publish_to_accounts
-from kalitka.schemas import ApiRequest
+from kalitka.schemas import ApiRequest, Timestamp
 
 MAX_OUTAGE_TEXT_LENGTH = 300
 
@@ -32,7 +32,7 @@ OptionalAddressPart = Annotated[str | None, Field(max_length=200), AfterValidato
 
 class OutageNotice(ApiRequest):
     text: str = Field(min_length=1, max_length=MAX_OUTAGE_TEXT_LENGTH, description="Residents read it unchanged.")
-    eta_at: AwareDatetime | None = None
+    eta_at: Timestamp | None = None
 
 
 class OutageDraft(OutageNotice):
