@@ -1,12 +1,12 @@
-import { AppState } from 'react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 import type { Unsubscribe } from '../../domain/listeners';
 
 export function isAppInBackground(): boolean {
   return AppState.currentState === 'background';
 }
 
-export function subscribeToAppState(listener: () => void): Unsubscribe {
-  const subscription = AppState.addEventListener('change', () => listener());
+export function subscribeToAppState(listener: (state: AppStateStatus) => void): Unsubscribe {
+  const subscription = AppState.addEventListener('change', listener);
   return () => subscription.remove();
 }
 
@@ -15,8 +15,8 @@ export async function waitForAppState(expectedState: 'active' | 'background'): P
     return;
   }
   await new Promise<void>(resolve => {
-    const unsubscribe = subscribeToAppState(() => {
-      if (AppState.currentState === expectedState) {
+    const unsubscribe = subscribeToAppState(state => {
+      if (state === expectedState) {
         unsubscribe();
         resolve();
       }

@@ -1,16 +1,19 @@
+import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createChatQuery } from '../../infrastructure/services/chat.service';
 import { Icon, type IconName } from '../components/Icon';
 import { FIXED_COLORS } from '../constants/colors';
 import { FONTS, TEXT_VARIANTS } from '../constants/typography';
 import { usePalette } from '../providers/PaletteContext';
+import { useRuntime } from '../providers/RuntimeContext';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { IntercomScreen } from '../screens/intercom/IntercomScreen';
+import { PaymentsScreen } from '../screens/payments/PaymentsScreen';
+import { ProfileScreen } from '../screens/profile/ProfileScreen';
+import { SupportScreen } from '../screens/support/SupportScreen';
 import { Tabs } from './navigators';
 import type { TabRoutes } from './routes';
-import { usePaymentsTab } from '../screens/payments/navigation';
-import { useSupportTab } from '../screens/support/navigation';
-import { useProfileTab } from '../screens/profile/navigation';
 
 const TAB_BAR_HEIGHT = 54;
 
@@ -32,6 +35,7 @@ export function TabNavigator() {
   const { t } = useTranslation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const unreadCount = useQuery(createChatQuery(useRuntime().api)).data?.unreadCount;
 
   return (
     <Tabs.Navigator
@@ -49,9 +53,18 @@ export function TabNavigator() {
     >
       <Tabs.Screen name="Home" component={HomeScreen} />
       <Tabs.Screen name="Intercom" component={IntercomScreen} />
-      {usePaymentsTab()}
-      {useSupportTab()}
-      {useProfileTab()}
+      <Tabs.Screen name="Payments" component={PaymentsScreen} />
+      <Tabs.Screen
+        name="Support"
+        component={SupportScreen}
+        options={({ navigation, route }) => {
+          const isChatShown = navigation.isFocused() && route.params?.section !== 'orders';
+          return unreadCount && !isChatShown
+            ? { tabBarBadge: unreadCount, tabBarAccessibilityLabel: t('support.unreadTab', { unreadCount }) }
+            : {};
+        }}
+      />
+      <Tabs.Screen name="Profile" component={ProfileScreen} />
     </Tabs.Navigator>
   );
 }

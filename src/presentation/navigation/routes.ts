@@ -1,14 +1,8 @@
-import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { LoginType } from '../../domain/api';
-import type { CallCheckRoutes } from '../screens/callCheck/navigation';
-import type { ProfileRoutes } from '../screens/profile/navigation';
-import type { BillingRoutes } from '../screens/billing/navigation';
-import type { PaymentsRoutes } from '../screens/payments/navigation';
-import type { HomeNetworkRoutes } from '../screens/homeNetwork/navigation';
-import type { CityRoutes } from '../screens/city/navigation';
-import type { SupportRoutes } from '../screens/support/navigation';
+import type { RuleDraft } from '../../domain/schedule';
 
 export type TabRoutes = {
   Home: undefined;
@@ -27,13 +21,40 @@ export type RootRoutes = {
   Call: undefined;
   LiveView: { intercomId: string };
   Archive: { intercomId: string; startMs?: number };
-} & CallCheckRoutes &
-  ProfileRoutes &
-  BillingRoutes &
-  PaymentsRoutes &
-  HomeNetworkRoutes &
-  CityRoutes &
-  SupportRoutes;
+
+  CallCheck: undefined;
+
+  PersonalDetails: undefined;
+  Addresses: undefined;
+  Household: undefined;
+  HouseholdMember: { userId: string };
+  NotificationSettings: undefined;
+  Appearance: undefined;
+  Devices: undefined;
+  GuestPasses: { intercomId: string };
+  NewGuestPass: { intercomId: string };
+
+  Services: undefined;
+
+  SavedCards: undefined;
+  Receipt: { paymentId: string };
+  TopUp: undefined;
+
+  InternetSchedule: undefined;
+  ScheduleRule: { rule: RuleDraft } | undefined;
+  NetworkStatus: undefined;
+  Sockets: undefined;
+
+  Tv: undefined;
+  TvPlayer: { channelId: string };
+  CityWifi: undefined;
+  Parking: undefined;
+  CityCameras: undefined;
+  CityCamera: { cameraId: string };
+
+  NewOrder: undefined;
+  Order: { orderId: string };
+};
 
 export type ScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<RootRoutes, Name>;
 export type TabScreenProps<Name extends keyof TabRoutes> = BottomTabScreenProps<TabRoutes, Name>;

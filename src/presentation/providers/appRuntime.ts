@@ -1,5 +1,5 @@
 import { focusManager } from '@tanstack/react-query';
-import { AppState } from 'react-native';
+import type { AppStateStatus } from 'react-native';
 import { ApiClient } from '../../data/apiClient';
 import { createQueryClient, persistQueries, refetchAfterEvent } from '../../data/queryCache';
 import { RealtimeClient } from '../../data/realtimeClient';
@@ -7,10 +7,12 @@ import { ServerClock } from '../../data/serverClock';
 import type { Unsubscribe } from '../../domain/listeners';
 import type { AppAdapters } from '../../infrastructure/adapters/appAdapters';
 import type { NotificationPress, PushPayload, PushService } from '../../infrastructure/adapters/pushAdapters';
+import { resetQueriesOnAccountChange } from '../../infrastructure/services/accountChange.service';
+import { subscribeToAppState } from '../../infrastructure/services/appState.service';
 import { CallEngine } from '../../infrastructure/services/callEngine';
+import { OUTBOX_STORAGE_KEY } from '../../infrastructure/services/chatOutbox';
 import { ConnectivityService } from '../../infrastructure/services/connectivity.service';
 import { SessionService } from '../../infrastructure/services/session.service';
-import { resetQueriesOnAccountChange } from '../../infrastructure/services/accountChange.service';
 import { showErrorToast } from '../components/toasts';
 import { i18n } from '../i18n';
 import { CallScreenPresenter } from '../navigation/callScreenPresenter';
@@ -106,19 +108,20 @@ export class AppRuntime {
   }
 
   private subscribeToPhone(): Unsubscribe[] {
-    const appStateSubscription = AppState.addEventListener('change', state => {
-      focusManager.setFocused(state === 'active');
-      if (state === 'active') {
-        this.resumeConnection();
-      }
-    });
     return [
-      () => appStateSubscription.remove(),
+      subscribeToAppState(state => this.handleAppStateChange(state)),
       this.connectivity.startMonitoring(),
       this.connectivity.store.subscribe(({ isOnline }) => isOnline && this.resumeConnection()),
       // Moving between Wi-Fi and mobile data breaks the socket without ever going offline.
       this.adapters.network.subscribe(isConnected => isConnected && this.realtime.checkConnection()),
     ];
+  }
+
+  private handleAppStateChange(state: AppStateStatus): void {
+    focusManager.setFocused(state === 'active');
+    if (state === 'active') {
+      this.resumeConnection();
+    }
   }
 
   private handlePush(payload: PushPayload): void {
@@ -156,6 +159,7 @@ export class AppRuntime {
     this.callEngine.dismissCall();
     this.messageNotifier.setPressedMessage(null);
     this.queryClient.clear();
+    this.adapters.storage.removeItem(OUTBOX_STORAGE_KEY);
   }
 
   private applyLanguage = (): void => {

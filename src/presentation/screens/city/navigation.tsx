@@ -6,15 +6,6 @@ import { ParkingScreen } from '../parking/ParkingScreen';
 import { TvPlayerScreen } from '../tv/TvPlayerScreen';
 import { TvScreen } from '../tv/TvScreen';
 
-export type CityRoutes = {
-  Tv: undefined;
-  TvPlayer: { channelId: string };
-  CityWifi: undefined;
-  Parking: undefined;
-  CityCameras: undefined;
-  CityCamera: { cameraId: string };
-};
-
 export const cityScreens = (
   <RootStack.Group>
     <RootStack.Screen name="Tv" component={TvScreen} />

@@ -1,14 +1,7 @@
-import { RootStack, Tabs } from '../../navigation/navigators';
-import { PaymentsScreen } from './PaymentsScreen';
+import { RootStack } from '../../navigation/navigators';
 import { ReceiptScreen } from './ReceiptScreen';
 import { SavedCardsScreen } from './SavedCardsScreen';
 import { TopUpScreen } from './TopUpScreen';
-
-export type PaymentsRoutes = {
-  SavedCards: undefined;
-  Receipt: { paymentId: string };
-  TopUp: undefined;
-};
 
 export const paymentsScreens = (
   <RootStack.Group>
@@ -17,7 +10,3 @@ export const paymentsScreens = (
     <RootStack.Screen name="TopUp" component={TopUpScreen} />
   </RootStack.Group>
 );
-
-export function usePaymentsTab() {
-  return <Tabs.Screen name="Payments" component={PaymentsScreen} />;
-}

@@ -1,4 +1,4 @@
-import { RootStack, Tabs } from '../../navigation/navigators';
+import { RootStack } from '../../navigation/navigators';
 import { GuestPassesScreen } from '../guestPasses/GuestPassesScreen';
 import { NewGuestPassScreen } from '../guestPasses/NewGuestPassScreen';
 import { HouseholdMemberScreen } from '../household/HouseholdMemberScreen';
@@ -8,19 +8,6 @@ import { AppearanceScreen } from './AppearanceScreen';
 import { DevicesScreen } from './DevicesScreen';
 import { NotificationSettingsScreen } from './NotificationSettingsScreen';
 import { PersonalDetailsScreen } from './PersonalDetailsScreen';
-import { ProfileScreen } from './ProfileScreen';
-
-export type ProfileRoutes = {
-  PersonalDetails: undefined;
-  Addresses: undefined;
-  Household: undefined;
-  HouseholdMember: { userId: string };
-  NotificationSettings: undefined;
-  Appearance: undefined;
-  Devices: undefined;
-  GuestPasses: { intercomId: string };
-  NewGuestPass: { intercomId: string };
-};
 
 export const profileScreens = (
   <RootStack.Group>
@@ -35,7 +22,3 @@ export const profileScreens = (
     <RootStack.Screen name="NewGuestPass" component={NewGuestPassScreen} />
   </RootStack.Group>
 );
-
-export function useProfileTab() {
-  return <Tabs.Screen name="Profile" component={ProfileScreen} />;
-}

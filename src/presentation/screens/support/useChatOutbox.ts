@@ -1,5 +1,5 @@
-import { useEffect, useMemo } from 'react';
-import { ChatOutbox, OUTBOX_STORAGE_KEY } from '../../../infrastructure/services/chatOutbox';
+import { useMemo } from 'react';
+import { ChatOutbox } from '../../../infrastructure/services/chatOutbox';
 import { showErrorToast } from '../../components/toasts';
 import { useRuntime } from '../../providers/RuntimeContext';
 
@@ -15,14 +15,5 @@ export function useChatOutbox(userId: string): ChatOutbox {
         onFailed: showErrorToast,
       }),
     [adapters, api, queryClient, userId],
-  );
-}
-
-/** Deletes the saved draft and unsent messages at sign-out. */
-export function useOutboxCleanup(): void {
-  const { session, adapters } = useRuntime();
-  useEffect(
-    () => session.store.subscribe(({ token }) => token || adapters.storage.removeItem(OUTBOX_STORAGE_KEY)),
-    [adapters, session],
   );
 }
