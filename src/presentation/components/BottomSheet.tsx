@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
   Pressable,
@@ -20,6 +21,7 @@ import { createThemedStyles } from '../providers/PaletteContext';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { ToastHost } from './ToastHost';
+import { useModalQueue } from './useModalQueue';
 
 const DISMISS_DRAG_DISTANCE = 80;
 const TIMING = { duration: TRANSITION_DURATION_MS };
@@ -40,10 +42,12 @@ interface BottomSheetProps extends SheetProps {
 export function BottomSheet(props: PropsWithChildren<BottomSheetProps>) {
   const [isMounted, setIsMounted] = useState(false);
   // A modal covers every screen, so it must give way when a call opens over its own.
-  const isFocused = useIsFocused();
+  const isShown = useModalQueue(useIsFocused() && (props.isOpen || isMounted));
 
   useEffect(() => {
     if (props.isOpen) {
+      // The sheet avoids only a keyboard that appears after it, so one that is already open would cover it.
+      Keyboard.dismiss();
       setIsMounted(true);
       return;
     }
@@ -51,7 +55,7 @@ export function BottomSheet(props: PropsWithChildren<BottomSheetProps>) {
     return () => clearTimeout(timer);
   }, [props.isOpen]);
 
-  return isFocused && (props.isOpen || isMounted) ? <SheetModal {...props} /> : null;
+  return isShown ? <SheetModal {...props} /> : null;
 }
 
 function SheetModal({ isOpen, onClose, title, subtitle, isFullHeight, children }: PropsWithChildren<BottomSheetProps>) {
@@ -83,6 +87,7 @@ function SheetModal({ isOpen, onClose, title, subtitle, isFullHeight, children }
         </Animated.View>
         <KeyboardAvoidingView behavior="padding" style={[styles.frame, { paddingTop: insets.top + SPACE.md }]}>
           <Animated.View
+            onAccessibilityEscape={onClose}
             style={[styles.sheet, isFullHeight && styles.grow, { paddingBottom: insets.bottom }, sheetStyle]}
           >
             <GestureDetector gesture={dragGesture}>

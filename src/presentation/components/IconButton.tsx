@@ -16,6 +16,7 @@ interface IconButtonProps {
   color?: ContentColor;
   size?: number;
   isDisabled?: boolean;
+  accessibilityHint?: string;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -27,12 +28,14 @@ export function IconButton({
   color = DEFAULT_ICON_COLORS[appearance],
   size = MIN_TOUCH_SIZE,
   isDisabled,
+  accessibilityHint,
   style,
 }: IconButtonProps) {
   const styles = useStyles();
   return (
     <Touchable
       aria-label={label}
+      accessibilityHint={accessibilityHint}
       disabled={isDisabled}
       onPress={() => onPress()}
       style={[styles.button, styles[appearance], { width: size, height: size }, isDisabled && styles.disabled, style]}

@@ -1,8 +1,8 @@
-import { useState, type PropsWithChildren } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { useEffect, useState, type PropsWithChildren } from 'react';
+import { AccessibilityInfo, TextInput, View, type TextInputProps } from 'react-native';
 import { CONTROL_HEIGHT, RADII, SPACE } from '../constants/layout';
 import { MAX_FONT_SCALE, TEXT_VARIANTS } from '../constants/typography';
-import { createThemedStyles, usePalette } from '../providers/PaletteContext';
+import { createThemedStyles, useIsDark, usePalette } from '../providers/PaletteContext';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -14,6 +14,9 @@ interface FieldProps {
 
 export function FieldError({ message }: { message: string }) {
   const styles = useStyles();
+  // On a phone, the alert role is read only when the screen reader's focus reaches it.
+  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+
   return (
     <View role="alert" style={styles.error}>
       <Icon name="alert-circle-outline" size={18} color="error" />
@@ -43,6 +46,7 @@ export function useInputProps(hasError: boolean) {
   return {
     style: [styles.box, styles.input, isFocused && styles.focusedBox, hasError && styles.invalidBox],
     placeholderTextColor: usePalette().secondaryText,
+    keyboardAppearance: useIsDark() ? ('dark' as const) : ('light' as const),
     maxFontSizeMultiplier: MAX_FONT_SCALE,
     onFocus: () => setIsFocused(true),
     onBlur: () => setIsFocused(false),
@@ -60,6 +64,9 @@ export function TextField({
     <LabelledField label={label} error={error}>
       <TextInput
         aria-label={label}
+        // iOS scrolls a multiline field above the keyboard only if the field itself does not scroll.
+        scrollEnabled={!props.multiline}
+
         {...inputProps}
         {...props}
         style={[inputProps.style, props.multiline && styles.multiline]}

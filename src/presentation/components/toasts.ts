@@ -18,7 +18,7 @@ let latestToast: { content: ToastContent; hideAtMs: number } | null = null;
 export function showToast(content: ToastContent): void {
   latestToast = { content, hideAtMs: Date.now() + TOAST_DURATION_MS };
   redrawToast();
-  AccessibilityInfo.announceForAccessibility(content.title);
+  AccessibilityInfo.announceForAccessibility([content.title, content.message].filter(Boolean).join('. '));
 }
 
 export function showErrorToast(error: unknown): void {

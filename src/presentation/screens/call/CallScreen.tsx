@@ -26,7 +26,7 @@ export function CallScreen() {
 
   return (
     <PaletteContext value={DARK_PALETTE}>
-      <StatusBar barStyle="light-content" />
+      <StatusBar barStyle="light-content" hidden={false} />
       <SafeAreaView style={styles.screen}>
         {call && (
           <View key={call.details.id} style={styles.content}>

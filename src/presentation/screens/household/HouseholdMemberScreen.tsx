@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -23,6 +22,7 @@ import { ListSkeleton } from '../../components/Skeleton';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { ScreenProps } from '../../navigation/routes';
+import { useCloseScreen } from '../../navigation/useCloseScreen';
 import { useRuntime } from '../../providers/RuntimeContext';
 import { PersonCard } from '../profile/PersonCard';
 import { SavedToggle } from '../profile/SavedToggle';
@@ -54,12 +54,12 @@ export function HouseholdMemberScreen({ route }: ScreenProps<'HouseholdMember'>)
 function MemberSettings({ member }: { member: MemberResponse }) {
   const { t } = useTranslation();
   const { api, queryClient } = useRuntime();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const refreshHousehold = () => queryClient.invalidateQueries(createHouseholdQuery(api));
   const removal = useConfirmedAction({
     async runAction() {
       await removeMember(api, member.userId);
-      navigation.goBack();
+      closeScreen();
     },
     refreshData: refreshHousehold,
     successMessage: t('household.member.removed'),

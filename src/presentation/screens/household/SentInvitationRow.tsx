@@ -34,6 +34,7 @@ export function SentInvitationRow({ invitation }: { invitation: SentInvitationRe
             icon="close"
             color="secondary"
             label={t('household.sent.cancel')}
+            accessibilityHint={phone}
             isDisabled={!useIsOnline()}
             onPress={cancellation.openSheet}
           />

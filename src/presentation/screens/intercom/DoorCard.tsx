@@ -39,6 +39,7 @@ export function DoorCard({ intercom, style }: { intercom: IntercomResponse; styl
         <View style={styles.row}>
           <Button
             label={t('intercom.liveView')}
+            accessibilityHint={intercom.panelName}
             appearance="tinted"
             size="compact"
             isDisabled={!isOnline}
@@ -46,6 +47,7 @@ export function DoorCard({ intercom, style }: { intercom: IntercomResponse; styl
           />
           <Button
             label={t('intercom.archive')}
+            accessibilityHint={intercom.panelName}
             appearance="tinted"
             size="compact"
             isDisabled={!isOnline}

@@ -1,7 +1,7 @@
 import type { FormikProps } from 'formik';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { MAX_BOOKING_DAYS, MAX_COMMENT_LENGTH } from '../../../domain/orders';
 import { addDays } from '../../../domain/time';
 import type { OrderDraft } from '../../../infrastructure/services/order.service';
@@ -32,10 +32,7 @@ export function OrderFormFields({ formik, today, orderTypes, addresses }: OrderF
 
   const getSelectProps = (field: SheetField) => ({
     error: touched[field] ? errors[field] : undefined,
-    onPress() {
-      Keyboard.dismiss();
-      setOpenSheetField(field);
-    },
+    onPress: () => setOpenSheetField(field),
   });
   const getSheetProps = (field: SheetField) => ({
     isOpen: openSheetField === field,

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,6 +19,7 @@ import { showErrorToast, showToast } from '../../components/toasts';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useUserQuery } from '../../hooks/useUser';
+import { useCloseScreen } from '../../navigation/useCloseScreen';
 import { useRuntime } from '../../providers/RuntimeContext';
 import { UnsavedChangesSheet } from './UnsavedChangesSheet';
 
@@ -35,7 +35,7 @@ function isFieldInvalid(error: unknown, field: FieldName): boolean {
 export function PersonalDetailsScreen() {
   const { t } = useTranslation();
   const { api, queryClient } = useRuntime();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const isOnline = useIsOnline();
   const userQuery = useUserQuery();
   const [changes, setChanges] = useState<Partial<Record<FieldName, string>>>({});
@@ -71,7 +71,7 @@ export function PersonalDetailsScreen() {
             label={t('common.save')}
             isDisabled={!isOnline || !hasChanges}
             isPending={saveMutation.isPending}
-            onPress={() => saveMutation.mutate(undefined, { onSuccess: () => navigation.goBack() })}
+            onPress={() => saveMutation.mutate(undefined, { onSuccess: closeScreen })}
           />
           <OfflineNote />
         </>

@@ -9,12 +9,13 @@ import { ScreenLayout } from '../../components/ScreenLayout';
 import { ScreenScroll } from '../../components/ScreenScroll';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { ScreenProps } from '../../navigation/routes';
+import { useCloseScreen } from '../../navigation/useCloseScreen';
 import { RuleFields } from './RuleFields';
 import { useSaveRules } from './useSaveRules';
 
 const NEW_RULE: RuleDraft = { days: WEEKDAYS, start: '22:00', end: '07:00', enabled: true };
 
-export function ScheduleRuleScreen({ route, navigation }: ScreenProps<'ScheduleRule'>) {
+export function ScheduleRuleScreen({ route }: ScreenProps<'ScheduleRule'>) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const savedRule = route.params?.rule;
@@ -22,7 +23,7 @@ export function ScheduleRuleScreen({ route, navigation }: ScreenProps<'ScheduleR
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const saveMutation = useSaveRules(upsertRule);
   const deleteMutation = useSaveRules<void>(rules => rules.filter(rule => rule.id !== draft.id));
-  const closeOnSuccess = { onSuccess: () => navigation.goBack() };
+  const closeOnSuccess = { onSuccess: useCloseScreen() };
 
   return (
     <ScreenLayout
