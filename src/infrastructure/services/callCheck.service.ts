@@ -1,4 +1,5 @@
 import { queryOptions } from '@tanstack/react-query';
+import type { ApiClient } from '../../data/apiClient';
 import type { AppAdapters } from '../adapters/appAdapters';
 import type { RingSettingName } from '../adapters/pushAdapters';
 
@@ -37,4 +38,8 @@ export async function requestCallSetting({ push, permissions }: AppAdapters, nam
 export async function requestInitialCallSettings({ push, permissions }: AppAdapters): Promise<void> {
   await permissions.requestPermission('microphone');
   await push.ringSettings.requestInitialSettings();
+}
+
+export function requestTestCall(api: ApiClient, intercomId: string) {
+  return api.request('post', '/intercoms/{intercom_id}/test-call', { path: { intercom_id: intercomId } });
 }

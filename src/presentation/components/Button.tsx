@@ -1,9 +1,10 @@
-import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { FIXED_COLORS, type Palette } from '../constants/colors';
 import { CONTROL_HEIGHT, MIN_TOUCH_SIZE, RADII, SPACE } from '../constants/layout';
 import { usePalette } from '../providers/PaletteContext';
-import { AppText, useContentColor, type ContentColor } from './AppText';
+import { AppText, type ContentColor } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { Spinner } from './Spinner';
 import { Touchable } from './Touchable';
 
 type ButtonAppearance = 'primary' | 'tinted' | 'surface' | 'plain' | 'success' | 'danger' | 'dangerTinted';
@@ -45,7 +46,6 @@ export function Button({
   style,
 }: ButtonProps) {
   const [backgroundColor, color] = getButtonColors(usePalette())[isDisabled ? 'disabled' : appearance];
-  const spinnerColor = useContentColor(color);
   const isCompact = size === 'compact';
 
   return (
@@ -57,7 +57,7 @@ export function Button({
       onPress={() => onPress()}
       style={[styles.button, styles[size], { backgroundColor }, style]}
     >
-      {isPending && <ActivityIndicator aria-hidden color={spinnerColor} />}
+      {isPending && <Spinner color={color} />}
       {!isPending && icon && <Icon name={icon} size={isCompact ? 18 : 22} color={color} />}
       <AppText variant={isCompact ? 'bodyStrong' : 'subheading'} color={color} isCentered style={styles.label}>
         {label}

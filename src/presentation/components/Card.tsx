@@ -3,10 +3,20 @@ import { View, type ViewProps } from 'react-native';
 import { FIXED_COLORS } from '../constants/colors';
 import { RADII, SPACE } from '../constants/layout';
 import { createThemedStyles } from '../providers/PaletteContext';
+import { AppText } from './AppText';
 
 export function Card({ hasPadding = true, style, ...props }: ViewProps & { hasPadding?: boolean }) {
   const styles = useStyles();
   return <View style={[styles.card, hasPadding && styles.padded, style]} {...props} />;
+}
+
+/** Takes the position of a list that has no rows, on a screen that has other content. */
+export function EmptyListCard({ message }: { message: string }) {
+  return (
+    <Card>
+      <AppText color="secondary">{message}</AppText>
+    </Card>
+  );
 }
 
 export function Divider() {

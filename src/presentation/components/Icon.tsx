@@ -10,6 +10,11 @@ import { useContentColor, type ContentColor } from './AppText';
 
 export type IconName = MaterialDesignIconsIconName;
 
+export interface TonedIcon {
+  name: IconName;
+  tone: Tone;
+}
+
 interface IconProps {
   name: IconName;
   size?: number;

@@ -3,15 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { getGivenName } from '../../domain/names';
 import type { DoorVisit, VisitOutcome } from '../../domain/visits';
-import type { Tone } from '../constants/colors';
 import { RADII } from '../constants/layout';
 import { useFormatters } from '../hooks/useFormatters';
 import { useUserQuery } from '../hooks/useUser';
-import { IconDisc, type IconName } from './Icon';
+import { IconDisc, type TonedIcon } from './Icon';
 import { ListRow } from './ListRow';
 import { Snapshot } from './Snapshot';
 
-export const OUTCOME_ICONS: Record<VisitOutcome, { name: IconName; tone: Tone }> = {
+export const OUTCOME_ICONS: Record<VisitOutcome, TonedIcon> = {
   ringing: { name: 'phone-ring', tone: 'warning' },
   answered: { name: 'phone-incoming', tone: 'primary' },
   missed: { name: 'phone-missed', tone: 'error' },

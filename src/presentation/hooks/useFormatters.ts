@@ -1,14 +1,14 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AddressResponse } from '../../domain/api';
-import type { Language } from '../../domain/language';
+import { capitalizeText, type Language } from '../../domain/language';
 import { formatKopecks, toKopecks } from '../../domain/money';
 import { addDays, getDay, moment, type Instant } from '../../domain/time';
 import { useRuntime } from '../providers/RuntimeContext';
 
 type StreetAddress = Pick<AddressResponse, 'street' | 'building' | 'flat'>;
 
-/** Dates are shown in the building's time zone, not the phone's. A `day` is a `YYYY-MM-DD` string. */
+/** Dates are shown in the building's time zone, not the phone's. A `day` is `YYYY-MM-DD`, a `month` `YYYY-MM`. */
 export function useFormatters() {
   const { t, i18n } = useTranslation();
   const { clock } = useRuntime();
@@ -35,6 +35,7 @@ export function useFormatters() {
       formatDay,
       formatInstant,
       formatRelativeDay,
+      formatMonth: (month: string) => capitalizeText(formatDay(month, 'MMMM YYYY')),
       formatKopecks: (kopecks: number) => formatKopecks(kopecks, language),
       formatAmount: (amount: string) => formatKopecks(toKopecks(amount), language),
       formatBuilding: ({ street, building }: StreetAddress) => t('common.building', { street, building }),

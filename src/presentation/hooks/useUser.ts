@@ -1,6 +1,6 @@
-import { useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { moment } from '../../domain/time';
-import { createUserQuery } from '../../infrastructure/services/user.service';
+import { createUserQuery, selectAccount } from '../../infrastructure/services/user.service';
 import { useRuntime } from '../providers/RuntimeContext';
 
 export function useUserQuery() {
@@ -10,6 +10,14 @@ export function useUserQuery() {
 export function useSelectedContract() {
   const user = useUserQuery().data;
   return user?.contracts.find(contract => contract.accountId === user.accountId);
+}
+
+export function useSelectAccount() {
+  const { api, queryClient } = useRuntime();
+  return useMutation({
+    mutationFn: (accountId: string) => selectAccount(api, accountId),
+    onSuccess: () => queryClient.resetQueries(),
+  });
 }
 
 /** The selected account's time zone, or the phone's for a user without a contract. */

@@ -1,10 +1,11 @@
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { FIXED_COLORS } from '../../constants/colors';
 import { RADII, SPACE } from '../../constants/layout';
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
+import { Spinner } from '../Spinner';
 
 /** A pill in the top left corner of a picture. The children go before the text. */
 export function VideoLabel({ text, children }: PropsWithChildren<{ text: string }>) {
@@ -32,7 +33,7 @@ export function VideoSpinner({ text }: { text?: string }) {
   return (
     <View style={styles.centered}>
       <View style={styles.spinner}>
-        <ActivityIndicator aria-label={t('common.loading')} color={FIXED_COLORS.white} />
+        <Spinner color="white" label={t('common.loading')} />
         {text ? (
           <AppText variant="label" color="white">
             {text}

@@ -33,6 +33,12 @@ export const commonTexts = defineTexts(
       crashAction: 'Start again',
       serviceRequiredAction: 'Connect',
     },
+    unsavedChanges: {
+      title: 'Discard your changes?',
+      message: 'What you’ve typed hasn’t been saved.',
+      discard: 'Discard',
+      keep: 'Keep editing',
+    },
     tabs: { Home: 'Home', Intercom: 'Intercom', Payments: 'Payments', Support: 'Support', Profile: 'Profile' },
   },
   {
@@ -66,6 +72,12 @@ export const commonTexts = defineTexts(
       crashMessage: 'На этом экране произошёл сбой. Ваши данные в порядке.',
       crashAction: 'Начать заново',
       serviceRequiredAction: 'Подключить',
+    },
+    unsavedChanges: {
+      title: 'Выйти без сохранения?',
+      message: 'Введённые данные не сохранены.',
+      discard: 'Не сохранять',
+      keep: 'Продолжить ввод',
     },
     tabs: { Home: 'Главная', Intercom: 'Домофон', Payments: 'Платежи', Support: 'Помощь', Profile: 'Профиль' },
   },

@@ -36,12 +36,6 @@ export const profileTexts = defineTexts(
         phoneNote: 'You sign in with this number',
         saved: 'Details saved',
       },
-      unsaved: {
-        title: 'Discard your changes?',
-        message: 'What you’ve typed hasn’t been saved.',
-        discard: 'Discard',
-        keep: 'Keep editing',
-      },
       deletion: {
         action: 'Delete profile',
         note: 'This doesn’t close the contract',
@@ -107,12 +101,6 @@ export const profileTexts = defineTexts(
         emailInvalid: 'Введите адрес вида name@example.com',
         phoneNote: 'По этому номеру вы входите',
         saved: 'Данные сохранены',
-      },
-      unsaved: {
-        title: 'Выйти без сохранения?',
-        message: 'Введённые данные не сохранены.',
-        discard: 'Не сохранять',
-        keep: 'Продолжить ввод',
       },
       deletion: {
         action: 'Удалить профиль',

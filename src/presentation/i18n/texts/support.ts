@@ -91,9 +91,6 @@ export const supportTexts = defineTexts(
       noTypesTitle: 'Nothing to order yet',
       noTypesMessage: 'Your provider hasn’t listed any home services. Ask in the chat if you need a visit.',
       discardTitle: 'Discard this order?',
-      discardMessage: 'What you’ve entered will be lost.',
-      discard: 'Discard',
-      keepEditing: 'Keep editing',
     },
   },
   {
@@ -186,9 +183,6 @@ export const supportTexts = defineTexts(
       noTypesTitle: 'Пока нечего заказать',
       noTypesMessage: 'Ваш провайдер ещё не добавил услуги для дома. Если нужен мастер, напишите в чат.',
       discardTitle: 'Выйти без отправки?',
-      discardMessage: 'Введённые данные не сохранятся.',
-      discard: 'Выйти',
-      keepEditing: 'Остаться',
     },
   },
 );

@@ -10,7 +10,6 @@ import { Touchable } from '../../components/Touchable';
 import { SPACE, TRANSITION_DURATION_MS } from '../../constants/layout';
 import { useFormatters } from '../../hooks/useFormatters';
 import { createThemedStyles } from '../../providers/PaletteContext';
-import { useMonthFormatter } from './useMonthFormatter';
 
 const MAX_BAR_HEIGHT = 76;
 const MIN_BAR_HEIGHT = 4;
@@ -65,8 +64,7 @@ interface MonthColumnProps {
 }
 
 function MonthColumn({ month, barHeight, isSelected, onPress }: MonthColumnProps) {
-  const { formatKopecks } = useFormatters();
-  const formatMonth = useMonthFormatter();
+  const { formatKopecks, formatMonth } = useFormatters();
   const styles = useStyles();
   const heightStyle = useAnimatedStyle(() => ({ height: withTiming(barHeight, { duration: TRANSITION_DURATION_MS }) }));
 

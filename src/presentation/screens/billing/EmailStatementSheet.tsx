@@ -9,11 +9,11 @@ import { Button } from '../../components/Button';
 import { OfflineNote } from '../../components/QueryBoundary';
 import { TextField } from '../../components/TextField';
 import { showErrorToast, showToast } from '../../components/toasts';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useUserQuery } from '../../hooks/useUser';
 import { describeError } from '../../i18n';
 import { useRuntime } from '../../providers/RuntimeContext';
-import { useMonthFormatter } from './useMonthFormatter';
 
 interface EmailStatementSheetProps extends SheetProps {
   month: string;
@@ -23,7 +23,7 @@ interface EmailStatementSheetProps extends SheetProps {
 export function EmailStatementSheet({ month, serviceCode, isOpen, onClose }: EmailStatementSheetProps) {
   const { t } = useTranslation();
   const { api } = useRuntime();
-  const formatMonth = useMonthFormatter();
+  const { formatMonth } = useFormatters();
   const isOnline = useIsOnline();
   const profileEmail = useUserQuery().data?.email;
   const [typedEmail, setTypedEmail] = useState<string>();

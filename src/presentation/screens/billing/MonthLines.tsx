@@ -1,11 +1,11 @@
-import { useState, type ComponentProps } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { LineType, ServiceCode, StatementLineResponse } from '../../../domain/api';
 import type { StatementMonth } from '../../../domain/billing';
 import { AppText } from '../../components/AppText';
-import { Card, ListCard } from '../../components/Card';
-import { IconDisc } from '../../components/Icon';
+import { EmptyListCard, ListCard } from '../../components/Card';
+import { IconDisc, type TonedIcon } from '../../components/Icon';
 import { ListRow, ValueRow } from '../../components/ListRow';
 import { OfflineNote } from '../../components/QueryBoundary';
 import { SectionHeading } from '../../components/SectionHeading';
@@ -14,9 +14,8 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { EmailStatementSheet } from './EmailStatementSheet';
 import { ServiceIcon } from './ServiceIcon';
-import { useMonthFormatter } from './useMonthFormatter';
 
-const LINE_ICONS: Record<LineType, ComponentProps<typeof IconDisc>> = {
+const LINE_ICONS: Record<LineType, TonedIcon> = {
   fee: { name: 'calendar-month-outline', tone: 'primary' },
   top_up: { name: 'arrow-down', tone: 'success' },
   external_payment: { name: 'bank-outline', tone: 'success' },
@@ -33,8 +32,7 @@ interface MonthLinesProps {
 
 export function MonthLines({ month, serviceCode, isEmailEnabled }: MonthLinesProps) {
   const { t } = useTranslation();
-  const { formatAmount } = useFormatters();
-  const formatMonth = useMonthFormatter();
+  const { formatAmount, formatMonth } = useFormatters();
   const isOnline = useIsOnline();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const emailAction = { label: t('statement.sendByEmail'), isDisabled: !isOnline, onPress: () => setIsSheetOpen(true) };
@@ -50,9 +48,7 @@ export function MonthLines({ month, serviceCode, isEmailEnabled }: MonthLinesPro
             ))}
           </ListCard>
         ) : (
-          <Card>
-            <AppText color="secondary">{t(serviceCode ? 'statement.noServiceLines' : 'statement.noLines')}</AppText>
-          </Card>
+          <EmptyListCard message={t(serviceCode ? 'statement.noServiceLines' : 'statement.noLines')} />
         )}
       </View>
       {serviceCode === null && (

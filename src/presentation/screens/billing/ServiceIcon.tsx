@@ -1,8 +1,7 @@
-import type { ComponentProps } from 'react';
 import type { ServiceCode } from '../../../domain/api';
-import { IconDisc } from '../../components/Icon';
+import { IconDisc, type TonedIcon } from '../../components/Icon';
 
-const SERVICE_ICONS: Record<ServiceCode, ComponentProps<typeof IconDisc>> = {
+const SERVICE_ICONS: Record<ServiceCode, TonedIcon> = {
   internet: { name: 'web', tone: 'primary' },
   tv: { name: 'television-play', tone: 'accent' },
   intercom: { name: 'doorbell-video', tone: 'warning' },

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { getMonthlyTotalKopecks } from '../../../domain/billing';
 import { createServicesQuery } from '../../../infrastructure/services/billing.service';
 import { Button } from '../../components/Button';
+import { ContractBoundary } from '../../components/ContractBoundary';
 import { MessageState } from '../../components/MessageState';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { ScreenScroll } from '../../components/ScreenScroll';
@@ -10,7 +11,6 @@ import { ListSkeleton } from '../../components/Skeleton';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useShowTab } from '../../navigation/useShowTab';
 import { useRuntime } from '../../providers/RuntimeContext';
-import { ContractBoundary } from './ContractBoundary';
 import { ServiceList } from './ServiceList';
 
 export function ServicesScreen() {

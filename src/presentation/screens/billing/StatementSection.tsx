@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { ServiceCode, StatementResponse } from '../../../domain/api';
 import { getStatementMonths, listFilterServices } from '../../../domain/billing';
 import { createStatementQuery } from '../../../infrastructure/services/billing.service';
+import { ContractBoundary } from '../../components/ContractBoundary';
 import { FilterChips } from '../../components/FilterChips';
 import { IconButton } from '../../components/IconButton';
 import { MessageState } from '../../components/MessageState';
@@ -12,7 +13,6 @@ import { ListSkeleton } from '../../components/Skeleton';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useRuntime } from '../../providers/RuntimeContext';
 import { ChargesChart, ChargesChartSkeleton } from './ChargesChart';
-import { ContractBoundary } from './ContractBoundary';
 import { MonthLines } from './MonthLines';
 
 export function StatementSection() {

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SECOND_MS } from '../../../domain/time';
+import { requestTestCall } from '../../../infrastructure/services/callCheck.service';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -53,8 +54,7 @@ function TestCallButtons({ intercomId }: { intercomId?: string }) {
   const [ringAtMs, setRingAtMs] = useState<number | null>(null);
   // The response is ignored, so that the call arrives the way a visitor's does.
   const { mutate: startTestCall, isPending } = useMutation({
-    mutationFn: (id: string) =>
-      api.request('post', '/intercoms/{intercom_id}/test-call', { path: { intercom_id: id } }),
+    mutationFn: (id: string) => requestTestCall(api, id),
   });
 
   useEffect(() => {

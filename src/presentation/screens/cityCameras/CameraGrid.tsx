@@ -11,9 +11,8 @@ import { SectionHeading } from '../../components/SectionHeading';
 import { SkeletonBlock } from '../../components/Skeleton';
 import { Snapshot } from '../../components/Snapshot';
 import { Touchable } from '../../components/Touchable';
-import { SPACE, VIDEO_ASPECT_RATIO } from '../../constants/layout';
+import { LIST_WINDOW_SIZE, SPACE, VIDEO_ASPECT_RATIO } from '../../constants/layout';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { LIST_WINDOW_SIZE } from '../city/listWindow';
 import { useCameraPreview } from './useCameraPreview';
 
 const SKELETON_ROW_COUNT = 3;

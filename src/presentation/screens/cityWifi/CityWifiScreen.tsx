@@ -5,9 +5,9 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { hasErrorCode } from '../../../data/requestError';
 import { sortByDistance } from '../../../domain/geo';
 import { createHotspotsQuery, createWifiNetworkQuery } from '../../../infrastructure/services/city.service';
-import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
-import { Card, ListCardItem } from '../../components/Card';
+import { EmptyListCard, ListCardItem } from '../../components/Card';
+import { DistanceText } from '../../components/DistanceText';
 import { IconDisc } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { QueryBoundary } from '../../components/QueryBoundary';
@@ -16,11 +16,9 @@ import { ScreenScroll, useScreenListProps } from '../../components/ScreenScroll'
 import { SectionHeading } from '../../components/SectionHeading';
 import { ServiceRequiredState } from '../../components/ServiceRequiredState';
 import { ListSkeleton } from '../../components/Skeleton';
-import { SPACE } from '../../constants/layout';
+import { LIST_WINDOW_SIZE, SPACE } from '../../constants/layout';
 import { usePhoneLocation, type PhoneLocation } from '../../hooks/usePhoneLocation';
 import { useRuntime } from '../../providers/RuntimeContext';
-import { DistanceText } from '../city/DistanceText';
-import { LIST_WINDOW_SIZE } from '../city/listWindow';
 import { WifiConnection, WifiConnectionSkeleton } from './WifiConnection';
 
 export function CityWifiScreen() {
@@ -70,11 +68,7 @@ function CityWifiContent() {
               <HotspotsHeading location={location} />
             </View>
           }
-          ListEmptyComponent={
-            <Card>
-              <AppText color="secondary">{t('cityWifi.noHotspots')}</AppText>
-            </Card>
-          }
+          ListEmptyComponent={<EmptyListCard message={t('cityWifi.noHotspots')} />}
           renderItem={({ item: hotspot, index }) => (
             <ListCardItem index={index} itemCount={hotspots.length}>
               <ListRow

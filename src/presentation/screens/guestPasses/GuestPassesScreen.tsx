@@ -8,6 +8,7 @@ import { MINUTE_MS } from '../../../domain/time';
 import { createGuestPassesQuery } from '../../../infrastructure/services/guestPass.service';
 import { Button } from '../../components/Button';
 import { ListCard } from '../../components/Card';
+import { DoorBoundary } from '../../components/DoorBoundary';
 import { MessageState } from '../../components/MessageState';
 import { OfflineNote, QueryBoundary } from '../../components/QueryBoundary';
 import { ScreenLayout } from '../../components/ScreenLayout';
@@ -18,7 +19,6 @@ import { useServerTime } from '../../hooks/useCurrentTime';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRuntime } from '../../providers/RuntimeContext';
-import { DoorBoundary } from '../intercom/DoorBoundary';
 import { ActivePassCard, InactivePassRow } from './GuestPassRows';
 
 export function GuestPassesScreen({ route }: ScreenProps<'GuestPasses'>) {

@@ -7,6 +7,7 @@ import { MAX_GUEST_NAME_LENGTH, PASS_DURATIONS_HOURS } from '../../../domain/gue
 import { createGuestPass, createGuestPassesQuery } from '../../../infrastructure/services/guestPass.service';
 import { Button } from '../../components/Button';
 import { ListCard } from '../../components/Card';
+import { DoorBoundary } from '../../components/DoorBoundary';
 import { IconDisc } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { OfflineNote } from '../../components/QueryBoundary';
@@ -18,7 +19,6 @@ import { TextField } from '../../components/TextField';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRuntime } from '../../providers/RuntimeContext';
-import { DoorBoundary } from '../intercom/DoorBoundary';
 import { CreatedPass } from './CreatedPass';
 
 const DEFAULT_DURATION_HOURS = 3;

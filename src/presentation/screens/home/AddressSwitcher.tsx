@@ -1,12 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { AddressResponse } from '../../../domain/api';
 import { getGivenName } from '../../../domain/names';
 import { moment } from '../../../domain/time';
-import { selectAccount } from '../../../infrastructure/services/user.service';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
@@ -16,7 +14,7 @@ import { Touchable } from '../../components/Touchable';
 import { SPACE } from '../../constants/layout';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useUserQuery } from '../../hooks/useUser';
+import { useSelectAccount, useUserQuery } from '../../hooks/useUser';
 import { useRuntime } from '../../providers/RuntimeContext';
 
 const DAY_PARTS = ['night', 'morning', 'afternoon', 'evening'] as const;
@@ -25,16 +23,13 @@ const HOURS_PER_DAY_PART = 6;
 /** Home's title: a greeting and the selected address, which opens the list of the user's contracts. */
 export function AddressSwitcher({ address }: { address: AddressResponse }) {
   const { t } = useTranslation();
-  const { api, clock, queryClient } = useRuntime();
+  const { clock } = useRuntime();
   const { formatFlat } = useFormatters();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const user = useUserQuery().data;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const selectMutation = useMutation({
-    mutationFn: (accountId: string) => selectAccount(api, accountId),
-    onSuccess: () => queryClient.resetQueries(),
-  });
+  const selectMutation = useSelectAccount();
 
   const dayPart = DAY_PARTS[Math.floor(moment.tz(clock.now(), address.timeZone).hour() / HOURS_PER_DAY_PART)];
   const greeting = [t(`home.greeting.${dayPart}`), getGivenName(user?.name ?? '')].filter(Boolean).join(', ');
@@ -70,7 +65,7 @@ export function AddressSwitcher({ address }: { address: AddressResponse }) {
         options={options}
         value={address.accountId}
         isDisabled={!isOnline}
-        onChange={selectMutation.mutate}
+        onChange={accountId => accountId !== address.accountId && selectMutation.mutate(accountId)}
       >
         <Button
           label={t('addContract.action')}

@@ -7,10 +7,10 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { SPACE } from '../../constants/layout';
+import { useDueNote } from '../../hooks/useDueNote';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useCanManageBilling } from '../../hooks/useUser';
-import { useDueNote } from '../payments/useDueNote';
 
 export function BalanceCard({ account, isPaymentEnabled }: { account: AccountResponse; isPaymentEnabled: boolean }) {
   const { t } = useTranslation();

@@ -3,12 +3,11 @@ import { View } from 'react-native';
 import type { IntercomEventResponse } from '../../../domain/api';
 import { getDay } from '../../../domain/time';
 import { groupEventsIntoVisits } from '../../../domain/visits';
-import { AppText } from '../../components/AppText';
-import { Card, ListCard } from '../../components/Card';
+import { EmptyListCard, ListCard } from '../../components/Card';
 import { SectionHeading } from '../../components/SectionHeading';
 import { VisitRow } from '../../components/VisitRow';
 import { useFormatters } from '../../hooks/useFormatters';
-import { usePlayVisit } from '../archive/usePlayVisit';
+import { usePlayVisit } from '../../hooks/usePlayVisit';
 
 const VISIT_COUNT = 3;
 
@@ -22,9 +21,7 @@ export function RecentVisitors({ events, onSeeAll }: { events: IntercomEventResp
     <View>
       <SectionHeading title={t('home.recentVisitors')} action={{ label: t('common.seeAll'), onPress: onSeeAll }} />
       {visits.length === 0 ? (
-        <Card>
-          <AppText color="secondary">{t('home.noVisitors')}</AppText>
-        </Card>
+        <EmptyListCard message={t('home.noVisitors')} />
       ) : (
         <ListCard>
           {visits.map(visit => {

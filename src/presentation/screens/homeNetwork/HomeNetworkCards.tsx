@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import type { HomeResponse, InternetStateResponse, NetworkSummary, SocketSummary } from '../../../domain/api';
 import { DAY_MS } from '../../../domain/time';
 import { SPACE } from '../../constants/layout';
+import { useHomeClock } from '../../hooks/useHomeClock';
 import { DIAGNOSIS_TONES } from '../networkStatus/diagnosisTones';
 import { InternetStateCard } from '../schedule/InternetStateCard';
 import { StatusTile } from './StatusTile';
-import { useHomeClock } from './useHomeClock';
 
 export function HomeNetworkCards({ home: { network, internet, sockets } }: { home: HomeResponse }) {
   return (

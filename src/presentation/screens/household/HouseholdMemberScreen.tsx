@@ -14,7 +14,9 @@ import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { IconDisc } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { MessageState } from '../../components/MessageState';
+import { PersonCard } from '../../components/PersonCard';
 import { OfflineNote, QueryBoundary } from '../../components/QueryBoundary';
+import { SavedToggle } from '../../components/SavedToggle';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { ScreenScroll } from '../../components/ScreenScroll';
 import { SectionHeading } from '../../components/SectionHeading';
@@ -24,8 +26,6 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import type { ScreenProps } from '../../navigation/routes';
 import { useCloseScreen } from '../../navigation/useCloseScreen';
 import { useRuntime } from '../../providers/RuntimeContext';
-import { PersonCard } from '../profile/PersonCard';
-import { SavedToggle } from '../profile/SavedToggle';
 
 export function HouseholdMemberScreen({ route }: ScreenProps<'HouseholdMember'>) {
   const { t } = useTranslation();

@@ -4,11 +4,12 @@ import { View } from 'react-native';
 import type { MemberResponse } from '../../../domain/api';
 import { formatPhone } from '../../../domain/phone';
 import { createHouseholdQuery } from '../../../infrastructure/services/household.service';
+import { Avatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
 import { Banner } from '../../components/Banner';
 import { ListCard } from '../../components/Card';
+import { ContractBoundary } from '../../components/ContractBoundary';
 import { ListRow } from '../../components/ListRow';
-import { NoContractState } from '../../components/NoContractState';
 import { OfflineNote, QueryBoundary } from '../../components/QueryBoundary';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { ScreenScroll } from '../../components/ScreenScroll';
@@ -18,7 +19,6 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useSelectedContract, useUserQuery } from '../../hooks/useUser';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRuntime } from '../../providers/RuntimeContext';
-import { Avatar } from '../profile/Avatar';
 import { InviteMemberButton } from './InviteMemberButton';
 import { LeaveHouseholdButton } from './LeaveHouseholdButton';
 import { SentInvitationRow } from './SentInvitationRow';
@@ -33,13 +33,9 @@ export function HouseholdScreen({ navigation }: ScreenProps<'Household'>) {
   if (!contract) {
     return (
       <ScreenLayout title={t('profile.menu.Household')}>
-        <QueryBoundary query={userQuery} skeleton={<ListSkeleton rowCount={3} />}>
-          {() => (
-            <ScreenScroll>
-              <NoContractState />
-            </ScreenScroll>
-          )}
-        </QueryBoundary>
+        <ContractBoundary query={userQuery} skeleton={<ListSkeleton rowCount={3} />}>
+          {() => null}
+        </ContractBoundary>
       </ScreenLayout>
     );
   }

@@ -9,6 +9,7 @@ import {
   declineInvitation,
 } from '../../../infrastructure/services/household.service';
 import { AppText } from '../../components/AppText';
+import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { Card, Divider } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
@@ -18,7 +19,6 @@ import { SPACE } from '../../constants/layout';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useRuntime } from '../../providers/RuntimeContext';
-import { Avatar } from '../profile/Avatar';
 
 export function ReceivedInvitationCard({ invitation }: { invitation: ReceivedInvitationResponse }) {
   const { t } = useTranslation();

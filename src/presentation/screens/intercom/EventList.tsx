@@ -1,7 +1,7 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, SectionList, StyleSheet, View } from 'react-native';
+import { SectionList, StyleSheet, View } from 'react-native';
 import type { EventFilter } from '../../../domain/api';
 import { groupBy } from '../../../domain/collections';
 import { getDay } from '../../../domain/time';
@@ -15,11 +15,12 @@ import { QueryBoundary } from '../../components/QueryBoundary';
 import { useScreenListProps } from '../../components/ScreenScroll';
 import { SectionHeading } from '../../components/SectionHeading';
 import { ListSkeleton } from '../../components/Skeleton';
+import { usePagedListProps } from '../../components/usePagedListProps';
 import { VisitRow } from '../../components/VisitRow';
 import { SPACE } from '../../constants/layout';
 import { useFormatters } from '../../hooks/useFormatters';
+import { usePlayVisit } from '../../hooks/usePlayVisit';
 import { useRuntime } from '../../providers/RuntimeContext';
-import { usePlayVisit } from '../archive/usePlayVisit';
 
 const EVENT_FILTERS: EventFilter[] = ['all', 'calls', 'missed', 'openings'];
 
@@ -38,6 +39,7 @@ export function EventList() {
   const [filter, setFilter] = useState<EventFilter>('all');
   const eventsQuery = useInfiniteQuery(createEventsQuery(useRuntime().api, filter));
   const listProps = useScreenListProps(eventsQuery.refetch);
+  const pagedListProps = usePagedListProps(eventsQuery);
 
   return (
     <>
@@ -52,6 +54,7 @@ export function EventList() {
         {visits => (
           <SectionList
             {...listProps}
+            {...pagedListProps}
             key={filter}
             contentContainerStyle={[listProps.contentContainerStyle, styles.list]}
             sections={groupVisitsByDay(visits)}
@@ -64,8 +67,6 @@ export function EventList() {
                 <VisitRow visit={item} context={item.event.panelName} onPress={playVisit} />
               </ListCardItem>
             )}
-            onEndReached={() => eventsQuery.hasNextPage && eventsQuery.fetchNextPage({ cancelRefetch: false })}
-            ListFooterComponent={eventsQuery.isFetchingNextPage ? <ActivityIndicator style={styles.spinner} /> : null}
             ListEmptyComponent={
               filter === 'all' ? (
                 <MessageState icon="history" title={t('events.emptyTitle')} message={t('events.emptyMessage')} />
@@ -85,5 +86,4 @@ export function EventList() {
 const styles = StyleSheet.create({
   filters: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm, paddingBottom: SPACE.xs },
   list: { paddingTop: 0 },
-  spinner: { marginTop: SPACE.lg },
 });

@@ -6,6 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import type { IntercomResponse } from '../../../domain/api';
 import { getDay } from '../../../domain/time';
 import { Card } from '../../components/Card';
+import { DayVisitList } from '../../components/DayVisitList';
+import { DoorBoundary } from '../../components/DoorBoundary';
 import { OpenDoorButton } from '../../components/OpenDoorButton';
 import { OfflineNote } from '../../components/QueryBoundary';
 import { ScreenLayout } from '../../components/ScreenLayout';
@@ -17,12 +19,10 @@ import { VideoPlayer } from '../../components/video/VideoPlayer';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useDayVisitsQuery } from '../../hooks/useIntercoms';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { usePlayVisit } from '../../hooks/usePlayVisit';
 import type { ScreenProps } from '../../navigation/routes';
-import { useRuntime } from '../../providers/RuntimeContext';
-import { usePlayVisit } from '../archive/usePlayVisit';
-import { DayVisitList } from './DayVisitList';
-import { DoorBoundary } from './DoorBoundary';
 import { useShowTab } from '../../navigation/useShowTab';
+import { useRuntime } from '../../providers/RuntimeContext';
 
 export function LiveViewScreen({ route }: ScreenProps<'LiveView'>) {
   const { t } = useTranslation();

@@ -1,7 +1,8 @@
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import type { NetworkSummary } from '../../../domain/api';
 import { IconDisc, type IconName } from '../../components/Icon';
+import { Spinner } from '../../components/Spinner';
 import type { Tone } from '../../constants/colors';
 import { SPACE } from '../../constants/layout';
 import { usePalette } from '../../providers/PaletteContext';
@@ -20,7 +21,6 @@ const MARKER_ICONS: Record<Tone, IconName> = {
 
 /** The provider on the left and the router on the right. Decorative: the text under it says the same. */
 export function ConnectionDiagram({ network, isChecking }: { network: NetworkSummary; isChecking: boolean }) {
-  const { tones } = usePalette();
   const tone = DIAGNOSIS_TONES[network.diagnosis];
   const lineTone = network.line === 'up' ? 'success' : 'error';
   const routerTone = network.router === 'online' && !isChecking ? 'success' : 'neutral';
@@ -30,7 +30,7 @@ export function ConnectionDiagram({ network, isChecking }: { network: NetworkSum
       <IconDisc name="web" tone="success" size={NODE_SIZE} />
       <Link tone={isChecking ? 'primary' : lineTone} />
       {isChecking ? (
-        <ActivityIndicator color={tones.primary.text} style={styles.spinner} />
+        <Spinner style={styles.spinner} />
       ) : (
         <IconDisc name={MARKER_ICONS[tone]} tone={tone} size={MARKER_SIZE} />
       )}

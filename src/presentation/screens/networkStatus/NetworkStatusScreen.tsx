@@ -16,9 +16,9 @@ import { ScreenScroll } from '../../components/ScreenScroll';
 import { ListSkeleton, SkeletonBlock } from '../../components/Skeleton';
 import { showErrorToast } from '../../components/toasts';
 import { useSecondsLeft } from '../../hooks/useCurrentTime';
+import { useHomeClock } from '../../hooks/useHomeClock';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useRuntime } from '../../providers/RuntimeContext';
-import { useHomeClock } from '../homeNetwork/useHomeClock';
 import { DiagnosisCard } from './DiagnosisCard';
 
 export function NetworkStatusScreen() {

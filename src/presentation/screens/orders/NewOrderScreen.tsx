@@ -1,16 +1,15 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createOrderTypesQuery } from '../../../infrastructure/services/order.service';
 import { Button } from '../../components/Button';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { ContractBoundary } from '../../components/ContractBoundary';
 import { MessageState } from '../../components/MessageState';
-import { NoContractState } from '../../components/NoContractState';
-import { OfflineNote, QueryBoundary } from '../../components/QueryBoundary';
+import { OfflineNote } from '../../components/QueryBoundary';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { ScreenScroll } from '../../components/ScreenScroll';
 import { ListSkeleton } from '../../components/Skeleton';
+import { UnsavedChangesSheet } from '../../components/UnsavedChangesSheet';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
@@ -31,32 +30,25 @@ export function NewOrderScreen() {
   }
   return (
     <ScreenLayout title={t('newOrder.title')}>
-      <QueryBoundary query={typesQuery} skeleton={<ListSkeleton />}>
+      <ContractBoundary query={typesQuery} skeleton={<ListSkeleton />}>
         {() => (
           <ScreenScroll onRefresh={typesQuery.refetch}>
-            {addresses.length ? (
-              <MessageState icon="tools" title={t('newOrder.noTypesTitle')} message={t('newOrder.noTypesMessage')}>
-                <Button label={t('orders.askSupport')} onPress={() => showTab('Support', { section: 'chat' })} />
-              </MessageState>
-            ) : (
-              <NoContractState />
-            )}
+            <MessageState icon="tools" title={t('newOrder.noTypesTitle')} message={t('newOrder.noTypesMessage')}>
+              <Button label={t('orders.askSupport')} onPress={() => showTab('Support', { section: 'chat' })} />
+            </MessageState>
           </ScreenScroll>
         )}
-      </QueryBoundary>
+      </ContractBoundary>
     </ScreenLayout>
   );
 }
 
 function OrderForm(choices: OrderChoices) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const showTab = useShowTab();
   const isOnline = useIsOnline();
   const isVisible = useIsScreenVisible();
   const { formik, today, isSending, isSent } = useOrderForm(choices);
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(formik.dirty && !isSent, ({ data }) => setBlockedAction(data.action));
 
   // Leaving closes every screen above the tabs, so it waits while a call covers the form.
   const showOrders = useEffectEvent(() => showTab('Support', { section: 'orders' }));
@@ -79,16 +71,7 @@ function OrderForm(choices: OrderChoices) {
       <ScreenScroll>
         <OrderFormFields {...choices} formik={formik} today={today} />
       </ScreenScroll>
-      <ConfirmSheet
-        isOpen={blockedAction !== null}
-        onClose={() => setBlockedAction(null)}
-        title={t('newOrder.discardTitle')}
-        message={t('newOrder.discardMessage')}
-        confirmLabel={t('newOrder.discard')}
-        cancelLabel={t('newOrder.keepEditing')}
-        isDestructive
-        onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
-      />
+      <UnsavedChangesSheet hasChanges={formik.dirty && !isSent} title={t('newOrder.discardTitle')} />
     </ScreenLayout>
   );
 }

@@ -1,17 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, SectionList, StyleSheet, View } from 'react-native';
+import { SectionList, StyleSheet, View } from 'react-native';
 import type { OrderResponse } from '../../../domain/api';
 import { isOrderOpen } from '../../../domain/orders';
 import { createOrdersQuery } from '../../../infrastructure/services/order.service';
 import { Button } from '../../components/Button';
+import { ContractBoundary } from '../../components/ContractBoundary';
 import { MessageState } from '../../components/MessageState';
-import { OfflineNote, QueryBoundary } from '../../components/QueryBoundary';
+import { OfflineNote } from '../../components/QueryBoundary';
 import { useScreenListProps } from '../../components/ScreenScroll';
 import { SectionHeading } from '../../components/SectionHeading';
 import { ListSkeleton } from '../../components/Skeleton';
 import { Touchable } from '../../components/Touchable';
+import { usePagedListProps } from '../../components/usePagedListProps';
 import { SPACE } from '../../constants/layout';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -31,21 +33,21 @@ export function OrderList() {
   const isOnline = useIsOnline();
   const ordersQuery = useInfiniteQuery(createOrdersQuery(useRuntime().api, useFormatters().language));
   const listProps = useScreenListProps(ordersQuery.refetch);
+  const pagedListProps = usePagedListProps(ordersQuery);
 
   return (
-    <QueryBoundary query={ordersQuery} skeleton={<ListSkeleton rowCount={3} />}>
+    <ContractBoundary query={ordersQuery} skeleton={<ListSkeleton rowCount={3} />}>
       {orders => (
         <>
           <SectionList
             {...listProps}
+            {...pagedListProps}
             sections={groupOrders(orders)}
             stickySectionHeadersEnabled={false}
             renderSectionHeader={({ section }) =>
               section.key === 'earlier' ? <SectionHeading title={t('orders.earlier')} /> : null
             }
             renderItem={({ item }) => <OrderListItem order={item} />}
-            onEndReached={() => ordersQuery.hasNextPage && ordersQuery.fetchNextPage({ cancelRefetch: false })}
-            ListFooterComponent={ordersQuery.isFetchingNextPage ? <ActivityIndicator /> : null}
             ListEmptyComponent={
               <MessageState icon="tools" title={t('orders.emptyTitle')} message={t('orders.emptyMessage')} />
             }
@@ -61,7 +63,7 @@ export function OrderList() {
           </View>
         </>
       )}
-    </QueryBoundary>
+    </ContractBoundary>
   );
 }
 

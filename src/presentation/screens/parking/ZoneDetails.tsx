@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import type { MapZone } from '../../../domain/parking';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
+import { DistanceText } from '../../components/DistanceText';
 import { IconButton } from '../../components/IconButton';
 import { RADII, SPACE } from '../../constants/layout';
 import { usePalette } from '../../providers/PaletteContext';
-import { DistanceText } from '../city/DistanceText';
 import { describeAge, ZONE_TONES } from './zoneAppearance';
 
 export function ZoneDetails({ zone, onClose }: { zone: MapZone; onClose(): void }) {

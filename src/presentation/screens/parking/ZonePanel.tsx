@@ -6,10 +6,9 @@ import { scheduleOnRN } from 'react-native-worklets';
 import type { MapZone } from '../../../domain/parking';
 import { BottomSheet } from '../../components/BottomSheet';
 import { SectionHeading } from '../../components/SectionHeading';
-import { RADII, SPACE } from '../../constants/layout';
+import { LIST_WINDOW_SIZE, RADII, SPACE } from '../../constants/layout';
 import { MAP_PANEL_SHADOW } from '../../constants/mapColors';
 import { createThemedStyles } from '../../providers/PaletteContext';
-import { LIST_WINDOW_SIZE } from '../city/listWindow';
 import { ZoneDetails } from './ZoneDetails';
 import { ZoneRow } from './ZoneRow';
 

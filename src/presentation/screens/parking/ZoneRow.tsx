@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { MapZone } from '../../../domain/parking';
 import { Badge } from '../../components/Badge';
+import { DistanceText } from '../../components/DistanceText';
 import { IconDisc } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
-import { DistanceText } from '../city/DistanceText';
 import { describeCount, ZONE_TONES } from './zoneAppearance';
 
 export function ZoneRow({ zone, onPress }: { zone: MapZone; onPress(zone: MapZone): void }) {

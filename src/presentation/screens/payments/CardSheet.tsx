@@ -1,14 +1,15 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { PaymentResponse } from '../../../domain/api';
 import { checkPayment, createPaymentQuery, storePayment } from '../../../infrastructure/services/payments.service';
-import { AppText, useContentColor } from '../../components/AppText';
+import { AppText } from '../../components/AppText';
 import { BottomSheet, type SheetProps } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { MessageState } from '../../components/MessageState';
+import { Spinner } from '../../components/Spinner';
 import { SPACE } from '../../constants/layout';
 import { useFormatters } from '../../hooks/useFormatters';
 import { createThemedStyles } from '../../providers/PaletteContext';
@@ -113,7 +114,7 @@ function BankForm({ payment, onFinish }: { payment: PaymentResponse; onFinish():
 function ProgressMessage({ message }: { message: string }) {
   return (
     <View style={useStyles().progress}>
-      <ActivityIndicator aria-hidden size="large" color={useContentColor('primary')} />
+      <Spinner size="large" />
       <AppText color="secondary" isCentered>
         {message}
       </AppText>

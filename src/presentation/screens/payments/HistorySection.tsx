@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, SectionList, StyleSheet, View } from 'react-native';
+import { SectionList, StyleSheet, View } from 'react-native';
 import type { PaymentResponse } from '../../../domain/api';
 import { groupBy } from '../../../domain/collections';
 import { createPaymentHistoryQuery } from '../../../infrastructure/services/payments.service';
@@ -9,28 +9,28 @@ import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { ListCardItem } from '../../components/Card';
-import { IconDisc } from '../../components/Icon';
+import { ContractBoundary } from '../../components/ContractBoundary';
+import { IconDisc, type TonedIcon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { MessageState } from '../../components/MessageState';
 import { useScreenListProps } from '../../components/ScreenScroll';
 import { SectionHeading } from '../../components/SectionHeading';
 import { ListSkeleton } from '../../components/Skeleton';
+import { usePagedListProps } from '../../components/usePagedListProps';
 import { SPACE } from '../../constants/layout';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useTimeZone } from '../../hooks/useUser';
 import { useShowTab } from '../../navigation/useShowTab';
 import { useRuntime } from '../../providers/RuntimeContext';
-import { ContractBoundary } from '../billing/ContractBoundary';
-import { useMonthFormatter } from '../billing/useMonthFormatter';
-import { STATUS_ICONS, SUPPLIER_ICONS, type TonedIcon } from './appearance';
+import { STATUS_ICONS, SUPPLIER_ICONS } from './appearance';
 import { usePaymentTexts } from './usePaymentTexts';
 
 export function HistorySection() {
-  const { formatInstant } = useFormatters();
-  const formatMonth = useMonthFormatter();
+  const { formatInstant, formatMonth } = useFormatters();
   const timeZone = useTimeZone();
   const historyQuery = useInfiniteQuery(createPaymentHistoryQuery(useRuntime().api));
   const listProps = useScreenListProps(historyQuery.refetch);
+  const pagedListProps = usePagedListProps(historyQuery);
 
   function groupPaymentsByMonth(payments: PaymentResponse[]) {
     const groups = groupBy(payments, payment => formatInstant(payment.createdAt, timeZone, 'YYYY-MM'));
@@ -42,6 +42,7 @@ export function HistorySection() {
       {payments => (
         <SectionList
           {...listProps}
+          {...pagedListProps}
           contentContainerStyle={[listProps.contentContainerStyle, styles.list]}
           sections={groupPaymentsByMonth(payments)}
           stickySectionHeadersEnabled={false}
@@ -51,8 +52,6 @@ export function HistorySection() {
               <PaymentRow payment={item} timeZone={timeZone} />
             </ListCardItem>
           )}
-          onEndReached={() => historyQuery.hasNextPage && historyQuery.fetchNextPage({ cancelRefetch: false })}
-          ListFooterComponent={historyQuery.isFetchingNextPage ? <ActivityIndicator style={styles.spinner} /> : null}
           ListEmptyComponent={NoPaymentsState}
         />
       )}
@@ -105,6 +104,5 @@ function NoPaymentsState() {
 
 const styles = StyleSheet.create({
   list: { paddingTop: SPACE.xs },
-  spinner: { marginTop: SPACE.lg },
   trailing: { alignItems: 'flex-end', gap: 2 },
 });

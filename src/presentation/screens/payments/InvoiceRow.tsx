@@ -13,7 +13,6 @@ import { Touchable } from '../../components/Touchable';
 import type { Tone } from '../../constants/colors';
 import { MIN_TOUCH_SIZE, SPACE } from '../../constants/layout';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useMonthFormatter } from '../billing/useMonthFormatter';
 import { AmountInput } from './AmountInput';
 import { SUPPLIER_ICONS } from './appearance';
 import type { AmountField } from './useAmountForm';
@@ -29,8 +28,7 @@ interface InvoiceRowProps {
 
 export function InvoiceRow({ invoice, field, isAccountNoVisible }: InvoiceRowProps) {
   const { t } = useTranslation();
-  const { formatKopecks } = useFormatters();
-  const formatMonth = useMonthFormatter();
+  const { formatKopecks, formatMonth } = useFormatters();
   const navigation = useNavigation();
   const { pendingPaymentId } = invoice;
   const amountKopecks = toKopecks(invoice.amount);

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 import { emailReceipt } from '../../../infrastructure/services/payments.service';
 import { ListCard } from '../../components/Card';
 import { IconDisc } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
+import { Spinner } from '../../components/Spinner';
 import { showToast } from '../../components/toasts';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useUserQuery } from '../../hooks/useUser';
@@ -29,7 +29,7 @@ export function ReceiptEmailRow({ paymentId }: { paymentId: string }) {
         title={t(email ? 'receipt.sendByEmail' : 'receipt.addEmail')}
         subtitle={email ?? t('receipt.addEmailNote')}
         leading={<IconDisc name="email-outline" />}
-        trailing={sendMutation.isPending ? <ActivityIndicator /> : undefined}
+        trailing={sendMutation.isPending ? <Spinner /> : undefined}
         isDisabled={!isOnline || sendMutation.isPending}
         onPress={() => (email ? sendMutation.mutate(email) : navigation.navigate('PersonalDetails'))}
       />

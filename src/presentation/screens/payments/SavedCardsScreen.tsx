@@ -1,5 +1,4 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import type { SavedCardResponse } from '../../../domain/api';
 import { createSavedCardsQuery, deleteSavedCard } from '../../../infrastructure/services/payments.service';
@@ -14,7 +13,7 @@ import { OfflineNote, QueryBoundary } from '../../components/QueryBoundary';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { ScreenScroll } from '../../components/ScreenScroll';
 import { ListSkeleton } from '../../components/Skeleton';
-import { showToast } from '../../components/toasts';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useRuntime } from '../../providers/RuntimeContext';
 import { CARD_TONES } from './appearance';
@@ -33,7 +32,7 @@ export function SavedCardsScreen() {
               <>
                 <ListCard>
                   {cards.map(card => (
-                    <SavedCardRow key={card.id} card={card} onDeleted={cardsQuery.refetch} />
+                    <SavedCardRow key={card.id} card={card} refetchCards={cardsQuery.refetch} />
                   ))}
                 </ListCard>
                 <Banner icon="shield-check-outline" tone="neutral" message={t('cards.note')} />
@@ -53,19 +52,15 @@ export function SavedCardsScreen() {
   );
 }
 
-function SavedCardRow({ card, onDeleted }: { card: SavedCardResponse; onDeleted(): void }) {
+function SavedCardRow({ card, refetchCards }: { card: SavedCardResponse; refetchCards(): Promise<unknown> }) {
   const { t } = useTranslation();
   const { api } = useRuntime();
   const isOnline = useIsOnline();
   const name = usePaymentTexts().describeCard(card);
-  const [isConfirming, setIsConfirming] = useState(false);
-  const deleteMutation = useMutation({
-    mutationFn: () => deleteSavedCard(api, card.id),
-    onSuccess() {
-      setIsConfirming(false);
-      showToast({ title: t('cards.removed') });
-      onDeleted();
-    },
+  const deletion = useConfirmedAction({
+    runAction: () => deleteSavedCard(api, card.id),
+    refreshData: refetchCards,
+    successMessage: t('cards.removed'),
   });
 
   return (
@@ -79,19 +74,15 @@ function SavedCardRow({ card, onDeleted }: { card: SavedCardResponse; onDeleted(
             color="secondary"
             label={t('cards.removeLabel', { name })}
             isDisabled={!isOnline}
-            onPress={() => setIsConfirming(true)}
+            onPress={deletion.openSheet}
           />
         }
       />
       <ConfirmSheet
-        isOpen={isConfirming}
-        onClose={() => setIsConfirming(false)}
+        {...deletion.sheetProps}
         title={t('cards.removeTitle', { name })}
         message={t('cards.removeMessage')}
         confirmLabel={t('cards.remove')}
-        isDestructive
-        isPending={deleteMutation.isPending}
-        onConfirm={deleteMutation.mutate}
       />
     </>
   );

@@ -9,23 +9,23 @@ import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card, ListCard } from '../../components/Card';
+import { ContractBoundary } from '../../components/ContractBoundary';
 import { ValueRow } from '../../components/ListRow';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { ScreenScroll } from '../../components/ScreenScroll';
 import { ListSkeleton } from '../../components/Skeleton';
 import { FieldError } from '../../components/TextField';
 import { SPACE } from '../../constants/layout';
+import { useDueNote } from '../../hooks/useDueNote';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useCanManageBilling } from '../../hooks/useUser';
 import { useRuntime } from '../../providers/RuntimeContext';
-import { ContractBoundary } from '../billing/ContractBoundary';
 import { AmountInput } from './AmountInput';
 import { CardSheet } from './CardSheet';
 import { CheckoutFooter } from './CheckoutFooter';
 import { AmountDueCard } from './AmountDueCard';
 import type { AmountField } from './useAmountForm';
 import { useCheckout } from './useCheckout';
-import { useDueNote } from './useDueNote';
 
 const SUGGESTED_KOPECKS = [50_000, 100_000, 200_000];
 

@@ -1,11 +1,6 @@
 import type { CardBrand, PaymentStatus, SupplierKind } from '../../../domain/api';
-import type { IconName } from '../../components/Icon';
+import type { TonedIcon } from '../../components/Icon';
 import type { Tone } from '../../constants/colors';
-
-export interface TonedIcon {
-  name: IconName;
-  tone: Tone;
-}
 
 export const SUPPLIER_ICONS: Record<SupplierKind, TonedIcon> = {
   electricity: { name: 'flash', tone: 'warning' },

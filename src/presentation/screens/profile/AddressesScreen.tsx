@@ -1,7 +1,5 @@
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import type { UserResponse } from '../../../domain/api';
-import { selectAccount } from '../../../infrastructure/services/user.service';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ListCard } from '../../components/Card';
@@ -14,9 +12,8 @@ import { ScreenScroll } from '../../components/ScreenScroll';
 import { ListSkeleton } from '../../components/Skeleton';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useUserQuery } from '../../hooks/useUser';
+import { useSelectAccount, useUserQuery } from '../../hooks/useUser';
 import type { ScreenProps } from '../../navigation/routes';
-import { useRuntime } from '../../providers/RuntimeContext';
 
 export function AddressesScreen({ navigation }: ScreenProps<'Addresses'>) {
   const { t } = useTranslation();
@@ -48,13 +45,9 @@ export function AddressesScreen({ navigation }: ScreenProps<'Addresses'>) {
 
 function ContractList({ user }: { user: UserResponse }) {
   const { t } = useTranslation();
-  const { api, queryClient } = useRuntime();
   const { formatFlat } = useFormatters();
   const isOnline = useIsOnline();
-  const { mutate, isPending, variables } = useMutation({
-    mutationFn: (accountId: string) => selectAccount(api, accountId),
-    onSuccess: () => queryClient.resetQueries(),
-  });
+  const { mutate, isPending, variables } = useSelectAccount();
   const selectedAccountId = isPending ? variables : user.accountId;
 
   return (

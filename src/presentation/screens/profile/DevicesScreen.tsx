@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { SignedInDeviceResponse } from '../../../domain/api';
 import { createDevicesQuery, signOutDevice } from '../../../infrastructure/services/profile.service';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Card, ListCard } from '../../components/Card';
+import { EmptyListCard, ListCard } from '../../components/Card';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { IconDisc } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
@@ -51,9 +50,7 @@ function OtherDevices({ devices }: { devices: SignedInDeviceResponse[] }) {
     <View>
       <SectionHeading title={t('profile.devices.others')} />
       {devices.length === 0 ? (
-        <Card>
-          <AppText color="secondary">{t('profile.devices.noOthers')}</AppText>
-        </Card>
+        <EmptyListCard message={t('profile.devices.noOthers')} />
       ) : (
         <ListCard>
           {devices.map(device => (

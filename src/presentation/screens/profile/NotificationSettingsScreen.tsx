@@ -10,11 +10,11 @@ import { ListCard } from '../../components/Card';
 import { IconDisc } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { OfflineNote, QueryBoundary } from '../../components/QueryBoundary';
+import { SavedToggle } from '../../components/SavedToggle';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { ScreenScroll } from '../../components/ScreenScroll';
 import { ListSkeleton } from '../../components/Skeleton';
 import { useRuntime } from '../../providers/RuntimeContext';
-import { SavedToggle } from './SavedToggle';
 
 const SETTING_ROWS = [
   { setting: 'notifyCalls', icon: 'phone-ring-outline', tone: 'primary' },

@@ -16,12 +16,12 @@ import { ScreenScroll } from '../../components/ScreenScroll';
 import { ListSkeleton } from '../../components/Skeleton';
 import { TextField } from '../../components/TextField';
 import { showErrorToast, showToast } from '../../components/toasts';
+import { UnsavedChangesSheet } from '../../components/UnsavedChangesSheet';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useUserQuery } from '../../hooks/useUser';
 import { useCloseScreen } from '../../navigation/useCloseScreen';
 import { useRuntime } from '../../providers/RuntimeContext';
-import { UnsavedChangesSheet } from './UnsavedChangesSheet';
 
 const MAX_NAME_LENGTH = 100;
 const MAX_EMAIL_LENGTH = 254;

@@ -9,20 +9,19 @@ import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { ListCard } from '../../components/Card';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { Icon, IconDisc, type IconName } from '../../components/Icon';
+import { Icon, IconDisc, type TonedIcon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
+import { PersonCard } from '../../components/PersonCard';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { ScreenScroll } from '../../components/ScreenScroll';
 import { ListSkeleton } from '../../components/Skeleton';
 import { Touchable } from '../../components/Touchable';
-import type { Tone } from '../../constants/colors';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useUserQuery } from '../../hooks/useUser';
 import { useRuntime } from '../../providers/RuntimeContext';
 import { CallReadinessBadge } from '../callCheck/CallReadinessBadge';
-import { PersonCard } from './PersonCard';
 
 const MENU_ICONS = {
   Addresses: { name: 'map-marker-outline', tone: 'primary' },
@@ -33,7 +32,7 @@ const MENU_ICONS = {
   CallCheck: { name: 'phone-ring-outline', tone: 'primary' },
   Appearance: { name: 'theme-light-dark', tone: 'neutral' },
   Devices: { name: 'cellphone', tone: 'accent' },
-} satisfies Record<string, { name: IconName; tone: Tone }>;
+} satisfies Record<string, TonedIcon>;
 
 export function ProfileScreen() {
   const { t } = useTranslation();

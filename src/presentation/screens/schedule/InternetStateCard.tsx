@@ -4,14 +4,14 @@ import type { BlockReason, InternetStateResponse } from '../../../domain/api';
 import { DAY_MS, MINUTE_MS } from '../../../domain/time';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { IconDisc, type IconName } from '../../components/Icon';
-import { DARK_PALETTE, type Tone } from '../../constants/colors';
+import { IconDisc, type TonedIcon } from '../../components/Icon';
+import { DARK_PALETTE } from '../../constants/colors';
 import { SPACE } from '../../constants/layout';
+import { useHomeClock } from '../../hooks/useHomeClock';
 import { useCanManageBilling } from '../../hooks/useUser';
-import { useHomeClock } from '../homeNetwork/useHomeClock';
 import { InternetStateAction } from './InternetStateAction';
 
-const ICON_DISCS: Record<BlockReason, { name: IconName; tone: Tone }> = {
+const ICON_DISCS: Record<BlockReason, TonedIcon> = {
   none: { name: 'web', tone: 'success' },
   schedule: { name: 'weather-night', tone: 'accent' },
   manual: { name: 'pause', tone: 'accent' },

@@ -1,3 +1,4 @@
+import { capitalizeText } from '../../../domain/language';
 import { WEEKDAYS } from '../../../domain/schedule';
 import { moment } from '../../../domain/time';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -6,7 +7,6 @@ export function useWeekdays() {
   const { language } = useFormatters();
   return WEEKDAYS.map(day => {
     const date = moment.utc().isoWeekday(day).locale(language);
-    const shortName = date.format('ddd');
-    return { day, name: date.format('dddd'), shortName: shortName[0].toUpperCase() + shortName.slice(1) };
+    return { day, name: date.format('dddd'), shortName: capitalizeText(date.format('ddd')) };
   });
 }

@@ -9,9 +9,9 @@ import { IconDisc } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { FieldError } from '../../components/TextField';
 import { SPACE } from '../../constants/layout';
+import { useHomeClock } from '../../hooks/useHomeClock';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useRuntime } from '../../providers/RuntimeContext';
-import { useHomeClock } from '../homeNetwork/useHomeClock';
 import { RenameSocketSheet } from './RenameSocketSheet';
 import { useSocketCommand } from './useSocketCommand';
 

@@ -1,6 +1,6 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useRef } from 'react';
-import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { excludeDelivered } from '../../../domain/chat';
 import { createChatMessagesQuery } from '../../../infrastructure/services/chat.service';
@@ -8,6 +8,7 @@ import type { ChatOutbox } from '../../../infrastructure/services/chatOutbox';
 import { Card } from '../../components/Card';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { SkeletonBlock } from '../../components/Skeleton';
+import { usePagedListProps } from '../../components/usePagedListProps';
 import { SPACE } from '../../constants/layout';
 import { useRuntime } from '../../providers/RuntimeContext';
 import { ChatActions } from './ChatActions';
@@ -20,6 +21,7 @@ import { useReadReceipt } from './useReadReceipt';
 export function ChatSection({ outbox }: { outbox: ChatOutbox }) {
   const listRef = useRef<FlatList>(null);
   const messagesQuery = useInfiniteQuery(createChatMessagesQuery(useRuntime().api));
+  const pagedListProps = usePagedListProps(messagesQuery);
   const outboxMessages = useStore(outbox.store, state => state.unsentMessages);
   const unsentMessages = excludeDelivered(outboxMessages, messagesQuery.data ?? []);
   useReadReceipt(messagesQuery.data?.[0]?.sequence);
@@ -42,7 +44,7 @@ export function ChatSection({ outbox }: { outbox: ChatOutbox }) {
             contentContainerStyle={styles.list}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
-            onEndReached={() => messagesQuery.hasNextPage && messagesQuery.fetchNextPage({ cancelRefetch: false })}
+            onEndReached={pagedListProps.onEndReached}
             ListHeaderComponent={
               <View style={styles.latest}>
                 {unsentMessages.map(message => (
@@ -55,12 +57,7 @@ export function ChatSection({ outbox }: { outbox: ChatOutbox }) {
                 />
               </View>
             }
-            ListFooterComponent={
-              <>
-                {messages.length === 0 && <GreetingBubble />}
-                {messagesQuery.isFetchingNextPage && <ActivityIndicator />}
-              </>
-            }
+            ListFooterComponent={messages.length === 0 ? <GreetingBubble /> : pagedListProps.ListFooterComponent}
           />
           <ChatComposer outbox={outbox} onSend={sendText} />
         </>

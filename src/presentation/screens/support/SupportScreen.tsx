@@ -1,10 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import type { UserResponse } from '../../../domain/api';
 import { Badge } from '../../components/Badge';
-import { NoContractState } from '../../components/NoContractState';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { ScreenLayout } from '../../components/ScreenLayout';
-import { ScreenScroll } from '../../components/ScreenScroll';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useUserQuery } from '../../hooks/useUser';
 import type { TabScreenProps } from '../../navigation/routes';
@@ -33,7 +30,7 @@ export function SupportScreen({ route, navigation }: TabScreenProps<'Support'>) 
       }
     >
       {userQuery.data ? (
-        <SupportSection section={selectedSection} user={userQuery.data} />
+        <SupportSection section={selectedSection} userId={userQuery.data.id} />
       ) : (
         <QueryBoundary query={userQuery} skeleton={<ChatSkeleton />}>
           {() => null}
@@ -44,16 +41,7 @@ export function SupportScreen({ route, navigation }: TabScreenProps<'Support'>) 
 }
 
 /** Owns the outbox, so that sending goes on while the orders are shown. */
-function SupportSection({ section, user }: { section: 'chat' | 'orders'; user: UserResponse }) {
-  const outbox = useChatOutbox(user.id);
-  if (section === 'chat') {
-    return <ChatSection outbox={outbox} />;
-  }
-  return user.accountId ? (
-    <OrderList />
-  ) : (
-    <ScreenScroll>
-      <NoContractState />
-    </ScreenScroll>
-  );
+function SupportSection({ section, userId }: { section: 'chat' | 'orders'; userId: string }) {
+  const outbox = useChatOutbox(userId);
+  return section === 'chat' ? <ChatSection outbox={outbox} /> : <OrderList />;
 }

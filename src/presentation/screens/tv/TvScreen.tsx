@@ -10,10 +10,10 @@ import { OfflineNote, QueryBoundary } from '../../components/QueryBoundary';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { useScreenListProps } from '../../components/ScreenScroll';
 import { ListSkeleton } from '../../components/Skeleton';
+import { LIST_WINDOW_SIZE } from '../../constants/layout';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRuntime } from '../../providers/RuntimeContext';
-import { LIST_WINDOW_SIZE } from '../city/listWindow';
 import { ChannelLogo } from './ChannelLogo';
 
 export function TvScreen({ navigation }: ScreenProps<'Tv'>) {

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import type { AccountResponse } from '../../../domain/api';
-import { toKopecks } from '../../../domain/money';
-import { getDay } from '../../../domain/time';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useTimeZone } from '../../hooks/useUser';
-import { useRuntime } from '../../providers/RuntimeContext';
+import type { AccountResponse } from '../../domain/api';
+import { toKopecks } from '../../domain/money';
+import { getDay } from '../../domain/time';
+import { useRuntime } from '../providers/RuntimeContext';
+import { useFormatters } from './useFormatters';
+import { useTimeZone } from './useUser';
 
 /** The line under the provider's balance. */
 export function useDueNote({ dueAmount, dueDate }: AccountResponse): { text: string; isOverdue?: boolean } {

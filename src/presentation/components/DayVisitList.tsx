@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { DoorVisit } from '../../../domain/visits';
-import { AppText } from '../../components/AppText';
-import { Banner } from '../../components/Banner';
-import { Card, ListCard } from '../../components/Card';
-import type { QueryState } from '../../components/QueryBoundary';
-import { ListSkeleton, SkeletonGroup } from '../../components/Skeleton';
-import { VisitRow } from '../../components/VisitRow';
-import { describeError } from '../../i18n';
+import type { DoorVisit } from '../../domain/visits';
+import { describeError } from '../i18n';
+import { Banner } from './Banner';
+import { EmptyListCard, ListCard } from './Card';
+import type { QueryState } from './QueryBoundary';
+import { ListSkeleton, SkeletonGroup } from './Skeleton';
+import { VisitRow } from './VisitRow';
 
 interface DayVisitListProps {
   query: QueryState<DoorVisit[]>;
@@ -33,11 +32,7 @@ export function DayVisitList({ query, renderTrailing, onVisitPress }: DayVisitLi
     );
   }
   if (query.data.length === 0) {
-    return (
-      <Card>
-        <AppText color="secondary">{t('events.emptyDay')}</AppText>
-      </Card>
-    );
+    return <EmptyListCard message={t('events.emptyDay')} />;
   }
   return (
     <ListCard>

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { IntercomResponse } from '../../../domain/api';
-import { MessageState } from '../../components/MessageState';
-import { QueryBoundary } from '../../components/QueryBoundary';
-import { ScreenLayout } from '../../components/ScreenLayout';
-import { ListSkeleton, SkeletonBlock } from '../../components/Skeleton';
-import { VIDEO_ASPECT_RATIO } from '../../constants/layout';
-import { useIntercomsQuery } from '../../hooks/useIntercoms';
+import type { IntercomResponse } from '../../domain/api';
+import { VIDEO_ASPECT_RATIO } from '../constants/layout';
+import { useIntercomsQuery } from '../hooks/useIntercoms';
+import { MessageState } from './MessageState';
+import { QueryBoundary } from './QueryBoundary';
+import { ScreenLayout } from './ScreenLayout';
+import { ListSkeleton, SkeletonBlock } from './Skeleton';
 
 interface DoorBoundaryProps {
   intercomId: string;

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { EVENT_PREROLL_MS, type DoorVisit } from '../../../domain/visits';
+import { EVENT_PREROLL_MS, type DoorVisit } from '../../domain/visits';
 
 export function usePlayVisit() {
   const navigation = useNavigation();

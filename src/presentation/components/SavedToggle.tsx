@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useId } from 'react';
-import { Toggle } from '../../components/Toggle';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useIsOnline } from '../hooks/useIsOnline';
+import { Toggle } from './Toggle';
 
 interface SavedToggleProps {
   label: string;

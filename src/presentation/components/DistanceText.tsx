@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/AppText';
+import { AppText } from './AppText';
 
 /** Rounds to 10 m, from 1 km to 100 m, and from 10 km to 1 km. Renders nothing for an unknown distance. */
 export function DistanceText({ meters }: { meters: number | null }) {

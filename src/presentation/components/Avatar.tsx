@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { getInitials } from '../../../domain/profile';
-import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
-import { RADII } from '../../constants/layout';
-import { usePalette } from '../../providers/PaletteContext';
+import { getInitials } from '../../domain/profile';
+import { RADII } from '../constants/layout';
+import { usePalette } from '../providers/PaletteContext';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
 
 /** Decorative: the name beside it carries the label. */
 export function Avatar({ name, isLarge }: { name: string; isLarge?: boolean }) {

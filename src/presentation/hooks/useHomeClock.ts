@@ -1,7 +1,7 @@
-import { getDay, HOUR_MS, SECOND_MS, type Instant } from '../../../domain/time';
-import { useServerTime } from '../../hooks/useCurrentTime';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useTimeZone } from '../../hooks/useUser';
+import { getDay, HOUR_MS, SECOND_MS, type Instant } from '../../domain/time';
+import { useServerTime } from './useCurrentTime';
+import { useFormatters } from './useFormatters';
+import { useTimeZone } from './useUser';
 
 const TICK_INTERVAL_MS = 15 * SECOND_MS;
 const IMPLIED_DATE_RANGE_MS = 12 * HOUR_MS;

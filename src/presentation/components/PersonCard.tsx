@@ -1,10 +1,10 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatPhone } from '../../../domain/phone';
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
-import { SPACE } from '../../constants/layout';
+import { formatPhone } from '../../domain/phone';
+import { SPACE } from '../constants/layout';
+import { AppText } from './AppText';
 import { Avatar } from './Avatar';
+import { Card } from './Card';
 
 interface PersonCardProps {
   person: { name: string; phone: string };
