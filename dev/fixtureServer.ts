@@ -11,7 +11,7 @@ interface FixtureResponse {
   body?: unknown;
 }
 
-export interface ReceivedRequest {
+interface ReceivedRequest {
   method: string;
   url: URL;
   headers: IncomingMessage['headers'];
@@ -28,7 +28,7 @@ function matchesRoute(request: ReceivedRequest, method: HttpMethod, route: strin
   return request.method === method && new RegExp(`^${route.replace(/\{\w+\}/g, '[^/]+')}$`).test(request.url.pathname);
 }
 
-/** An HTTP stand-in for the API. For each route, the fixture that was set last applies. */
+/** A fake of the API over HTTP. For each route, the fixture that was set last applies. */
 export class FixtureServer {
   url = '';
   clockOffsetMs = 0;

@@ -1,7 +1,7 @@
 import { isAxiosError } from 'axios';
 import type { ErrorCode, ErrorResponse } from '../domain/api';
 
-export type RequestErrorCode = ErrorCode | 'network_error' | 'request_timeout';
+type RequestErrorCode = ErrorCode | 'network_error' | 'request_timeout';
 
 export class RequestError extends Error {
   constructor(

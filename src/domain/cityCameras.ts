@@ -3,7 +3,7 @@ import { groupBy } from './collections';
 
 export const CAMERAS_PER_ROW = 2;
 
-export interface DistrictSection {
+interface DistrictSection {
   district: string;
   /** Rows of up to `CAMERAS_PER_ROW`. */
   data: CityCameraResponse[][];

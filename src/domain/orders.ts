@@ -25,7 +25,7 @@ export interface OrderFields {
   comment: string;
 }
 
-export type OrderFieldError = 'choiceRequired' | 'dateRequired' | 'dateInPast' | 'commentTooLong';
+type OrderFieldError = 'choiceRequired' | 'dateRequired' | 'dateInPast' | 'commentTooLong';
 
 const orderSchema = Joi.object<OrderFields>({
   type: Joi.string().required().messages({ '*': 'choiceRequired' }),

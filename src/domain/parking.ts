@@ -11,7 +11,7 @@ import {
 } from './geo';
 import { MINUTE_MS } from './time';
 
-export const MAX_COUNT_AGE_MS = 10 * MINUTE_MS;
+const MAX_COUNT_AGE_MS = 10 * MINUTE_MS;
 const ALMOST_FULL_FREE_FRACTION = 0.15;
 // 400 m at the equator, in the units of `MapPoint`.
 const MAP_AREA_PADDING = 0.00001;
@@ -19,7 +19,7 @@ const MAP_AREA_PADDING = 0.00001;
 export type ZoneStatus = 'available' | 'almostFull' | 'full' | 'stale' | 'unknown';
 
 /** A zone's projected polygon. `lat`, `lon` and `center` are the mean of its vertices. */
-export interface ZoneShape extends ParkingZoneResponse, GeoPoint {
+interface ZoneShape extends ParkingZoneResponse, GeoPoint {
   center: MapPoint;
   vertices: MapPoint[];
   bounds: MapBounds;

@@ -11,7 +11,7 @@ export interface PaymentTarget {
   unpaidKopecks: number;
 }
 
-export type AmountError = 'invalid' | 'tooSmall' | 'tooLarge';
+type AmountError = 'invalid' | 'tooSmall' | 'tooLarge';
 
 const AMOUNT_ERRORS: Record<string, AmountError> = { 'number.greater': 'tooSmall', 'number.max': 'tooLarge' };
 

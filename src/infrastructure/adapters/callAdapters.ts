@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
 
-export interface RoomVideoProps {
+interface RoomVideoProps {
   fit: 'cover' | 'contain';
 }
 

@@ -6,7 +6,7 @@ import type { Unsubscribe } from '../../domain/listeners';
 export type PushPayload = RealtimeEventOf<'call' | 'push'>;
 
 export const CALL_ACTIONS = ['answer', 'openDoor', 'decline'] as const;
-export type CallAction = (typeof CALL_ACTIONS)[number];
+type CallAction = (typeof CALL_ACTIONS)[number];
 
 export interface CallActionPress {
   type: 'call';
@@ -26,7 +26,7 @@ export interface PushService {
 
 export type ChannelName = 'calls' | 'messages' | 'connection';
 
-export interface NotificationText {
+interface NotificationText {
   title: string;
   body: string;
 }
@@ -73,7 +73,7 @@ export interface LockScreenAdapter {
 
 export type RingSettingName = 'notifications' | 'fullScreen' | 'battery';
 
-export interface RingSetting {
+interface RingSetting {
   name: RingSettingName;
   isEnabled: boolean;
 }

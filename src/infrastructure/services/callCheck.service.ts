@@ -5,7 +5,7 @@ import type { RingSettingName } from '../adapters/pushAdapters';
 
 export type CallSettingName = RingSettingName | 'microphone';
 
-export interface CallSetting {
+interface CallSetting {
   name: CallSettingName;
   isEnabled: boolean;
 }

@@ -6,7 +6,7 @@ import type { EventFilter } from '../../domain/api';
 import { MINUTE_MS, type TimeRange } from '../../domain/time';
 import { groupEventsIntoVisits } from '../../domain/visits';
 
-export const DOOR_OPEN_TIMEOUT_MS = 5000;
+const DOOR_OPEN_TIMEOUT_MS = 5000;
 const MAX_EVENTS_PER_DAY = 500;
 
 export function createIntercomsQuery(api: ApiClient) {

@@ -3,7 +3,7 @@ import type { ApiClient } from '../../data/apiClient';
 import type { CallResponse } from '../../domain/api';
 import type { RoomConnection } from '../adapters/callAdapters';
 
-export const FIRST_FRAME_TIMEOUT_MS = 3000;
+const FIRST_FRAME_TIMEOUT_MS = 3000;
 export const REJOIN_TIMEOUT_MS = 5000;
 const STATUS_POLL_INTERVAL_MS = 100;
 const VIDEO_STALL_TIMEOUT_MS = 3000;

@@ -5,7 +5,7 @@ import type { PushService } from '../adapters/pushAdapters';
 
 const SIGN_OUT_TIMEOUT_MS = 3000;
 
-export interface SessionSnapshot {
+interface SessionSnapshot {
   isRestored: boolean;
   token: string | null;
   /** True if the server ended the last session, rather than the user on this phone. */

@@ -2,7 +2,7 @@ import { QueryObserver, queryOptions, type QueryClient } from '@tanstack/react-q
 import type { ApiClient } from '../../data/apiClient';
 import type { SocketResponse } from '../../domain/api';
 
-export const SOCKET_CONFIRMATION_TIMEOUT_MS = 10_000;
+const SOCKET_CONFIRMATION_TIMEOUT_MS = 10_000;
 
 export interface SocketCommand {
   socketIds: string[];

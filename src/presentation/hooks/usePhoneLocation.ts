@@ -7,7 +7,7 @@ import { useRuntime } from '../providers/RuntimeContext';
 const POSITION_REFRESH_INTERVAL_MS = 20 * SECOND_MS;
 
 /** `unavailable` means that the permission is granted but the phone gave no position. */
-export type LocationProblem = 'denied' | 'blocked' | 'unavailable';
+type LocationProblem = 'denied' | 'blocked' | 'unavailable';
 
 export interface PhoneLocation {
   position: GeoPoint | null;

@@ -4,7 +4,7 @@ import type { KeyValueStorage } from '../../data/storage';
 import type { Language } from '../../domain/language';
 
 /** These belong to the phone, not the user, so they outlive a sign-out. */
-export interface Preferences {
+interface Preferences {
   language: Language | 'system';
   theme: 'light' | 'dark' | 'system';
 }

@@ -7,7 +7,7 @@ import { usePlaybackStatus } from './usePlaybackStatus';
 import { LiveLabel, VideoMessage, VideoSpinner } from './VideoOverlays';
 import { ZoomableView } from './ZoomableView';
 
-export interface RecordingControls {
+interface RecordingControls {
   surfaceRef: Ref<VideoSurfaceHandle>;
   isPaused: boolean;
   rate: number;

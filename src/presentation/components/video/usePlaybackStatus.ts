@@ -1,10 +1,10 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-export const STALL_TIMEOUT_MS = 12_000;
-export const RECONNECT_DELAY_MS = 1500;
-export const MAX_RECONNECT_COUNT = 3;
+const STALL_TIMEOUT_MS = 12_000;
+const RECONNECT_DELAY_MS = 1500;
+const MAX_RECONNECT_COUNT = 3;
 
-export type PlaybackStatus = 'loading' | 'playing' | 'buffering' | 'reconnecting' | 'failed';
+type PlaybackStatus = 'loading' | 'playing' | 'buffering' | 'reconnecting' | 'failed';
 
 /** Tracks one stream's status, and reconnects after an error or a stall until `MAX_RECONNECT_COUNT` in a row. */
 export function usePlaybackStatus(onReconnect?: () => void) {
