@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildCall } from '../../dev/fixtures/intercom';
 import { adapters, pressControl, renderSignedInApp, sendServerEvent, server } from '../support/renderApp';
 
@@ -35,4 +35,11 @@ test('Open door in a test call sends no opening request', async () => {
 
   await screen.findByRole('button', { name: 'Open' });
   expect(server.getRequests('post', '/intercoms/{intercom_id}/open')).toEqual([]);
+});
+
+test('the media node never receives the session token', async () => {
+  await renderRingingApp();
+
+  await waitFor(() => expect(server.getRequests('post', '/rooms/join')).not.toHaveLength(0));
+  expect(server.getRequests('post', '/rooms/join')[0].headers.authorization).toBeUndefined();
 });

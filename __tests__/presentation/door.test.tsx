@@ -1,4 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
+import { onlineManager } from '@tanstack/react-query';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildEvent } from '../../dev/fixtures/intercom';
 import { HOUR_MS } from '../../src/domain/time';
 import { adapters, pressControl, renderSignedInApp, server } from '../support/renderApp';
@@ -61,4 +62,40 @@ test('keeps the cached balance when the server stops answering', async () => {
 
   await screen.findByText(/You’re offline. Last updated/);
   expect(screen.getByText('−890.00 ₽')).toBeVisible();
+});
+
+test('sends one request for a double tap', async () => {
+  server.setResponse('post', OPEN_ROUTE, buildEvent());
+  await renderSignedInApp();
+  const openButton = screen.getByRole('button', { name: 'Open' });
+
+  fireEvent.press(openButton);
+  fireEvent.press(openButton);
+
+  await screen.findByRole('button', { name: 'Opened' });
+  expect(server.getRequests('post', OPEN_ROUTE)).toHaveLength(1);
+});
+
+test('does not repeat a failed opening', async () => {
+  server.setRefusal('post', OPEN_ROUTE, 504, 'panel_timeout');
+  await renderSignedInApp();
+
+  await pressControl('Open');
+
+  await screen.findByText('Panel not responding, try again');
+  expect(server.getRequests('post', OPEN_ROUTE)).toHaveLength(1);
+});
+
+describe('when TanStack Query considers the phone offline', () => {
+  afterEach(() => onlineManager.setOnline(true));
+
+  test('an opening is not queued for later', async () => {
+    server.setResponse('post', OPEN_ROUTE, buildEvent());
+    await renderSignedInApp();
+    onlineManager.setOnline(false);
+
+    await pressControl('Open');
+
+    expect(await screen.findByRole('button', { name: 'Opened' })).toBeOnTheScreen();
+  });
 });

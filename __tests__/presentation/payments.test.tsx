@@ -216,3 +216,21 @@ test('explains the refund of a refused item', async () => {
 
   expect(await screen.findByText(/didn’t accept this payment. 1,200.00 ₽ was returned/)).toBeOnTheScreen();
 });
+
+describe('a restricted member', () => {
+  beforeEach(() => server.setResponse('get', '/me', buildUser({ role: 'member', restrictedBilling: true })));
+
+  test('sees the bills without Pay', async () => {
+    await openPayments();
+
+    await screen.findByText('City Power');
+    expect(screen.queryByRole('button', { name: PAY_BUTTON })).toBeNull();
+  });
+
+  test('sees the balance on Home without Pay', async () => {
+    await renderSignedInApp();
+
+    await screen.findByText('−890.00 ₽');
+    expect(screen.queryByRole('button', { name: 'Pay' })).toBeNull();
+  });
+});

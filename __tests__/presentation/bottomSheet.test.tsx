@@ -1,0 +1,47 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
+import { getAppRuntime } from '../../src/presentation/providers/appRuntime';
+import { setAppState } from '../support/appState';
+import { adapters, pressControl, renderSignedInApp } from '../support/renderApp';
+
+const PERMISSION_SHEET_TITLE = 'Don’t miss a visitor';
+
+async function openAddressSheet() {
+  await renderSignedInApp();
+  await pressControl(/flat \d+/);
+  await screen.findByRole('button', { name: 'Close' });
+}
+
+/** The permission sheet opens by itself when the app resumes with notifications turned off. */
+async function requestPermissionSheet() {
+  act(() => setAppState('background'));
+  adapters.push.ringSettings.disabledNames.add('notifications');
+  act(() => setAppState('active'));
+  await screen.findByText(/Intercom calls may not ring/);
+  await waitFor(() => expect(getAppRuntime(adapters).queryClient.isFetching()).toBe(0));
+}
+
+test('an opening sheet dismisses the keyboard', async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  await openAddressSheet();
+
+  expect(dismissKeyboard).toHaveBeenCalled();
+});
+
+test('a second sheet does not open over the first', async () => {
+  await openAddressSheet();
+
+  await requestPermissionSheet();
+
+  expect(screen.queryByText(PERMISSION_SHEET_TITLE)).not.toBeOnTheScreen();
+});
+
+test('a second sheet opens once the first has closed', async () => {
+  await openAddressSheet();
+  await requestPermissionSheet();
+
+  await pressControl('Close');
+
+  expect(await screen.findByText(PERMISSION_SHEET_TITLE)).toBeOnTheScreen();
+});
