@@ -12,6 +12,9 @@ interface Fixtures {
   t: TFunction;
 }
 
+// Chromium logs each failed request, and many tests make requests fail on purpose.
+const NETWORK_FAILURE_PATTERN = /^Failed to load resource|^WebSocket connection to .* failed/;
+
 // Sessions are reused because the server limits codes per phone.
 const tokensByPhone = new Map<string, string>();
 
@@ -22,13 +25,24 @@ export async function openSignedInApp(page: Page, phone: string): Promise<void> 
   await page.goto('/');
 }
 
+/** Returns a list that grows by each uncaught error, console error and console warning of `page`. */
+function collectPageErrors(page: Page): string[] {
+  const pageErrors: string[] = [];
+  page.on('pageerror', error => pageErrors.push(error.stack ?? error.message));
+  page.on('console', message => {
+    if (['error', 'warning'].includes(message.type()) && !NETWORK_FAILURE_PATTERN.test(message.text())) {
+      pageErrors.push(`console.${message.type()}: ${message.text()}`);
+    }
+  });
+  return pageErrors;
+}
+
 export const test = base.extend<Fixtures>({
   page: async ({ page }, use) => {
-    const uncaughtErrors: Error[] = [];
-    page.on('pageerror', error => uncaughtErrors.push(error));
+    const pageErrors = collectPageErrors(page);
     await use(page);
     await resetSimulators();
-    expect(uncaughtErrors).toEqual([]);
+    expect(pageErrors).toEqual([]);
   },
   flat: async ({}, use) => use(await createFlat()),
   signIn: ({ page }, use) => use(phone => openSignedInApp(page, phone)),
