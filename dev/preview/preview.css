@@ -74,6 +74,7 @@ body {
   color: #fff;
   pointer-events: none;
 }
+.phone:not(:has([autocomplete='one-time-code'])) .sms-banner.has-code,
 .control-panel {
   display: none;
 }
@@ -87,6 +88,10 @@ body {
     inset: var(--phone-inset);
     border-radius: 28px;
     box-shadow: 0 12px 40px #0f172a30;
+  }
+  /* react-native-safe-area-context reads the insets from the padding of this hidden element. */
+  body > div[style*='safe-area-inset'] {
+    padding: 20px 0 12px !important;
   }
   /* react-native-web mounts each modal on the body; the transform confines its fixed layers to the phone. */
   body > div:has([aria-modal]) {
