@@ -51,7 +51,7 @@ class StatementLineResponse(ApiModel):
 
 
 class StatementMonthResponse(ApiModel):
-    month: YearMonth
+    month: str = Field(description="As YYYY-MM.")
     opening_balance: Money
     closing_balance: Money
 

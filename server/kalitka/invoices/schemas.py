@@ -2,11 +2,11 @@ from datetime import date
 from enum import StrEnum
 from uuid import UUID
 
-from pydantic import AwareDatetime, Field
+from pydantic import Field
 
 from kalitka.invoices.models import SupplierKind
 from kalitka.invoices.registry import DEFAULT_COLUMNS, IDENTIFIER_PATTERN
-from kalitka.schemas import ApiModel, ApiRequest, Money
+from kalitka.schemas import ApiModel, ApiRequest, Money, Timestamp
 
 
 class InvoiceStatus(StrEnum):
@@ -32,7 +32,7 @@ class InvoiceResponse(ApiModel):
 
 class RegistryOptions(ApiRequest):
     period: str = Field(pattern=r"^20[0-9]{2}-(0[1-9]|1[0-2])$", description="The billed month, as YYYY-MM.")
-    as_of: AwareDatetime = Field(
+    as_of: Timestamp = Field(
         description="The time up to which the balances include payments, such as 2027-01-01T00:00+03:00."
     )
     due_date: date | None = Field(default=None, description="Shown to residents, as YYYY-MM-DD.")

@@ -3,12 +3,12 @@ from decimal import Decimal
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import AwareDatetime, BeforeValidator, ConfigDict, EmailStr, Field, field_validator
+from pydantic import BeforeValidator, ConfigDict, EmailStr, Field, field_validator
 
 from kalitka.backoffice.imports.fields import parse_money
 from kalitka.invoices.models import SupplierKind
 from kalitka.payments.models import CardBrand, FailureReason, PaymentStatus, PostingState
-from kalitka.schemas import ApiModel, ApiRequest, Money
+from kalitka.schemas import ApiModel, ApiRequest, Money, Timestamp
 
 MAX_ITEM_COUNT = 30
 MAX_AMOUNT_TEXT_LENGTH = 30
@@ -110,6 +110,6 @@ class UnresolvedPaymentsResponse(ApiModel):
 
 class ResolveTransferRequest(ApiRequest):
     state: Literal[PostingState.POSTED, PostingState.REFUSED]
-    posted_at: AwareDatetime | None = Field(
+    posted_at: Timestamp | None = Field(
         default=None, description="When the supplier booked it, which tells whether a registry includes it."
     )

@@ -147,7 +147,7 @@ def build_operator_samples(ids):
         "columns": "account,amount",
         "dueDate": "2027-01-25",
         "encoding": "utf_8",
-        "period": "2026-12",
+        "period": "2027-01",
         "supplier": "1001",
         "supplierName": "City Power",
     }
@@ -175,7 +175,7 @@ def build_operator_samples(ids):
         "POST /operator/parking/readings": {"json": {"city": CITY_NAME, "zone": "101", "free": 5, "measuredAt": NOW}},
         "PUT /operator/suppliers/{supplier_code}/accounts/{number}": {"json": {"contractNo": ids["contract_no"]}},
         "PUT /operator/tariffs/{tariff_id}": {"json": names | {"code": "tv", "isDefault": False, "monthlyFee": "1.00"}},
-        "PUT /operator/transfers/{transaction_id}": {"json": {"state": "posted"}},
+        "PUT /operator/transfers/{transaction_id}": {"json": {"state": "posted", "postedAt": NOW}},
     }
 
 
