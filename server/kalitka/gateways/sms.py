@@ -1,3 +1,4 @@
+import asyncio
 from typing import Protocol
 
 import httpx
@@ -32,7 +33,7 @@ class KannelSmsGateway:
 
     def __init__(self, settings: KannelSettings) -> None:
         self._settings = settings
-        self._client = httpx.AsyncClient(timeout=SEND_TIMEOUT_SECONDS)
+        self._client = httpx.AsyncClient(timeout=None)
 
     async def send_sms(self, phone: str, text: str) -> None:
         headers = {
@@ -45,8 +46,9 @@ class KannelSmsGateway:
             "Content-Type": "text/plain; charset=UTF-8",
         }
         try:
-            response = await self._client.post(self._settings.url, headers=headers, content=text)
-        except httpx.HTTPError as error:
+            async with asyncio.timeout(SEND_TIMEOUT_SECONDS):
+                response = await self._client.post(self._settings.url, headers=headers, content=text)
+        except (TimeoutError, httpx.HTTPError) as error:
             raise SmsUnavailableError(f"Kannel request failed with {type(error).__name__}") from error
         if response.status_code != httpx.codes.ACCEPTED:
             raise SmsUnavailableError(f"Kannel answered status_code={response.status_code}")
