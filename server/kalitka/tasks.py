@@ -3,6 +3,7 @@
 import asyncio
 import logging
 from collections.abc import Awaitable, Callable, Coroutine
+from functools import partial
 from typing import Any, Self
 
 logger = logging.getLogger(__name__)
@@ -37,11 +38,16 @@ class TaskSet:
             logger.error("background task failed", exc_info=task.exception())
 
 
+def get_action_name(action: Callable[..., object]) -> str:
+    """Omit the arguments of a `partial`, which may hold DATABASE_URL with its password."""
+    return (action.func if isinstance(action, partial) else action).__qualname__
+
+
 async def run_repeatedly(action: Callable[[], Awaitable[object]], interval_seconds: float) -> None:
     """Run `action` until cancelled, with `interval_seconds` after each return or failure."""
     while True:
         try:
             await action()
         except Exception:
-            logger.exception("action=%r failed; next attempt in %s s", action, interval_seconds)
+            logger.exception("action=%s failed; next attempt in %s s", get_action_name(action), interval_seconds)
         await asyncio.sleep(interval_seconds)
