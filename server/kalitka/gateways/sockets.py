@@ -10,9 +10,12 @@ from pydantic import SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from kalitka.errors import AppError
+from kalitka.tasks import TaskSet
 
 SEND_TIMEOUT_SECONDS = 3
-KEEPALIVE_SECONDS = 15
+# aiomqtt leaves the socket open when it abandons a connection attempt, which it does after 10 s.
+# A shorter keepalive closes the socket before that.
+KEEPALIVE_SECONDS = 8
 MAX_REPORTS_PER_BATCH = 500
 STATE_QUERY_PAYLOAD = ""
 # A single relay reports as POWER1 under Tasmota's SetOption26.
@@ -58,6 +61,7 @@ class MqttSettings(BaseSettings):
 class TasmotaGateway:
     def __init__(self, settings: MqttSettings) -> None:
         self._settings = settings
+        self._tasks = TaskSet()
 
     async def send_power_command(self, topics: Sequence[str], *, powered: bool) -> None:
         await self._connect_and_publish(topics, "ON" if powered else "OFF")
@@ -80,11 +84,21 @@ class TasmotaGateway:
                     reports = []
 
     async def _connect_and_publish(self, topics: Sequence[str], payload: str) -> None:
-        # With its own connection, QoS 0 and no retain flag, a command is stored nowhere and so is never replayed.
-        try:
-            async with asyncio.timeout(SEND_TIMEOUT_SECONDS), self._create_client() as client:
+        loop = asyncio.get_running_loop()
+        deadline = loop.time() + SEND_TIMEOUT_SECONDS
+
+        async def publish_before_deadline() -> None:
+            # With its own connection, QoS 0 and no retain flag, a command is stored nowhere and so is never replayed.
+            async with self._create_client() as client:
+                if loop.time() >= deadline:
+                    raise TimeoutError(f"broker accepted the connection after timeout_seconds={SEND_TIMEOUT_SECONDS}")
                 for topic in topics:
                     await client.publish(f"cmnd/{topic}/POWER", payload, qos=0, retain=False)
+
+        try:
+            async with asyncio.timeout_at(deadline):
+                # A cancelled connection attempt would leave its socket open for as long as the process runs.
+                await asyncio.shield(self._tasks.start_task(publish_before_deadline()))
         except (aiomqtt.MqttError, TimeoutError) as error:
             raise SocketBrokerUnavailableError(f"MQTT publish failed with {type(error).__name__}") from error
 
