@@ -15,12 +15,15 @@ from kalitka.tasks import TaskSet, run_repeatedly
 
 LEADER_LOCK_ID = 1
 RETRY_INTERVAL_SECONDS = 1
+# A leader that freezes or loses its network stops probing its connection, and PostgreSQL then releases the lock.
+LOCK_IDLE_TIMEOUT_SECONDS = 10
 
 
 async def run_scheduler(context: AppContext, features: Sequence[Feature]) -> None:
     async def acquire_lock_and_run_jobs() -> None:
         connection = await asyncpg.connect(context.settings.database_url)
         try:
+            await connection.execute(f"SET idle_session_timeout = '{LOCK_IDLE_TIMEOUT_SECONDS}s'")
             while not await connection.fetchval("SELECT pg_try_advisory_lock($1)", LEADER_LOCK_ID):
                 await asyncio.sleep(RETRY_INTERVAL_SECONDS)
             await run_jobs_while_connected(context, features, connection)
