@@ -1,0 +1,111 @@
+from datetime import timedelta
+
+import pytest
+from sqlalchemy import select, update
+
+from kalitka.calls.models import Call, CallEndReason
+from tests.faults.residents import answer_call
+from tests.support.servers import wait_until
+
+IDEMPOTENCY_HEADERS = {"Idempotency-Key": "first-tap"}
+
+
+@pytest.fixture
+def wait_for_end_reason(execute_statement, sip_call):
+    async def get_end_reason():
+        return (await execute_statement(select(Call.end_reason).where(Call.id == sip_call.id))).scalar()
+
+    return lambda: wait_until(get_end_reason)
+
+
+@pytest.fixture
+def skip_to_deadline(context, execute_statement, sip_call):
+    return lambda: execute_statement(update(Call).where(Call.id == sip_call.id).values(deadline_at=context.clock.now()))
+
+
+async def test_conversation_continues_until_the_door_opens(
+    client, follower_client, intercom, sip_panel, sip_call, join_room, inject_fault, wait_for_end_reason
+):
+    await join_room(sip_call.details["roomToken"])
+    await answer_call(client, sip_panel)
+
+    await inject_fault()
+
+    sip_panel.received_payloads.clear()
+    await wait_until(lambda: sip_panel.received_payloads)
+    await follower_client.post(f"/intercoms/{intercom.id}/open")
+    assert (await sip_call.result, await wait_for_end_reason()) == (200, CallEndReason.DOOR_OPENED)
+
+
+async def test_interrupted_answer_can_be_repeated(client, follower_client, sip_panel, sip_call, interrupt_request):
+    await interrupt_request(client.post(f"/calls/{sip_call.id}/answer"), "intercom_events")
+
+    await answer_call(follower_client, sip_panel)
+
+    events = (await follower_client.get("/events")).json()["items"]
+    assert [event["type"] for event in events] == ["answered", "call"]
+
+
+async def test_visitor_can_hang_up_while_the_database_is_down(
+    sip_panel, sip_call, database, skip_to_deadline, wait_for_end_reason
+):
+    async with database.refuse_connections():
+        sip_panel.hang_up()
+        assert await sip_call.result == 487
+
+    await skip_to_deadline()
+    assert await wait_for_end_reason() in (CallEndReason.VISITOR_ENDED, CallEndReason.TIMEOUT)
+
+
+async def test_restarted_node_ends_its_call(cluster, client, sip_panel, wait_for_end_reason, execute_statement):
+    await answer_call(client, sip_panel)
+    # On a slow machine, the restart could outlast the call.
+    await execute_statement(
+        update(Call).where(Call.ended_at.is_(None)).values(deadline_at=Call.deadline_at + timedelta(hours=1))
+    )
+
+    await cluster.nodes[0].kill()
+    await cluster.nodes[0].start()
+
+    assert await wait_for_end_reason() is CallEndReason.INTERRUPTED
+
+
+async def test_call_of_a_killed_node_ends_at_its_deadline(cluster, skip_to_deadline, wait_for_end_reason):
+    await cluster.nodes[0].kill()
+
+    await skip_to_deadline()
+
+    assert await wait_for_end_reason() is CallEndReason.TIMEOUT
+
+
+async def test_killed_node_affects_neither_its_door_nor_the_other_node(cluster, client, intercom, admit_visitor):
+    await cluster.nodes[0].kill()
+
+    assert (await client.post(f"/intercoms/{intercom.id}/open")).status_code == 200
+    assert await admit_visitor(panel_index=1) == (200, 200)
+
+
+@pytest.mark.parametrize("table_name", ["open_attempts", "intercom_events"], ids=["before_pulse", "after_pulse"])
+async def test_interrupted_and_repeated_opening_pulses_once(
+    client, follower_client, intercom, interrupt_request, count_pulses, table_name
+):
+    path = f"/intercoms/{intercom.id}/open"
+    await interrupt_request(client.post(path, headers=IDEMPOTENCY_HEADERS), table_name)
+
+    await follower_client.post(path, headers=IDEMPOTENCY_HEADERS)
+
+    assert count_pulses() == 1
+
+
+async def test_door_stays_closed_after_the_database_stalls_past_the_deadline(
+    context, client, intercom, database, tasks, count_pulses
+):
+    expires_at = context.clock.now() + timedelta(seconds=1)
+    body = {"expiresAt": expires_at.isoformat()}
+
+    async with database.block_writes("open_attempts"):
+        response = tasks.start_task(client.post(f"/intercoms/{intercom.id}/open", json=body))
+        await database.wait_for_blocked_insert("open_attempts")
+        await wait_until(lambda: context.clock.now() > expires_at)
+
+    assert ((await response).json()["code"], count_pulses()) == ("request_expired", 0)
