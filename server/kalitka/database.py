@@ -1,17 +1,19 @@
 """The declarative base, the engine and migrations."""
 
+from collections.abc import Iterable
 from datetime import datetime
 from decimal import Decimal
 from enum import StrEnum
-from typing import Annotated, Any, ClassVar
+from typing import Annotated, Any, ClassVar, TypeVar
 from uuid import UUID, uuid4
 
 from alembic import command
 from alembic.config import Config
-from sqlalchemy import DateTime, Enum, MetaData, Numeric, Text, func, select
+from sqlalchemy import ARRAY, ColumnElement, DateTime, Enum, MetaData, Numeric, Text, any_, func, literal, select
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker, create_async_engine
-from sqlalchemy.orm import DeclarativeBase, mapped_column
+from sqlalchemy.orm import DeclarativeBase, InstrumentedAttribute, mapped_column
 
+ValueT = TypeVar("ValueT")
 SessionFactory = async_sessionmaker[AsyncSession]
 UuidPrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]
 
@@ -51,6 +53,11 @@ def create_engine(database_url: str) -> AsyncEngine:
 
 def create_session_factory(engine: AsyncEngine) -> SessionFactory:
     return async_sessionmaker(engine, expire_on_commit=False)
+
+
+def matches_any(column: InstrumentedAttribute[ValueT], values: Iterable[ValueT]) -> ColumnElement[bool]:
+    """Compare with one bound array, because `IN` takes at most 32,767 parameters."""
+    return column == any_(literal(list(values), ARRAY(column.type)))
 
 
 async def acquire_transaction_lock(session: AsyncSession, key: str) -> None:

@@ -2,13 +2,25 @@ from collections.abc import Collection, Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
 from kalitka.accounts.identifiers import normalize_contract_no
-from kalitka.accounts.models import Account, Address, Membership, Role, User
+from kalitka.accounts.models import Account, Address, City, Membership, Role, User
+
+# The time zone of the first address, for a query that selects from or updates `accounts`.
+ACCOUNT_TIME_ZONE = func.coalesce(
+    select(City.time_zone)
+    .join(Address)
+    .where(Address.account_id == Account.id)
+    .order_by(Address.street, Address.building, Address.flat)
+    .limit(1)
+    .correlate(Account)
+    .scalar_subquery(),
+    "UTC",
+)
 
 
 async def find_open_account(session: AsyncSession, contract_no: str) -> Account | None:

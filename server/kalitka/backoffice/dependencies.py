@@ -11,6 +11,9 @@ from kalitka.context import Context, DbSession
 from kalitka.errors import UnauthenticatedError, ValidationFailedError
 from kalitka.tokens import hash_random_token
 
+# Sensors post here every minute, which would bury the changes that people make.
+UNAUDITED_PATHS = {"/operator/parking/readings"}
+
 operator_key_scheme = HTTPBearer(scheme_name="OperatorKey", auto_error=False)
 
 
@@ -35,6 +38,6 @@ async def audit_operator_request(
     """Add an audit entry, which the handler's commit stores together with its change."""
     if "\x00" in request.url.path:
         raise ValidationFailedError("path must not contain U+0000, which PostgreSQL cannot store")
-    if request.method != "GET":
+    if request.method != "GET" and request.url.path not in UNAUDITED_PATHS:
         action = f"{request.method} {request.url.path}"
         session.add(AuditEntry(at=context.clock.now(), actor=f"key:{key.name}", action=action))

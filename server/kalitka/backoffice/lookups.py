@@ -3,24 +3,16 @@
 import re
 import unicodedata
 from collections.abc import Iterable
-from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, any_, literal, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import InstrumentedAttribute
 
 from kalitka.accounts.identifiers import normalize_contract_no
 from kalitka.accounts.models import Account, City
 from kalitka.accounts.service import find_open_account
+from kalitka.database import matches_any
 from kalitka.errors import NotFoundError
-
-ValueT = TypeVar("ValueT")
-
-
-def matches_any(column: InstrumentedAttribute[ValueT], values: Iterable[ValueT]) -> ColumnElement[bool]:
-    """Compare with one bound array, because `IN` takes at most 32,767 parameters."""
-    return column == any_(literal(list(values), ARRAY(column.type)))
 
 
 async def get_open_account(session: AsyncSession, contract_no: str) -> Account:

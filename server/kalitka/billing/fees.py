@@ -10,12 +10,13 @@ from sqlalchemy import Select, and_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kalitka.accounts.models import Account
-from kalitka.backoffice.lookups import matches_any
+from kalitka.accounts.service import ACCOUNT_TIME_ZONE
 from kalitka.billing.ledger import LedgerEntry, lock_accounts, post_entries
 from kalitka.billing.models import LineType, Tariff
-from kalitka.billing.periods import ACCOUNT_TIME_ZONE, add_months, get_month
+from kalitka.billing.periods import add_months, get_month
 from kalitka.billing.subscriptions import ServiceState, Subscription
 from kalitka.billing.tariffs import IS_ACCOUNT_TARIFF
+from kalitka.database import matches_any
 
 
 def select_subscriptions(account_ids: Collection[UUID]) -> Select[Subscription, Tariff, datetime | None]:

@@ -14,10 +14,10 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kalitka.accounts.models import Account
-from kalitka.backoffice.lookups import matches_any
 from kalitka.billing.events import BillingChangedEvent
 from kalitka.billing.models import LineType, StatementLine
 from kalitka.billing.periods import get_due_date, to_account_date
+from kalitka.database import matches_any
 from kalitka.internet.enforcement import enforce_internet_state
 from kalitka.realtime.publisher import publish_to_accounts
 

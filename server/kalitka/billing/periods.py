@@ -8,22 +8,11 @@ from pydantic import Field
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import ColumnElement, Date, cast, func, select
 
-from kalitka.accounts.models import Account, Address, City
+from kalitka.accounts.models import City
+from kalitka.accounts.service import ACCOUNT_TIME_ZONE
 from kalitka.commands import load_settings
 
 KOPECK = Decimal("0.01")
-
-# The time zone of the first address, for a query that selects from or updates `accounts`.
-ACCOUNT_TIME_ZONE = func.coalesce(
-    select(City.time_zone)
-    .join(Address)
-    .where(Address.account_id == Account.id)
-    .order_by(Address.street, Address.building, Address.flat)
-    .limit(1)
-    .correlate(Account)
-    .scalar_subquery(),
-    "UTC",
-)
 
 
 class BillingSettings(BaseSettings):

@@ -4,33 +4,30 @@ from collections.abc import Collection, Mapping
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, DateTime, Text, Uuid, any_, func, literal, select, update
+from sqlalchemy import ARRAY, DateTime, Text, Uuid, func, literal, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import Mapped
 
 from kalitka.accounts.models import Account
+from kalitka.database import matches_any
 from kalitka.internet.events import InternetChangedEvent
 from kalitka.internet.models import InternetControl, Line, PendingDisconnect
 from kalitka.internet.state import InternetState, StateInputs, compute_internet_state, select_state_inputs
 from kalitka.realtime.publisher import publish_to_accounts
 
 
-def is_any_of(column: Mapped[UUID], ids: Collection[UUID]) -> ColumnElement[bool]:
-    """Like `in_`, but with one bound array, so that `ids` may exceed PostgreSQL's parameter limit."""
-    return column == any_(literal(list(ids), ARRAY(Uuid)))
-
-
 async def lock_controls(session: AsyncSession, account_ids: Collection[UUID]) -> None:
     """Lock the accounts' controls until the transaction ends, creating those that do not exist."""
     await session.execute(
         insert(InternetControl)
-        .from_select(["account_id"], select(Account.id).where(is_any_of(Account.id, account_ids)).order_by(Account.id))
+        .from_select(
+            ["account_id"], select(Account.id).where(matches_any(Account.id, account_ids)).order_by(Account.id)
+        )
         .on_conflict_do_nothing()
     )
     await session.execute(
         select(InternetControl.account_id)
-        .where(is_any_of(InternetControl.account_id, account_ids))
+        .where(matches_any(InternetControl.account_id, account_ids))
         .order_by(InternetControl.account_id)
         .with_for_update()
     )
@@ -46,7 +43,7 @@ async def enforce_internet_state(
     await lock_controls(session, account_ids)
     # A separate statement, so that it sees whatever was committed while the locks were awaited.
     rows = await session.execute(
-        select_state_inputs().where(is_any_of(Account.id, account_ids)).execution_options(populate_existing=True)
+        select_state_inputs().where(matches_any(Account.id, account_ids)).execution_options(populate_existing=True)
     )
     states, changed_states, toggled_account_ids = {}, {}, []
     for row in rows:
@@ -89,7 +86,7 @@ async def store_states(session: AsyncSession, states: Mapping[UUID, InternetStat
 async def queue_disconnects(session: AsyncSession, account_ids: Collection[UUID], now: datetime) -> None:
     """Queue a Disconnect for each account that has a line, replacing one that is still queued."""
     requests = select(func.gen_random_uuid(), Line.account_id, literal(now)).where(
-        is_any_of(Line.account_id, account_ids)
+        matches_any(Line.account_id, account_ids)
     )
     await session.execute(
         insert(PendingDisconnect)

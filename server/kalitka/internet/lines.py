@@ -10,7 +10,8 @@ from pydantic import AfterValidator, BaseModel, Field
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from kalitka.internet.enforcement import enforce_internet_state, is_any_of, queue_disconnects
+from kalitka.database import matches_any
+from kalitka.internet.enforcement import enforce_internet_state, queue_disconnects
 from kalitka.internet.events import NetworkChangedEvent
 from kalitka.internet.models import Line, RouterState
 from kalitka.realtime.publisher import publish_to_accounts
@@ -42,7 +43,7 @@ async def find_username_owners(session: AsyncSession, usernames: Collection[str]
 
 async def save_lines(session: AsyncSession, fields_by_account_id: Mapping[UUID, LineFields], now: datetime) -> int:
     """Create or update the accounts' lines, and return how many differed from what was stored. The caller commits."""
-    stored_lines = await session.scalars(select(Line).where(is_any_of(Line.account_id, fields_by_account_id)))
+    stored_lines = await session.scalars(select(Line).where(matches_any(Line.account_id, fields_by_account_id)))
     lines_by_account_id = {line.account_id: line for line in stored_lines}
     changed_ids = []
     for account_id, fields in fields_by_account_id.items():

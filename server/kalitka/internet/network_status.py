@@ -10,8 +10,8 @@ from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kalitka.context import AppContext
+from kalitka.database import matches_any
 from kalitka.gateways.acs import AcsGateway, AcsUnavailableError
-from kalitka.internet.enforcement import is_any_of
 from kalitka.internet.events import NetworkChangedEvent
 from kalitka.internet.models import Line, LineState, RouterState
 from kalitka.internet.outages import find_account_outage
@@ -71,7 +71,7 @@ async def store_router_states(session: AsyncSession, states: Mapping[Line, Route
         if state is not line.router_state:
             changed_ids_by_state[state].append(line.account_id)
     for state, account_ids in changed_ids_by_state.items():
-        await session.execute(update(Line).where(is_any_of(Line.account_id, account_ids)).values(router_state=state))
+        await session.execute(update(Line).where(matches_any(Line.account_id, account_ids)).values(router_state=state))
         await publish_to_accounts(session, account_ids, NetworkChangedEvent())
 
 

@@ -6,10 +6,11 @@ from typing import Any, Self
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import Row, Select, func, select
+from sqlalchemy import Row, Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from kalitka.accounts.models import Account, Address, City
+from kalitka.accounts.models import Account
+from kalitka.accounts.service import ACCOUNT_TIME_ZONE
 from kalitka.billing.subscriptions import ServiceCode, has_service
 from kalitka.internet.models import BlockReason, InternetControl
 from kalitka.internet.weekly_blocks import WHOLE_WEEK, WeeklyBlock, find_next_occurrence
@@ -45,17 +46,9 @@ class StateInputs:
 
 def select_state_inputs() -> Select[InternetControl, str, bool, bool]:
     """Select the fields of `StateInputs` for each account."""
-    first_address_time_zone = (
-        select(City.time_zone)
-        .join(Address)
-        .where(Address.account_id == Account.id)
-        .order_by(Address.street, Address.building, Address.flat)
-        .limit(1)
-        .scalar_subquery()
-    )
     return select(
         InternetControl,
-        func.coalesce(first_address_time_zone, "UTC").label("time_zone"),
+        ACCOUNT_TIME_ZONE.label("time_zone"),
         (Account.closed_at.is_(None) & has_service(Account.id, ServiceCode.INTERNET)).label("has_internet_service"),
         Account.has_overdue_debt,
     ).outerjoin_from(Account, InternetControl)

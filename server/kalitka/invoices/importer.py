@@ -21,6 +21,7 @@ from kalitka.invoices.registry import RegistryRow, parse_registry
 from kalitka.invoices.schemas import RegistryOptions
 from kalitka.invoices.service import UPSERT_UTILITY_ACCOUNT
 from kalitka.payments.events import PaymentsChangedEvent
+from kalitka.payments.models import PaymentItem
 from kalitka.realtime.publisher import publish_to_accounts
 
 BATCH_SIZE = 1000
@@ -67,6 +68,7 @@ class RegistryImporter:
             job.report_progress(batch_index * BATCH_SIZE / len(registry.rows))
             await link_rows(session, job, supplier_code, rows, links, account_index)
             await self._save_invoices(session, job, [(row, links[row.account]) for row in rows if row.account in links])
+        await warn_about_uncertain_transfers(session, job, supplier_code, self.options.as_of)
 
     def _validate_dates(self) -> None:
         period, as_of = self.options.period, self.options.as_of
@@ -180,3 +182,25 @@ async def link_rows(
     if values:
         job.counts["utility accounts linked"] += len(values)
         await session.execute(UPSERT_UTILITY_ACCOUNT, values)
+
+
+async def warn_about_uncertain_transfers(
+    session: AsyncSession, job: ImportJob, supplier_code: str, as_of: datetime
+) -> None:
+    """Only the supplier knows whether its file includes a transfer that was sent but unconfirmed at `as_of`."""
+    rows = await session.execute(
+        select(UtilityAccount.number, PaymentItem.transaction_id)
+        .join(PaymentItem, PaymentItem.utility_account_id == UtilityAccount.id)
+        .where(
+            UtilityAccount.supplier_code == supplier_code,
+            PaymentItem.pay_sent_at <= as_of,
+            PaymentItem.posted_at.is_(None) | (PaymentItem.posted_at > as_of),
+            PaymentItem.refunded_amount < PaymentItem.amount,
+        )
+        .limit(MAX_WARNING_COUNT)
+    )
+    job.warnings += [
+        f"account {number}: transaction_id={transaction_id} was unconfirmed at as_of and is subtracted; "
+        "if the file already includes it, import a newer file"
+        for number, transaction_id in rows
+    ]

@@ -3,10 +3,11 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, func, literal, select
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kalitka.accounts.models import Membership
+from kalitka.database import matches_any
 from kalitka.realtime.events import RealtimeEvent
 
 # A payload is "<recipient id> <event JSON>".
@@ -21,5 +22,5 @@ async def publish_event(session: AsyncSession, recipient_id: UUID, event: Realti
 async def publish_to_accounts(session: AsyncSession, account_ids: Collection[UUID], event: RealtimeEvent) -> None:
     """Send `event` to every member of each account."""
     payload = func.concat(Membership.user_id, " ", event.model_dump_json())
-    is_recipient = Membership.account_id == any_(literal(list(account_ids), ARRAY(Uuid)))
+    is_recipient = matches_any(Membership.account_id, account_ids)
     await session.execute(select(func.pg_notify(EVENT_CHANNEL, payload)).where(is_recipient))

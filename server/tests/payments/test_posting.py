@@ -157,6 +157,17 @@ async def test_transfer_resolved_after_a_registry_that_includes_it_is_counted_on
     assert (await driver.get_invoice())["unpaid"] == "9.00"
 
 
+@pytest.mark.usefixtures("unresolved_payment")
+async def test_registry_import_warns_about_a_transfer_unconfirmed_at_its_cutoff(invoice, operator_client, clock):
+    number = invoice["utilityAccountNo"]
+    options = {"supplier": "1001", "period": "2027-01", "asOf": clock.now().isoformat()}
+
+    response = await operator_client.post("/operator/invoices/import", params=options, content=f";;{number};9")
+
+    [warning] = response.json()["warnings"]
+    assert warning.startswith(f"account {number}: transaction_id=")
+
+
 async def test_resolved_transfer_cannot_be_changed(resolve_transfer):
     (await resolve_transfer("posted")).raise_for_status()
 

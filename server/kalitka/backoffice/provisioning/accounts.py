@@ -14,7 +14,6 @@ from kalitka.accounts.identifiers import normalize_contract_no
 from kalitka.accounts.models import Account, City, Membership, Role, User
 from kalitka.accounts.service import get_or_create_user
 from kalitka.backoffice.bulk_insert import insert_rows
-from kalitka.backoffice.lookups import matches_any
 from kalitka.backoffice.provisioning.addresses import replace_addresses
 from kalitka.backoffice.provisioning.doors import DoorChanges
 from kalitka.backoffice.provisioning.locations import FlatLocation, build_match_key
@@ -22,6 +21,7 @@ from kalitka.backoffice.provisioning.lock import acquire_provisioning_lock
 from kalitka.billing.ledger import post_opening_balances
 from kalitka.billing.models import Tariff
 from kalitka.billing.subscriptions import ServiceCode, ServiceState, Subscription
+from kalitka.database import matches_any
 from kalitka.internet.enforcement import enforce_internet_state
 from kalitka.realtime.events import AccessChangedEvent
 from kalitka.realtime.publisher import publish_event, publish_to_accounts

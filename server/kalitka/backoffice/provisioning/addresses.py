@@ -10,10 +10,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from kalitka.accounts.models import Address
 from kalitka.backoffice.bulk_insert import insert_rows
-from kalitka.backoffice.lookups import matches_any
 from kalitka.backoffice.provisioning.doors import DoorChanges, delete_intercoms, sync_intercoms
 from kalitka.backoffice.provisioning.locations import FlatLocation
 from kalitka.backoffice.provisioning.models import Occupancy
+from kalitka.database import matches_any
 from kalitka.intercoms.models import Intercom
 
 

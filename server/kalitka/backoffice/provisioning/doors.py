@@ -9,9 +9,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from kalitka.accounts.models import Account, Address
 from kalitka.backoffice.bulk_insert import insert_rows
-from kalitka.backoffice.lookups import matches_any
 from kalitka.backoffice.provisioning.models import Occupancy, PanelFlat
 from kalitka.billing.subscriptions import ServiceCode, has_service
+from kalitka.database import matches_any
 from kalitka.intercoms.models import Intercom
 from kalitka.realtime.events import AccessChangedEvent
 from kalitka.realtime.publisher import publish_to_accounts
