@@ -10,21 +10,21 @@ import { AddContractScreen } from '../screens/auth/AddContractScreen';
 import { ContractCodeScreen } from '../screens/auth/ContractCodeScreen';
 import { SignInCodeScreen } from '../screens/auth/SignInCodeScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
+import { billingScreens } from '../screens/billing/navigation';
 import { CallScreen } from '../screens/call/CallScreen';
+import { CallPermissionSheet } from '../screens/callCheck/CallPermissionSheet';
+import { callCheckScreens } from '../screens/callCheck/navigation';
+import { cityScreens } from '../screens/city/navigation';
+import { homeNetworkScreens } from '../screens/homeNetwork/navigation';
 import { LiveViewScreen } from '../screens/intercom/LiveViewScreen';
-import { RootStack } from './navigators';
+import { paymentsScreens } from '../screens/payments/navigation';
+import { profileScreens } from '../screens/profile/navigation';
+import { supportScreens } from '../screens/support/navigation';
+import { EDGE_SWIPE_OPTIONS, RootStack } from './navigators';
 import type { RootRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
 import { useCallNavigation } from './useCallNavigation';
 import { useMessageNavigation } from './useMessageNavigation';
-import { CallPermissionSheet } from '../screens/callCheck/CallPermissionSheet';
-import { callCheckScreens } from '../screens/callCheck/navigation';
-import { profileScreens } from '../screens/profile/navigation';
-import { billingScreens } from '../screens/billing/navigation';
-import { paymentsScreens } from '../screens/payments/navigation';
-import { homeNetworkScreens } from '../screens/homeNetwork/navigation';
-import { cityScreens } from '../screens/city/navigation';
-import { supportScreens } from '../screens/support/navigation';
 
 function useNavigationTheme(): Theme {
   const palette = usePalette();
@@ -99,8 +99,8 @@ export function AppNavigator() {
               // A transition would show the previous screen over the lock screen.
               options={{ animation: 'none', gestureEnabled: false }}
             />
-            <RootStack.Screen name="LiveView" component={LiveViewScreen} />
-            <RootStack.Screen name="Archive" component={ArchiveScreen} />
+            <RootStack.Screen name="LiveView" component={LiveViewScreen} options={EDGE_SWIPE_OPTIONS} />
+            <RootStack.Screen name="Archive" component={ArchiveScreen} options={EDGE_SWIPE_OPTIONS} />
             {supportScreens}
             {cityScreens}
             {homeNetworkScreens}

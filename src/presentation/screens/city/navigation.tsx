@@ -1,4 +1,4 @@
-import { RootStack } from '../../navigation/navigators';
+import { EDGE_SWIPE_OPTIONS, RootStack } from '../../navigation/navigators';
 import { CityCameraScreen } from '../cityCameras/CityCameraScreen';
 import { CityCamerasScreen } from '../cityCameras/CityCamerasScreen';
 import { CityWifiScreen } from '../cityWifi/CityWifiScreen';
@@ -12,12 +12,17 @@ export const cityScreens = (
     <RootStack.Screen
       name="TvPlayer"
       component={TvPlayerScreen}
-      options={{ animation: 'fade', orientation: 'landscape', navigationBarHidden: true, autoHideHomeIndicator: true }}
+      options={{
+        ...EDGE_SWIPE_OPTIONS,
+        animation: 'fade',
+        orientation: 'landscape',
+        navigationBarHidden: true,
+        autoHideHomeIndicator: true,
+      }}
     />
     <RootStack.Screen name="CityWifi" component={CityWifiScreen} />
-    {/* A swipe across the map pans it, so only a swipe from the screen's edge goes back. */}
-    <RootStack.Screen name="Parking" component={ParkingScreen} options={{ fullScreenGestureEnabled: false }} />
+    <RootStack.Screen name="Parking" component={ParkingScreen} options={EDGE_SWIPE_OPTIONS} />
     <RootStack.Screen name="CityCameras" component={CityCamerasScreen} />
-    <RootStack.Screen name="CityCamera" component={CityCameraScreen} />
+    <RootStack.Screen name="CityCamera" component={CityCameraScreen} options={EDGE_SWIPE_OPTIONS} />
   </RootStack.Group>
 );
