@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DoorVisit } from '../../domain/visits';
-import { describeError } from '../i18n';
-import { Banner } from './Banner';
 import { EmptyListCard, ListCard } from './Card';
-import type { QueryState } from './QueryBoundary';
+import { RetryBanner, type QueryState } from './QueryBoundary';
 import { ListSkeleton, SkeletonGroup } from './Skeleton';
 import { VisitRow } from './VisitRow';
 
@@ -20,11 +18,7 @@ export function DayVisitList({ query, renderTrailing, onVisitPress }: DayVisitLi
 
   if (!query.data) {
     return query.error ? (
-      <Banner
-        icon="alert-circle-outline"
-        message={describeError(query.error)}
-        action={{ label: t('common.retry'), onPress: query.refetch }}
-      />
+      <RetryBanner error={query.error} onRetry={query.refetch} />
     ) : (
       <SkeletonGroup>
         <ListSkeleton rowCount={2} hasPictures />

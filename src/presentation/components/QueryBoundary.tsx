@@ -87,6 +87,18 @@ function LastUpdatedBanner({ updatedAtMs, onRetry }: { updatedAtMs: number; onRe
   );
 }
 
+/** The error state of one part of a screen. */
+export function RetryBanner({ error, onRetry }: { error: unknown; onRetry(): void }) {
+  const { t } = useTranslation();
+  return (
+    <Banner
+      icon="alert-circle-outline"
+      message={describeError(error)}
+      action={{ label: t('common.retry'), onPress: onRetry }}
+    />
+  );
+}
+
 /** Explains a disabled action. Renders nothing while online. */
 export function OfflineNote({ message }: { message?: string }) {
   const { t } = useTranslation();

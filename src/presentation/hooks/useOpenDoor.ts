@@ -1,9 +1,9 @@
-import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { openDoor } from '../../infrastructure/services/intercom.service';
 import { showErrorToast, showToast } from '../components/toasts';
 import { useRuntime } from '../providers/RuntimeContext';
+import { useExclusiveMutation } from './useExclusiveMutation';
 
 const OPENED_DISPLAY_MS = 2500;
 
@@ -14,10 +14,9 @@ export interface Door {
 
 export function useOpenDoor(door: Door, onOpened?: () => void) {
   const { t } = useTranslation();
-  const { api, clock, adapters, queryClient } = useRuntime();
-  const mutationKey = ['open-door', door.id];
-  const { mutate, reset, isPending, isSuccess } = useMutation({
-    mutationKey,
+  const { api, clock, adapters } = useRuntime();
+  const { mutate, reset, isPending, isSuccess } = useExclusiveMutation({
+    mutationKey: ['open-door', door.id],
     mutationFn: () => openDoor(api, clock, door.id),
     onSuccess() {
       adapters.playHaptic('success');
@@ -38,8 +37,7 @@ export function useOpenDoor(door: Door, onOpened?: () => void) {
   }, [isSuccess, reset]);
 
   function requestOpening() {
-    // The cache is read directly because a second tap can come before the pending state has rendered.
-    if (!isSuccess && !queryClient.isMutating({ mutationKey })) {
+    if (!isSuccess) {
       mutate();
     }
   }

@@ -8,12 +8,11 @@ import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { OfflineNote } from '../../components/QueryBoundary';
+import { OfflineNote, RetryBanner } from '../../components/QueryBoundary';
 import { SPACE } from '../../constants/layout';
 import { useSecondsLeft } from '../../hooks/useCurrentTime';
 import { useIntercomsQuery } from '../../hooks/useIntercoms';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { describeError } from '../../i18n';
 import { useRuntime } from '../../providers/RuntimeContext';
 
 const LOCKED_TEST_DELAY_MS = 10 * SECOND_MS;
@@ -34,14 +33,7 @@ export function TestCallCard() {
           {t(hasNoIntercom ? 'callCheck.testNeedsIntercom' : 'callCheck.testMessage')}
         </AppText>
       </View>
-      {isOnline && error && !intercoms && (
-        <Banner
-          icon="alert-circle-outline"
-          tone="error"
-          message={describeError(error)}
-          action={{ label: t('common.retry'), onPress: refetch }}
-        />
-      )}
+      {isOnline && error && !intercoms && <RetryBanner error={error} onRetry={refetch} />}
       {!hasNoIntercom && <TestCallButtons intercomId={intercoms?.[0].id} />}
     </Card>
   );

@@ -4,12 +4,12 @@ import type { WifiNetworkResponse } from '../../../domain/api';
 import type { WifiOutcome } from '../../../infrastructure/adapters/cityAdapters';
 import { Banner } from '../../components/Banner';
 import type { IconName } from '../../components/Icon';
+import { RetryBanner } from '../../components/QueryBoundary';
 import { SkeletonBlock, SkeletonGroup } from '../../components/Skeleton';
 import type { Tone } from '../../constants/colors';
 import { RADII } from '../../constants/layout';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { PhoneLocation } from '../../hooks/usePhoneLocation';
-import { describeError } from '../../i18n';
 import { useRuntime } from '../../providers/RuntimeContext';
 import { WifiNetworkCard } from './WifiNetworkCard';
 
@@ -70,8 +70,7 @@ export function WifiConnection({ networkQuery, location }: WifiConnectionProps) 
     return <Banner icon="lock-outline" tone="neutral" message={t('cityWifi.offlineNote')} />;
   }
   if (error) {
-    const retryAction = { label: t('common.retry'), onPress: refetch };
-    return <Banner icon="alert-circle-outline" message={describeError(error)} action={retryAction} />;
+    return <RetryBanner error={error} onRetry={refetch} />;
   }
   return (
     <SkeletonGroup>

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { useFormik } from 'formik';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,9 +6,8 @@ import { validateOrder } from '../../../domain/orders';
 import { getDay } from '../../../domain/time';
 import { OrderSender, type OrderDraft } from '../../../infrastructure/services/order.service';
 import { showToast } from '../../components/toasts';
+import { useExclusiveMutation } from '../../hooks/useExclusiveMutation';
 import { useRuntime } from '../../providers/RuntimeContext';
-
-const SEND_MUTATION_KEY = ['send-order'];
 
 /** Neither list is empty. */
 export interface OrderChoices {
@@ -21,8 +19,8 @@ export function useOrderForm({ orderTypes, addresses }: OrderChoices) {
   const { t } = useTranslation();
   const { api, clock, queryClient } = useRuntime();
   const [sender] = useState(() => new OrderSender(api));
-  const sendMutation = useMutation({
-    mutationKey: SEND_MUTATION_KEY,
+  const sendMutation = useExclusiveMutation({
+    mutationKey: ['send-order'],
     mutationFn: sender.sendOrder,
     onSuccess(order) {
       queryClient.invalidateQueries({ queryKey: ['orders'] });
@@ -41,12 +39,7 @@ export function useOrderForm({ orderTypes, addresses }: OrderChoices) {
       const errors = Object.entries(validateOrder(draft, getTodayAtAddress(draft.addressId)));
       return Object.fromEntries(errors.map(([field, error]) => [field, t(`newOrder.errors.${error}`)]));
     },
-    async onSubmit(draft) {
-      // The cache is read directly because a second tap can come before the pending state has rendered.
-      if (!queryClient.isMutating({ mutationKey: SEND_MUTATION_KEY })) {
-        sendMutation.mutate(draft);
-      }
-    },
+    onSubmit: async draft => sendMutation.mutate(draft),
   });
 
   return {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { refetchAfterEvent } from '../../../data/queryCache';
@@ -12,12 +12,12 @@ import {
   storePayment,
 } from '../../../infrastructure/services/payments.service';
 import { showErrorToast } from '../../components/toasts';
+import { useExclusiveMutation } from '../../hooks/useExclusiveMutation';
 import { useCanManageBilling } from '../../hooks/useUser';
 import { useRuntime } from '../../providers/RuntimeContext';
 import { useAmountForm } from './useAmountForm';
 
 export const NEW_CARD = 'new';
-const START_MUTATION_KEY = ['start-payment'];
 
 export type Checkout = ReturnType<typeof useCheckout>;
 
@@ -38,8 +38,8 @@ export function useCheckout(purpose: 'bills' | 'topUp', targets: PaymentTarget[]
   );
   const openCardSheet = (payment: PaymentResponse) => setSheet({ payment, isOpen: true });
 
-  const startMutation = useMutation({
-    mutationKey: START_MUTATION_KEY,
+  const startMutation = useExclusiveMutation({
+    mutationKey: ['start-payment'],
     mutationFn: (items: PaymentItemRequest[]) => startPayment(api, { items, savedCardId: savedCard?.id }),
     onSuccess(payment) {
       storePayment(queryClient, payment);
@@ -54,10 +54,7 @@ export function useCheckout(purpose: 'bills' | 'topUp', targets: PaymentTarget[]
 
   const form = useAmountForm(targets, items => {
     Keyboard.dismiss();
-    // The cache is read directly because a second tap can come before the pending state has rendered.
-    if (!queryClient.isMutating({ mutationKey: START_MUTATION_KEY })) {
-      startMutation.mutate(items);
-    }
+    startMutation.mutate(items);
   });
 
   return {
