@@ -15,7 +15,7 @@ from dev.payments.seed import add_invoices, add_suppliers
 from kalitka.clock import SystemClock
 from kalitka.config import ApiSettings
 from kalitka.context import AppContext
-from kalitka.database import create_engine, create_session_factory
+from kalitka.database import create_session_factory
 from kalitka.media.models import MediaNode
 from kalitka.media.room.aiortc_hooks import set_ice_host_addresses
 from kalitka.payments.models import PaymentItem, PostingState
@@ -33,16 +33,14 @@ PANEL_IDS = ["entrance", "gate"]
 
 
 @pytest.fixture(scope="session")
-async def context(database_url, tmp_path_factory):
+def context(database_url, engine, tmp_path_factory):
     settings = ApiSettings(
         database_url=database_url,
         secret_key=secrets.token_hex(32),
         public_url="http://127.0.0.1",
         upload_directory=tmp_path_factory.mktemp("uploads"),
     )
-    engine = create_engine(database_url)
-    yield AppContext(settings, gateways=None, clock=SystemClock(), create_session=create_session_factory(engine))
-    await engine.dispose()
+    return AppContext(settings, gateways=None, clock=SystemClock(), create_session=create_session_factory(engine))
 
 
 @pytest.fixture(scope="session")
@@ -59,6 +57,9 @@ async def cluster(context, outside, tmp_path_factory):
         "KALITKA_SECRET_KEY": settings.secret_key.get_secret_value(),
         "KALITKA_PUBLIC_URL": settings.public_url,
         "KALITKA_UPLOAD_DIRECTORY": str(settings.upload_directory),
+        # Without a bytecode cache, each restart would compile every library again.
+        "PYTHONDONTWRITEBYTECODE": "",
+        "PYTHONPYCACHEPREFIX": str(tmp_path_factory.mktemp("bytecode")),
     }
     cluster = Cluster(tmp_path_factory.mktemp("cluster"), variables, outside.proxies["broker"].port)
     yield cluster

@@ -19,8 +19,9 @@ def wait_for_end_reason(execute_statement, sip_call):
 
 
 @pytest.fixture
-def skip_to_deadline(context, execute_statement, sip_call):
-    return lambda: execute_statement(update(Call).where(Call.id == sip_call.id).values(deadline_at=context.clock.now()))
+def set_remaining_time(context, execute_statement, sip_call):
+    call_update = update(Call).where(Call.id == sip_call.id)
+    return lambda duration: execute_statement(call_update.values(deadline_at=context.clock.now() + duration))
 
 
 async def test_conversation_continues_until_the_door_opens(
@@ -46,23 +47,18 @@ async def test_interrupted_answer_can_be_repeated(client, follower_client, sip_p
     assert [event["type"] for event in events] == ["answered", "call"]
 
 
-async def test_visitor_can_hang_up_while_the_database_is_down(
-    sip_panel, sip_call, database, skip_to_deadline, wait_for_end_reason
-):
+async def test_visitor_can_hang_up_while_the_database_is_down(sip_panel, sip_call, database, wait_for_end_reason):
     async with database.refuse_connections():
         sip_panel.hang_up()
         assert await sip_call.result == 487
 
-    await skip_to_deadline()
-    assert await wait_for_end_reason() in (CallEndReason.VISITOR_ENDED, CallEndReason.TIMEOUT)
+    assert await wait_for_end_reason() is CallEndReason.VISITOR_ENDED
 
 
-async def test_restarted_node_ends_its_call(cluster, client, sip_panel, wait_for_end_reason, execute_statement):
+async def test_restarted_node_ends_its_call(cluster, client, sip_panel, wait_for_end_reason, set_remaining_time):
     await answer_call(client, sip_panel)
     # On a slow machine, the restart could outlast the call.
-    await execute_statement(
-        update(Call).where(Call.ended_at.is_(None)).values(deadline_at=Call.deadline_at + timedelta(hours=1))
-    )
+    await set_remaining_time(timedelta(hours=1))
 
     await cluster.nodes[0].kill()
     await cluster.nodes[0].start()
@@ -70,10 +66,10 @@ async def test_restarted_node_ends_its_call(cluster, client, sip_panel, wait_for
     assert await wait_for_end_reason() is CallEndReason.INTERRUPTED
 
 
-async def test_call_of_a_killed_node_ends_at_its_deadline(cluster, skip_to_deadline, wait_for_end_reason):
+async def test_call_of_a_killed_node_ends_at_its_deadline(cluster, set_remaining_time, wait_for_end_reason):
     await cluster.nodes[0].kill()
 
-    await skip_to_deadline()
+    await set_remaining_time(timedelta(0))
 
     assert await wait_for_end_reason() is CallEndReason.TIMEOUT
 
