@@ -81,7 +81,8 @@ body {
 
 @media (min-width: 900px) {
   :root {
-    --phone-inset: max(16px, 50dvh - 422px) calc(50vw - 15px) max(16px, 50dvh - 422px) calc(50vw - 375px);
+    --phone-margin: max(16px, 50dvh - 422px);
+    --phone-inset: var(--phone-margin) calc(50vw - 15px) var(--phone-margin) calc(50vw - 375px);
   }
   .phone {
     position: fixed;
@@ -89,9 +90,9 @@ body {
     border-radius: 28px;
     box-shadow: 0 12px 40px #0f172a30;
   }
-  /* react-native-safe-area-context reads the insets from the padding of this hidden element. */
+  /* react-native-safe-area-context reads the window's insets from the padding of this hidden element. */
   body > div[style*='safe-area-inset'] {
-    padding: 20px 0 12px !important;
+    padding: calc(var(--phone-margin) + 20px) 0 calc(var(--phone-margin) + 12px) !important;
   }
   /* react-native-web mounts each modal on the body; the transform confines its fixed layers to the phone. */
   body > div:has([aria-modal]) {
