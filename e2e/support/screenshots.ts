@@ -12,6 +12,7 @@ export const test = base.extend<{ captureScreen(name: string): Promise<void> }>(
 
     await use(async name => {
       await page.evaluate(async frameCount => {
+        document.querySelector('.sms-banner')?.setAttribute('hidden', '');
         await document.fonts.ready;
         await Promise.allSettled([...document.images].map(image => image.decode()));
         for (let index = 0; index < frameCount; index++) {
@@ -20,7 +21,6 @@ export const test = base.extend<{ captureScreen(name: string): Promise<void> }>(
       }, SETTLE_FRAME_COUNT);
       await page.screenshot({
         path: `screenshots/${testInfo.project.name}/${name}.png`,
-        style: '.sms-banner { display: none }',
       });
     });
   },

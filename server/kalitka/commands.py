@@ -1,6 +1,7 @@
 """Helpers for command-line commands."""
 
 import asyncio
+import gc
 import logging
 from collections.abc import Awaitable, Callable
 from typing import NoReturn, TypeVar
@@ -62,6 +63,8 @@ def serve_app(app: FastAPI, host: str, port: int) -> None:
     # Libraries stay at WARNING and the access log is off, because URLs hold tokens and panel passwords.
     logging.basicConfig(level=logging.WARNING, format="%(asctime)s %(levelname)s %(name)s: %(message)s")
     logging.getLogger("kalitka").setLevel(logging.INFO)
+    # Otherwise each full collection walks every imported object, pausing all requests and calls.
+    gc.freeze()
     uvicorn.run(
         app,
         host=host,

@@ -19,24 +19,25 @@ from kalitka.sockets.feature import sockets_feature
 from kalitka.staff.feature import staff_feature
 from kalitka.support.feature import support_feature
 
+# Routes are matched in this order, so the features that phones call most come first.
 FEATURES = [
+    home_feature,
+    intercoms_feature,
+    calls_feature,
+    realtime_feature,
+    monitoring_feature,
     accounts_feature,
     archive_feature,
     auth_feature,
     backoffice_feature,
     billing_feature,
-    calls_feature,
     city_feature,
     guest_passes_feature,
-    home_feature,
     household_feature,
-    intercoms_feature,
     internet_feature,
-    monitoring_feature,
     pages_feature,
     payments_feature,
     profile_feature,
-    realtime_feature,
     sockets_feature,
     staff_feature,
     support_feature,

@@ -2,7 +2,7 @@ from collections.abc import Collection, Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
@@ -10,6 +10,12 @@ from sqlalchemy.orm import joinedload
 from kalitka.accounts.identifiers import normalize_contract_no
 from kalitka.accounts.models import Account, Address, City, Membership, Role, User
 
+ADDRESSES_QUERY = (
+    select(Address)
+    .options(joinedload(Address.city, innerjoin=True))
+    .where(Address.account_id.in_(bindparam("account_ids", expanding=True)))
+    .order_by(Address.street, Address.building, Address.flat)
+)
 # The time zone of the first address, for a query that selects from or updates `accounts`.
 ACCOUNT_TIME_ZONE = func.coalesce(
     select(City.time_zone)
@@ -31,13 +37,7 @@ async def find_open_account(session: AsyncSession, contract_no: str) -> Account 
 
 async def list_addresses(session: AsyncSession, account_ids: Collection[UUID]) -> Sequence[Address]:
     """List addresses with their cities. An account's first address sets its city and time zone."""
-    addresses = await session.scalars(
-        select(Address)
-        .options(joinedload(Address.city, innerjoin=True))
-        .where(Address.account_id.in_(account_ids))
-        .order_by(Address.street, Address.building, Address.flat)
-    )
-    return addresses.all()
+    return (await session.scalars(ADDRESSES_QUERY, {"account_ids": list(account_ids)})).all()
 
 
 async def get_or_create_user(session: AsyncSession, phone: str, now: datetime) -> User:

@@ -4,7 +4,18 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import Exists, ForeignKey, ForeignKeyConstraint, Index, exists, func, select, text, true
+from sqlalchemy import (
+    Exists,
+    ForeignKey,
+    ForeignKeyConstraint,
+    Index,
+    SQLColumnExpression,
+    exists,
+    func,
+    select,
+    text,
+    true,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -58,7 +69,7 @@ class ServiceRequiredError(AppError):
     code = "service_required"
 
 
-def has_service(account_id: UUID | Mapped[UUID], code: ServiceCode) -> Exists:
+def has_service(account_id: UUID | SQLColumnExpression[UUID], code: ServiceCode) -> Exists:
     return exists().where(
         Subscription.account_id == account_id, Subscription.code == code, Subscription.state.in_(USABLE_SERVICE_STATES)
     )

@@ -3,7 +3,7 @@
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import func, select, true
+from sqlalchemy import Uuid, bindparam, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kalitka.accounts.models import Account
@@ -17,6 +17,26 @@ from kalitka.internet.state import StateInputs, compute_internet_state, select_s
 from kalitka.sockets.models import SmartSocket
 from kalitka.sockets.schemas import SocketSummary
 
+ACCOUNT_ID = bindparam("account_id", type_=Uuid())
+SOCKET_SUMMARY = (
+    select(
+        has_service(ACCOUNT_ID, ServiceCode.SOCKET).label("has_service"),
+        func.count().label("total_count"),
+        func.count().filter(SmartSocket.powered.is_(True)).label("powered_count"),
+        func.count().filter(~SmartSocket.is_online).label("offline_count"),
+    )
+    .where(SmartSocket.account_id == ACCOUNT_ID)
+    .subquery()
+)
+# Built once, since constructing a statement of this size for each request would slow Home.
+SUMMARIES_QUERY = (
+    select_state_inputs()
+    .add_columns(Line, select_account_outages(ACCOUNT_ID).exists().label("has_outage"), SOCKET_SUMMARY)
+    .outerjoin(Line, Line.account_id == Account.id)
+    .join(SOCKET_SUMMARY, true())
+    .where(Account.id == ACCOUNT_ID)
+)
+
 
 class HomeNetworkSummaries(NamedTuple):
     """Each is None when its gateway is not configured; the first two, also when the account has no line."""
@@ -27,24 +47,7 @@ class HomeNetworkSummaries(NamedTuple):
 
 
 async def load_network_summaries(session: AsyncSession, context: AppContext, account_id: UUID) -> HomeNetworkSummaries:
-    socket_summary = (
-        select(
-            has_service(account_id, ServiceCode.SOCKET).label("has_service"),
-            func.count().label("total_count"),
-            func.count().filter(SmartSocket.powered.is_(True)).label("powered_count"),
-            func.count().filter(~SmartSocket.is_online).label("offline_count"),
-        )
-        .where(SmartSocket.account_id == account_id)
-        .subquery()
-    )
-    result = await session.execute(
-        select_state_inputs()
-        .add_columns(Line, select_account_outages(account_id).exists().label("has_outage"), socket_summary)
-        .outerjoin(Line, Line.account_id == Account.id)
-        .join(socket_summary, true())
-        .where(Account.id == account_id)
-    )
-    row = result.one()
+    row = (await session.execute(SUMMARIES_QUERY, {"account_id": account_id})).one()
     gateways = context.gateways.home_network
     state = compute_internet_state(StateInputs.from_row(row), context.clock.now())
     is_blocked = state.blocked and gateways.radius is not None

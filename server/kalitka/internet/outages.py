@@ -6,7 +6,7 @@ from typing import Annotated, Self
 from uuid import UUID
 
 from pydantic import AfterValidator, Field, model_validator
-from sqlalchemy import Select, exists, func, select
+from sqlalchemy import Select, SQLColumnExpression, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -103,7 +103,7 @@ def select_open_outages() -> Select[Outage]:
     return select(Outage).where(Outage.resolved_at.is_(None)).order_by(Outage.started_at.desc())
 
 
-def select_account_outages(account_id: UUID) -> Select[Outage]:
+def select_account_outages(account_id: UUID | SQLColumnExpression[UUID]) -> Select[Outage]:
     """Select the open outages at the account's addresses: a building's before a city's, then newest first."""
     return (
         select(Outage)
