@@ -8,6 +8,7 @@ from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from kalitka.context import AppContext
 from kalitka.errors import NotFoundError
 from kalitka.gateways.bank import BankOrder
 from kalitka.payments.models import SavedCard
@@ -36,3 +37,13 @@ async def save_card(session: AsyncSession, user_id: UUID, order: BankOrder, now:
             .values(user_id=user_id, binding_id=order.binding_id, **values)
             .on_conflict_do_update(index_elements=[SavedCard.user_id, SavedCard.binding_id], set_=values)
         )
+
+
+async def unbind_saved_cards(session: AsyncSession, context: AppContext, user_id: UUID) -> None:
+    """Remove every card of the user at the bank. Commits first, so that a slow bank holds no database connection."""
+    if context.gateways.payments is None:
+        return
+    cards = await list_saved_cards(session, user_id)
+    await session.commit()
+    for card in cards:
+        await context.gateways.payments.bank.delete_binding(card.binding_id)

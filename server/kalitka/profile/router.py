@@ -7,6 +7,7 @@ from kalitka.auth.models import DeviceSession
 from kalitka.auth.sessions import revoke_session
 from kalitka.context import Context, DbSession
 from kalitka.errors import NotFoundError
+from kalitka.payments.cards import unbind_saved_cards
 from kalitka.profile import service
 from kalitka.profile.schemas import (
     NotificationSettingsResponse,
@@ -33,6 +34,7 @@ async def update_profile(body: UpdateProfileRequest, resident: CurrentResident, 
 @router.delete("/me", status_code=204)
 async def delete_profile(resident: CurrentResident, session: DbSession, context: Context) -> None:
     """Delete the app profile and sign out every device. A holder regains the contract at the next sign-in."""
+    await unbind_saved_cards(session, context, resident.user.id)
     await service.delete_user(session, context, resident.user.id)
     await session.commit()
 

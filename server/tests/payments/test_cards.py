@@ -66,6 +66,21 @@ async def test_removal_succeeds_on_retry_after_a_lost_reply(driver, client, card
 
 
 @pytest.mark.usefixtures("card")
+async def test_profile_deletion_unbinds_its_cards_at_the_bank(driver, client):
+    await client.delete("/me")
+
+    assert driver.bank.bindings == {}
+
+
+@pytest.mark.usefixtures("card")
+async def test_profile_stays_until_the_bank_confirms_the_unbinding(client, transport):
+    transport.lost_replies.add("unBindCard.do")
+
+    assert (await client.delete("/me")).status_code == 502
+    assert (await client.get("/me")).status_code == 200
+
+
+@pytest.mark.usefixtures("card")
 async def test_database_holds_no_card_number(driver, execute_statement):
     await driver.run_jobs()
 
