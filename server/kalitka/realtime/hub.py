@@ -10,6 +10,8 @@ from kalitka.realtime.notifications import listen_to_channel
 from kalitka.realtime.publisher import EVENT_CHANNEL
 
 MAX_QUEUED_EVENT_COUNT = 100
+# Every phone reconnects after a restart. The limit leaves most of the database pool to door requests.
+MAX_CONCURRENT_AUTHENTICATIONS = 4
 READY_MESSAGE = ReadyEvent().model_dump_json()
 
 
@@ -26,6 +28,7 @@ class EventQueue(asyncio.Queue[str]):
 class RealtimeHub:
     def __init__(self) -> None:
         self.is_listening = asyncio.Event()
+        self.authentication_semaphore = asyncio.Semaphore(MAX_CONCURRENT_AUTHENTICATIONS)
         self._queues_by_recipient: dict[UUID, set[EventQueue]] = {}
 
     async def listen_for_events(self, database_url: str) -> None:

@@ -40,7 +40,7 @@ async def serve_events(websocket: WebSocket, context: Context) -> None:
     await websocket.accept()
     with suppress(WebSocketDisconnect, TimeoutError):
         try:
-            resident = await authenticate_connection(websocket, context)
+            resident = await authenticate_connection(websocket, context, hub)
         except (UnauthenticatedError, ValidationError):
             await websocket.close(UNAUTHENTICATED_CLOSE_CODE)
             return
@@ -59,9 +59,9 @@ async def receive_text(websocket: WebSocket, timeout_seconds: float) -> str:
     return message.get("text") or ""
 
 
-async def authenticate_connection(websocket: WebSocket, context: AppContext) -> Resident:
+async def authenticate_connection(websocket: WebSocket, context: AppContext, hub: RealtimeHub) -> Resident:
     message = AuthenticateMessage.model_validate_json(await receive_text(websocket, AUTHENTICATION_TIMEOUT_SECONDS))
-    async with context.create_session() as session:
+    async with hub.authentication_semaphore, context.create_session() as session:
         return await authenticate_resident(session, context, message.token)
 
 
