@@ -1,6 +1,5 @@
 import asyncio
 import math
-import socket
 import wave
 from array import array
 from itertools import pairwise
@@ -8,17 +7,17 @@ from itertools import pairwise
 import pytest
 from aiortc.contrib.media import MediaPlayer
 
-from dev.ports import find_free_port
 from tests.support.panels import SIP_PASSWORD
 from tests.support.programs import run_program
 from tests.support.servers import wait_until
 
 SAMPLE_RATE = 8000
 PANEL_TONE_HZ, PHONE_TONE_HZ = 440, 1000
+# No name is resolved; dns_server only replaces the system's resolver with a loopback address.
 CONFIG = """
-sip_listen 127.0.0.1:{sip_port}
+sip_listen 127.0.0.1:0
 net_interface 127.0.0.1
-dns_server 127.0.0.1:{sip_port}
+dns_server {server}
 audio_source aufile,{directory}/panel.wav
 audio_player aubridge,unused
 module_path /usr/lib/baresip/modules
@@ -53,7 +52,7 @@ async def phone(request, tmp_path, media_app, media_settings, panel, flat, clien
     """The phone's side of an answered call from baresip."""
     server = f"127.0.0.1:{media_settings.sip_port}"
     write_tone(tmp_path / "panel.wav", PANEL_TONE_HZ)
-    (tmp_path / "config").write_text(CONFIG.format(directory=tmp_path, sip_port=find_free_port(socket.SOCK_DGRAM)))
+    (tmp_path / "config").write_text(CONFIG.format(directory=tmp_path, server=server))
     (tmp_path / "accounts").write_text(
         f"<sip:{panel.id}@{server}>;auth_pass={SIP_PASSWORD};audio_codecs={request.param}\n"
     )
