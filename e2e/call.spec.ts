@@ -22,10 +22,23 @@ async function measurePlayedToneHz(page: Page): Promise<number> {
   });
 }
 
+function getLockScreen(page: Page) {
+  return page.getByRole('region', { name: 'Lock screen' });
+}
+
+/** Restarts the app in the background of a locked phone, and waits until it has registered for push. */
+async function lockPhone(page: Page, parameters: Record<string, string> = {}) {
+  const registration = new Promise(resolve => page.on('websocket', socket => socket.on('framereceived', resolve)));
+  await page.goto(`/?${new URLSearchParams({ locked: '', ...parameters })}`);
+  await expect(getLockScreen(page)).toBeVisible();
+  await registration;
+}
+
 test.beforeEach(({ signIn, flat }) => signIn(flat.holderPhone));
 
-test('acceptance check 2: incoming call, with the app open', async ({ page, flat }) => {
+test('acceptance check 2: incoming call', async ({ page, flat }) => {
   const initialCount = (await getPanel()).relayPulseCount;
+  await lockPhone(page);
   await ringFlat(flat.flatNumber);
   await expect(getButton(page, 'Show the whole picture')).toBeVisible();
   await expectVideoToAdvance(page);
@@ -33,7 +46,18 @@ test('acceptance check 2: incoming call, with the app open', async ({ page, flat
   await getButton(page, 'Open door').click();
 
   await expect.poll(getPanel).toMatchObject({ relayPulseCount: initialCount + 1, callState: 'idle' });
+  await expect(getLockScreen(page)).toBeVisible();
   await expect(getButton(page, 'Decline')).toBeHidden();
+});
+
+test('without full-screen calls, the notification on a locked phone opens the door', async ({ page, flat }) => {
+  const initialCount = (await getPanel()).relayPulseCount;
+  await lockPhone(page, { disabled: 'fullScreen' });
+  await ringFlat(flat.flatNumber);
+
+  await getLockScreen(page).getByRole('button', { name: 'Open door' }).click();
+
+  await expect.poll(getPanel).toMatchObject({ relayPulseCount: initialCount + 1, callState: 'idle' });
 });
 
 test('the resident hears the visitor after Answer', async ({ page, flat }) => {

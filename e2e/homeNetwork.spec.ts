@@ -1,30 +1,37 @@
-import { moment } from '../src/domain/time';
+import { DAY_FORMAT, moment } from '../src/domain/time';
 import { callApi, setFault } from './support/devServer';
 import { expect, getButton, getText, test } from './support/fixtures';
-import { buildCurrentRule, callApiAsMember, chooseTime, getLabelledButton } from './support/homeNetwork';
-
-const NEXT_MINUTE_TIMEOUT_MS = 100_000;
+import {
+  buildCurrentRule,
+  callApiAsMember,
+  chooseOnlyWeekday,
+  chooseTime,
+  getLabelledButton,
+} from './support/homeNetwork';
+import { setLocalTime } from './support/localTime';
 
 test.beforeEach(({ signIn, flat }) => signIn(flat.holderPhone));
 
-// The server runs on the real clock, so the two-hour rule starts at the next minute instead of 21:00.
 test('acceptance check 7: scheduled blackout', async ({ page, flat }) => {
-  test.slow();
+  const today = moment.utc().format(DAY_FORMAT);
+  await setLocalTime(page, flat, `${today} 20:00`);
   await getLabelledButton(page, 'Schedule').click();
   await getButton(page, 'Add rule').click();
-  const start = moment.tz(flat.timeZone).add(80, 'seconds').startOf('minute');
-  const end = start.clone().add(2, 'hours');
-  await chooseTime(page, 'Start', start.format('HH:mm'));
-  await chooseTime(page, 'End', end.format('HH:mm'));
+  await chooseTime(page, 'Start', '21:00');
+  await chooseTime(page, 'End', '23:00');
+  await chooseOnlyWeekday(page, moment.utc(today).isoWeekday());
   await getButton(page, 'Save').click();
-  await expect(getText(page, `Turns off at ${start.format('HH:mm')}`)).toBeVisible();
-  await expect(getText(page, `Back on at ${end.format('HH:mm')}`)).toBeVisible({ timeout: NEXT_MINUTE_TIMEOUT_MS });
+  await expect(getText(page, 'Turns off at 21:00')).toBeVisible();
 
+  const utcOffsetMs = await setLocalTime(page, flat, `${today} 20:59:57`);
+  await expect(getText(page, 'Back on at 23:00')).toBeVisible();
+  expect(await callApiAsMember(flat, 'GET', '/internet')).toMatchObject({ blocked: true, reason: 'schedule' });
   await getButton(page, 'Turn on now').click();
 
-  await expect(getText(page, `Schedule paused until ${end.format('HH:mm')}`)).toBeVisible();
+  await expect(getText(page, 'Schedule paused until 23:00')).toBeVisible();
   const state = await callApiAsMember(flat, 'GET', '/internet');
-  expect([state.blocked, Date.parse(state.overrideUntil)]).toEqual([false, end.valueOf()]);
+  expect(state.blocked).toBe(false);
+  expect(Date.parse(state.overrideUntil) + utcOffsetMs).toBe(Date.parse(`${today}T23:00Z`));
 });
 
 test('acceptance check 8: socket timeout', async ({ page }) => {

@@ -4,6 +4,7 @@ import cards from '../cards.json';
 import logins from '../logins.json';
 import { offlineSwitch } from './adapters/network';
 import { API_URL, sendDevRequest, useDevResource, type SentSms } from './devApi';
+import { phoneStore } from './phoneState';
 
 const VISIBLE_SMS_COUNT = 3;
 const TEST_LOGINS = {
@@ -43,6 +44,7 @@ export function ControlPanel() {
   const panels = useDevResource<PanelStatus[]>('/panels') ?? [];
   const faults = useDevResource<Record<string, boolean>>('/faults') ?? {};
   const { isOffline } = useStore(offlineSwitch);
+  const { isLocked } = useStore(phoneStore);
 
   return (
     <aside className="control-panel">
@@ -75,6 +77,10 @@ export function ControlPanel() {
           )}
         </p>
       ))}
+      <label>
+        phone locked
+        <input type="checkbox" checked={isLocked} onChange={() => phoneStore.setState({ isLocked: !isLocked })} />
+      </label>
 
       <h2>Faults</h2>
       <label>

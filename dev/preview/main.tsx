@@ -3,7 +3,14 @@ import { App } from '../../App';
 import { createPreviewAdapters } from './adapters';
 import { ControlPanel } from './ControlPanel';
 import { API_URL } from './devApi';
+import { LockScreen } from './LockScreen';
+import { overridePageVisibility } from './phoneState';
 import { SmsBanner } from './SmsBanner';
+import { addTimeZone } from './timeZones';
+
+overridePageVisibility();
+// For the end-to-end tests.
+Object.assign(window, { addTimeZone });
 
 const adapters = createPreviewAdapters(API_URL);
 
@@ -12,6 +19,7 @@ createRoot(document.getElementById('root')!).render(
     <main className="phone">
       <App adapters={adapters} />
       <SmsBanner />
+      <LockScreen />
     </main>
     {matchMedia('(min-width: 900px)').matches && <ControlPanel />}
   </>,

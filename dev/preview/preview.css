@@ -74,6 +74,45 @@ body {
   color: #fff;
   pointer-events: none;
 }
+.lock-screen {
+  position: absolute;
+  inset: 0;
+  display: flex;
+  flex-direction: column;
+  align-items: center;
+  gap: 32px;
+  padding: 96px 12px 48px;
+  background: #0f172a;
+  color: #fff;
+}
+.lock-screen h1 {
+  margin: 0;
+  font: 28px Onest-SemiBold;
+}
+.lock-screen button {
+  padding: 12px;
+  border: 0;
+  background: none;
+  color: #bfdbfe;
+  font: 15px Onest-SemiBold;
+  cursor: pointer;
+}
+.lock-screen > button {
+  margin-top: auto;
+}
+.call-notification {
+  align-self: stretch;
+  padding: 12px 4px 4px;
+  border-radius: 16px;
+  background: #334155;
+}
+.call-notification p {
+  margin: 0 12px;
+}
+.phone:has(.lock-screen) > :not(.lock-screen),
+body:has(.lock-screen) > div:has([aria-modal]) {
+  visibility: hidden;
+}
 .phone:not(:has([autocomplete='one-time-code'])) .sms-banner.has-code,
 .control-panel {
   display: none;

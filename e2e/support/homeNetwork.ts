@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { WEEKDAYS } from '../../src/domain/schedule';
 import { moment } from '../../src/domain/time';
 import { callApi, createSessionToken, type TestFlat } from './devServer';
 import { getButton } from './fixtures';
@@ -16,6 +17,13 @@ export async function chooseTime(page: Page, label: string, time: string, doneLa
   await input.fill(time);
   await getButton(page, doneLabel).click();
   await input.waitFor({ state: 'detached' });
+}
+
+export async function chooseOnlyWeekday(page: Page, isoWeekday: number) {
+  for (const weekday of WEEKDAYS) {
+    const chip = page.getByRole('checkbox').nth(weekday - 1);
+    await chip.setChecked(weekday === isoWeekday);
+  }
 }
 
 /** A three-hour rule that began at the start of the previous hour. */
