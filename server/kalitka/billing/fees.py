@@ -1,32 +1,26 @@
-"""Charges the monthly fees."""
+"""Charges the monthly fees. The rules are SQL, because the job shares its event loop with door requests."""
 
-from collections.abc import Collection
-from datetime import date, datetime, time
+from collections.abc import Collection, Sequence
+from datetime import date, datetime
 from decimal import Decimal
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
-from sqlalchemy import Select, and_, select
+from sqlalchemy import Row, and_, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kalitka.accounts.models import Account
-from kalitka.accounts.service import ACCOUNT_TIME_ZONE
 from kalitka.billing.ledger import LedgerEntry, lock_accounts, post_entries
 from kalitka.billing.models import LineType, Tariff
-from kalitka.billing.periods import add_months, get_month
+from kalitka.billing.periods import to_account_date, to_month, to_next_month
 from kalitka.billing.subscriptions import ServiceState, Subscription
-from kalitka.billing.tariffs import IS_ACCOUNT_TARIFF
+from kalitka.billing.tariffs import IS_SUBSCRIPTION_TARIFF
 from kalitka.database import matches_any
 
-
-def select_subscriptions(account_ids: Collection[UUID]) -> Select[Subscription, Tariff, datetime | None]:
-    """Select each subscription with its tariff, or None if it has none, and its account's `closed_at`."""
-    return (
-        select(Subscription, Tariff, Account.closed_at)
-        .join_from(Account, Subscription)
-        .outerjoin(Tariff, and_(Tariff.code == Subscription.code, IS_ACCOUNT_TARIFF))
-        .where(matches_any(Account.id, account_ids))
-    )
+NEXT_BILLED_MONTH = to_next_month(Subscription.billed_month)
+IS_NEXT_MONTH_CHARGED = and_(
+    Subscription.state == ServiceState.ACTIVE,
+    or_(Account.closed_at.is_(None), to_account_date(Account.closed_at) >= NEXT_BILLED_MONTH),
+)
 
 
 def build_fee_entry(account_id: UUID, tariff: Tariff, fee: Decimal, day: date) -> LedgerEntry:
@@ -34,30 +28,54 @@ def build_fee_entry(account_id: UUID, tariff: Tariff, fee: Decimal, day: date) -
     return LedgerEntry(account_id, LineType.FEE, f"{day:%Y-%m}:{tariff.code}", -fee, tariff_id=tariff.id, date=day)
 
 
-def is_fee_due(subscription: Subscription, closed_at: datetime | None, month_start: datetime) -> bool:
-    if closed_at and closed_at < month_start:
-        return False
-    if subscription.state is ServiceState.PENDING_OFF:
-        return subscription.changed_at >= month_start
-    return subscription.state is ServiceState.ACTIVE
-
-
 async def charge_due_fees(session: AsyncSession, account_ids: Collection[UUID], now: datetime) -> None:
     """Charge every month that has started since each subscription's `billed_month`.
 
     It reads the current state and tariff, so it must run before either of them changes.
     """
-    today_by_account = await lock_accounts(session, account_ids, now)
-    rows = await session.execute(select_subscriptions(account_ids).add_columns(ACCOUNT_TIME_ZONE))
+    await lock_accounts(session, account_ids, now)
+    await initialize_billed_months(session, account_ids)
+    tariffs_by_id = {tariff.id: tariff for tariff in await session.scalars(select(Tariff))}
     entries = []
-    for subscription, tariff, closed_at, time_zone_name in rows:
-        time_zone = ZoneInfo(time_zone_name)
-        month = subscription.billed_month or get_month(subscription.created_at.astimezone(time_zone).date())
-        while month < get_month(today_by_account[subscription.account_id]):
-            month = add_months(month, 1)
-            month_start = datetime.combine(month, time(), time_zone)
-            subscription.is_month_charged = tariff is not None and is_fee_due(subscription, closed_at, month_start)
-            if subscription.is_month_charged:
-                entries.append(build_fee_entry(subscription.account_id, tariff, tariff.monthly_fee, month))
-        subscription.billed_month = month
+    while rows := await advance_billed_months(session, account_ids, now):
+        for account_id, tariff_id, month in rows:
+            if tariff_id:
+                tariff = tariffs_by_id[tariff_id]
+                entries.append(build_fee_entry(account_id, tariff, tariff.monthly_fee, month))
     await post_entries(session, entries, now)
+
+
+async def initialize_billed_months(session: AsyncSession, account_ids: Collection[UUID]) -> None:
+    await session.execute(
+        update(Subscription)
+        .where(Subscription.account_id == Account.id, matches_any(Account.id, account_ids))
+        .where(Subscription.billed_month.is_(None))
+        .values(billed_month=to_month(to_account_date(Subscription.created_at))),
+        execution_options={"synchronize_session": False},
+    )
+
+
+async def advance_billed_months(
+    session: AsyncSession, account_ids: Collection[UUID], now: datetime
+) -> Sequence[Row[UUID, str | None, date]]:
+    """Add one month to each `billed_month` whose next month has started.
+
+    Return each such subscription's account id, the id of the tariff to charge or None, and the month.
+    """
+    started_months = (
+        select(
+            Subscription.account_id, Subscription.code, Tariff.id.label("tariff_id"), NEXT_BILLED_MONTH.label("month")
+        )
+        .join_from(Account, Subscription)
+        .outerjoin(Tariff, and_(IS_SUBSCRIPTION_TARIFF, IS_NEXT_MONTH_CHARGED))
+        .where(matches_any(Account.id, account_ids), to_account_date(now) >= NEXT_BILLED_MONTH)
+        .subquery()
+    )
+    result = await session.execute(
+        update(Subscription)
+        .where(Subscription.account_id == started_months.c.account_id, Subscription.code == started_months.c.code)
+        .values(billed_month=started_months.c.month, is_month_charged=started_months.c.tariff_id.is_not(None))
+        .returning(Subscription.account_id, started_months.c.tariff_id, started_months.c.month),
+        execution_options={"synchronize_session": False},
+    )
+    return result.all()

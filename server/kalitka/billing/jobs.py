@@ -1,32 +1,43 @@
 from collections.abc import Awaitable, Callable, Collection
-from datetime import datetime
+from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import Select, or_, select
+from sqlalchemy import Date, Select, cast, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from kalitka.accounts.models import Account
+from kalitka.accounts.models import Account, City
 from kalitka.billing.events import BillingChangedEvent
 from kalitka.billing.fees import charge_due_fees
 from kalitka.billing.ledger import lock_accounts, update_overdue_flags
-from kalitka.billing.periods import to_account_date, to_latest_local_date, to_month
+from kalitka.billing.periods import get_month, to_account_date, to_month
 from kalitka.billing.services import settle_pending_services
 from kalitka.billing.subscriptions import IS_PENDING, Subscription
 from kalitka.context import AppContext
 from kalitka.realtime.publisher import publish_to_accounts
 
 # Bounds how long one transaction holds account locks and the event loop.
-BATCH_ACCOUNT_COUNT = 200
+BATCH_ACCOUNT_COUNT = 100
 
 BatchAction = Callable[[AsyncSession, Collection[UUID], datetime], Awaitable[None]]
 
 
 async def process_accounts(context: AppContext, account_id_query: Select[UUID], action: BatchAction) -> None:
     async with context.create_session() as session:
-        account_ids = (await session.scalars(account_id_query.distinct())).all()
-    for start_index in range(0, len(account_ids), BATCH_ACCOUNT_COUNT):
+        result = await session.stream_scalars(account_id_query.distinct())
+        batches = [account_ids async for account_ids in result.partitions(BATCH_ACCOUNT_COUNT)]
+    for account_ids in batches:
         async with context.create_session.begin() as session:
-            await action(session, account_ids[start_index : start_index + BATCH_ACCOUNT_COUNT], context.clock.now())
+            await action(session, account_ids, context.clock.now())
+
+
+async def get_latest_local_date(context: AppContext, now: datetime) -> date:
+    """Return an upper bound of every account's date, with which a job skips accounts without reading their addresses.
+
+    As a subquery it would hide from the planner that few accounts match, and each run would pay for JIT compilation.
+    """
+    latest_local_time = func.greatest(func.max(func.timezone(City.time_zone, now)), func.timezone("UTC", now))
+    async with context.create_session() as session:
+        return (await session.scalars(select(cast(latest_local_time, Date)))).one()
 
 
 async def charge_monthly_fees(context: AppContext) -> None:
@@ -36,7 +47,7 @@ async def charge_monthly_fees(context: AppContext) -> None:
         select(Account.id)
         .join(Subscription)
         .where(
-            or_(is_new, Subscription.billed_month < to_month(to_latest_local_date(now))),
+            or_(is_new, Subscription.billed_month < get_month(await get_latest_local_date(context, now))),
             or_(is_new, Subscription.billed_month < to_month(to_account_date(now))),
         )
     )
@@ -51,7 +62,7 @@ async def block_overdue_accounts(context: AppContext) -> None:
     now = context.clock.now()
     overdue_account_ids = select(Account.id).where(
         ~Account.has_overdue_debt,
-        Account.due_date < to_latest_local_date(now),
+        Account.due_date < await get_latest_local_date(context, now),
         Account.due_date < to_account_date(now),
     )
     await process_accounts(context, overdue_account_ids, flag_overdue_accounts)

@@ -9,7 +9,7 @@ from dataclasses import dataclass
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import false, func, select, update
+from sqlalchemy import ARRAY, false, func, literal, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -62,13 +62,8 @@ async def post_entries(session: AsyncSession, entries: Sequence[LedgerEntry], no
     if not entries:
         return set()
     today_by_account = await lock_accounts(session, {entry.account_id for entry in entries}, now)
-    changed_ids = set(
-        await session.scalars(
-            insert(StatementLine).on_conflict_do_nothing().returning(StatementLine.account_id),
-            [build_line_values(entry, today_by_account[entry.account_id], now) for entry in entries],
-            execution_options={"render_nulls": True},
-        )
-    )
+    lines = [build_line_values(entry, today_by_account[entry.account_id], now) for entry in entries]
+    changed_ids = await insert_new_lines(session, lines)
     await update_balances(session, changed_ids)
     await update_overdue_flags(session, changed_ids, now)
     await publish_to_accounts(session, changed_ids, BillingChangedEvent())
@@ -81,6 +76,14 @@ def build_line_values(entry: LedgerEntry, today: dt.date, now: dt.datetime) -> d
     # Counted from `today`, so that a fee posted late, after downtime, is not overdue at once.
     due_date = get_due_date(today) if has_due_date else None
     return {**vars(entry), "date": entry.date or today, "due_date": due_date, "created_at": now}
+
+
+async def insert_new_lines(session: AsyncSession, lines: Sequence[Mapping[str, object]]) -> set[UUID]:
+    """Return the account ids of the inserted lines. An array for each column costs far less CPU than a VALUES list."""
+    columns = StatementLine.__table__.columns
+    arrays = [literal([line[column.name] for line in lines], ARRAY(column.type)) for column in columns]
+    statement = insert(StatementLine).from_select(columns.keys(), select(*map(func.unnest, arrays)))
+    return set(await session.scalars(statement.on_conflict_do_nothing().returning(StatementLine.account_id)))
 
 
 async def lock_accounts(session: AsyncSession, account_ids: Collection[UUID], now: dt.datetime) -> dict[UUID, dt.date]:

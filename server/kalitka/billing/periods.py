@@ -6,9 +6,8 @@ from decimal import ROUND_HALF_UP, Decimal
 
 from pydantic import Field
 from pydantic_settings import BaseSettings, SettingsConfigDict
-from sqlalchemy import ColumnElement, Date, cast, func, select
+from sqlalchemy import ColumnElement, Date, SQLColumnExpression, cast, func, text
 
-from kalitka.accounts.models import City
 from kalitka.accounts.service import ACCOUNT_TIME_ZONE
 from kalitka.commands import load_settings
 
@@ -25,18 +24,16 @@ class BillingSettings(BaseSettings):
 billing_settings = load_settings(BillingSettings)
 
 
-def to_account_date(time: datetime) -> ColumnElement[date]:
+def to_account_date(time: datetime | SQLColumnExpression[datetime | None]) -> ColumnElement[date]:
     return cast(func.timezone(ACCOUNT_TIME_ZONE, time), Date)
-
-
-def to_latest_local_date(time: datetime) -> ColumnElement[date]:
-    """An upper bound of `to_account_date`, with which a job skips accounts without reading their addresses."""
-    latest_local_time = func.greatest(func.max(func.timezone(City.time_zone, time)), func.timezone("UTC", time))
-    return select(cast(latest_local_time, Date)).scalar_subquery()
 
 
 def to_month(day: ColumnElement[date]) -> ColumnElement[date]:
     return cast(func.date_trunc("month", day), Date)
+
+
+def to_next_month(month: SQLColumnExpression[date | None]) -> ColumnElement[date]:
+    return cast(month + text("interval '1 month'"), Date)
 
 
 def parse_month(year_month: str) -> date:

@@ -11,12 +11,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from kalitka.accounts.models import Account
 from kalitka.billing.events import BillingChangedEvent
-from kalitka.billing.fees import build_fee_entry, charge_due_fees, select_subscriptions
+from kalitka.billing.fees import build_fee_entry, charge_due_fees
 from kalitka.billing.ledger import lock_accounts, post_entries
 from kalitka.billing.models import Tariff
 from kalitka.billing.periods import get_month, prorate_fee, to_account_date
 from kalitka.billing.subscriptions import IS_PENDING, ServiceCode, ServiceState, Subscription
-from kalitka.billing.tariffs import IS_ACCOUNT_TARIFF
+from kalitka.billing.tariffs import IS_ACCOUNT_TARIFF, IS_SUBSCRIPTION_TARIFF
+from kalitka.database import matches_any
 from kalitka.errors import AppError, NotFoundError, ValidationFailedError
 from kalitka.internet.enforcement import enforce_internet_state
 from kalitka.realtime.events import AccessChangedEvent
@@ -131,8 +132,14 @@ async def settle_pending_services(session: AsyncSession, account_ids: Collection
     """Complete the accounts' pending changes, charging each connection for the rest of the month."""
     today_by_account = await lock_accounts(session, account_ids, now)
     await charge_due_fees(session, account_ids, now)
+    rows = await session.execute(
+        select(Subscription, Tariff, Account.closed_at)
+        .join_from(Account, Subscription)
+        .outerjoin(Tariff, IS_SUBSCRIPTION_TARIFF)
+        .where(matches_any(Account.id, account_ids), IS_PENDING)
+    )
     entries = []
-    for subscription, tariff, closed_at in await session.execute(select_subscriptions(account_ids).where(IS_PENDING)):
+    for subscription, tariff, closed_at in rows:
         is_connecting = subscription.state is ServiceState.PENDING_ON and tariff is not None and closed_at is None
         if is_connecting:
             today = today_by_account[subscription.account_id]

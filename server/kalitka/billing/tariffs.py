@@ -20,6 +20,7 @@ IS_ACCOUNT_TARIFF = and_(
     func.coalesce(Tariff.id == Subscription.tariff_id, Tariff.is_default),
     or_(Tariff.code != ServiceCode.PARKING, HAS_PARKING_CITY),
 )
+IS_SUBSCRIPTION_TARIFF = and_(Tariff.code == Subscription.code, IS_ACCOUNT_TARIFF)
 
 
 async def save_tariff(session: AsyncSession, tariff: Tariff) -> None:

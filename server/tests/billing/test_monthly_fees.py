@@ -1,6 +1,7 @@
 import asyncio
 from datetime import date
 
+import pytest
 from sqlalchemy import delete, update
 
 from kalitka.accounts.models import Account, City
@@ -64,10 +65,11 @@ async def test_fees_charged_after_downtime_are_not_overdue(context, get_account,
     assert (await get_account()).due_date == date(2027, 4, 25)
 
 
+@pytest.mark.parametrize("closed_at", ["2027-02-01 00:00", "2027-02-28 23:59"])
 async def test_closed_contract_is_charged_only_through_its_last_month(
-    context, get_account, execute_statement, set_local_time
+    context, get_account, execute_statement, set_local_time, closed_at
 ):
-    set_local_time("2027-02-15 12:00")
+    set_local_time(closed_at)
     await execute_statement(update(Account).values(closed_at=context.clock.now()))
     set_local_time("2027-04-01 00:00")
 
