@@ -1,13 +1,13 @@
 """How a feature package declares its routes, jobs and commands."""
 
-from collections.abc import Awaitable, Callable, Mapping, Sequence
+from collections.abc import Callable, Coroutine, Mapping, Sequence
 from dataclasses import dataclass, field
 
 from fastapi import APIRouter
 
 from kalitka.context import AppContext
 
-ContextTask = Callable[[AppContext], Awaitable[None]]
+ContextTask = Callable[[AppContext], Coroutine[object, object, None]]
 
 
 @dataclass(frozen=True)

@@ -27,6 +27,10 @@ class TaskSet:
         task.add_done_callback(self._remove_task)
         return task
 
+    async def wait_for_all(self, timeout_seconds: float) -> None:
+        if self._tasks:
+            await asyncio.wait(self._tasks, timeout=timeout_seconds)
+
     async def cancel_all(self) -> None:
         for task in self._tasks:
             task.cancel()
