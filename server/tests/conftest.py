@@ -91,6 +91,11 @@ def execute_statement(context):
 
 
 @pytest.fixture
+def relay(gateways):
+    return gateways.door_relay
+
+
+@pytest.fixture
 async def panel(context):
     async with context.create_session.begin() as session:
         return await add_panel(session, "entrance", "Entrance 2")

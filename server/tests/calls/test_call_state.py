@@ -4,19 +4,10 @@ import pytest
 from sqlalchemy import update
 
 from kalitka.auth.models import DeviceSession
-from kalitka.calls.lifecycle import start_call
 from kalitka.calls.models import Call
 from kalitka.calls.service import expire_calls
 from kalitka.gateways.door_relay import PanelTimeoutError
-
-
-@pytest.fixture
-def ring_flat(context, intercom):
-    async def ring_flat():
-        async with context.create_session.begin() as session:
-            return await start_call(session, context.settings, intercom, context.clock.now())
-
-    return ring_flat
+from tests.support.intercom_events import list_event_types
 
 
 @pytest.fixture
@@ -35,10 +26,6 @@ def get_call_state(context):
             return (await session.get_one(Call, call.id)).state
 
     return get_call_state
-
-
-async def list_event_types(client):
-    return sorted(event["type"] for event in (await client.get("/events")).json()["items"])
 
 
 async def test_each_phone_gets_its_own_room_token(client, member_client, connect_events, ring_flat):

@@ -10,11 +10,6 @@ from kalitka.gateways.door_relay import PanelRefusedError, PanelTimeoutError
 from kalitka.guest_passes.opening import open_door_with_pass, resolve_token
 
 
-@pytest.fixture
-def relay(gateways):
-    return gateways.door_relay
-
-
 @pytest.mark.parametrize("method", ["GET", "HEAD"])
 async def test_loading_the_page_does_not_open_the_door(single_use_url, anonymous_client, relay, method):
     response = await anonymous_client.request(method, single_use_url)

@@ -1,14 +1,12 @@
 import pytest
 
-from kalitka.calls.lifecycle import start_call
 from kalitka.calls.service import expire_calls
 
 
 @pytest.fixture
-def miss_call(context, intercom, clock):
+def miss_call(context, ring_flat, clock):
     async def miss_call():
-        async with context.create_session.begin() as session:
-            await start_call(session, context.settings, intercom, clock.now())
+        await ring_flat()
         clock.advance(seconds=60)
         await expire_calls(context)
 

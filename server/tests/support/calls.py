@@ -4,8 +4,20 @@ from types import SimpleNamespace
 import pytest
 from aiortc import AudioStreamTrack, RTCBundlePolicy, RTCConfiguration, RTCPeerConnection, RTCSessionDescription
 
+from kalitka.calls.lifecycle import start_call
 from kalitka.tasks import TaskSet
 from tests.support.servers import wait_until
+
+
+@pytest.fixture
+def ring_flat(context, intercom):
+    """Store and publish a call that has no media node and no SIP dialog."""
+
+    async def ring_flat():
+        async with context.create_session.begin() as session:
+            return await start_call(session, context.settings, intercom, context.clock.now())
+
+    return ring_flat
 
 
 @pytest.fixture
