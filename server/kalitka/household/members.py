@@ -15,7 +15,7 @@ from kalitka.household.models import Invitation
 from kalitka.household.schemas import HouseholdChangedEvent, MemberResponse
 from kalitka.intercoms.models import Intercom
 from kalitka.media.requests import SyncCallRequest, notify_media_nodes
-from kalitka.realtime.events import AccessChangedEvent
+from kalitka.realtime.events import AccessChangedEvent, MembershipEndedEvent
 from kalitka.realtime.publisher import publish_event, publish_to_accounts
 
 
@@ -55,6 +55,7 @@ async def end_membership(session: AsyncSession, context: AppContext, membership:
     await session.flush()
     await disconnect_from_calls(session, context, membership)
     await publish_event(session, membership.user_id, AccessChangedEvent())
+    await publish_event(session, membership.user_id, MembershipEndedEvent())
     await publish_to_accounts(session, [membership.account_id], HouseholdChangedEvent())
 
 

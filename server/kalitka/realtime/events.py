@@ -34,3 +34,9 @@ class AccessChangedEvent(RealtimeEvent):
     """The user's contracts, role, doors or services changed: the client re-reads its data."""
 
     type: Literal["access_changed"] = "access_changed"
+
+
+class MembershipEndedEvent(RealtimeEvent):
+    """The server closes the connection after this event. The session stays valid, so the client reconnects."""
+
+    type: Literal["membership_ended"] = "membership_ended"

@@ -23,7 +23,9 @@ from kalitka.tasks import TaskSet
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10
 IDLE_TIMEOUT_SECONDS = 75
+# The app signs out on this code, and reconnects after any other.
 UNAUTHENTICATED_CLOSE_CODE = 4401
+CLOSE_CODE_BY_EVENT_TYPE = {"session_revoked": UNAUTHENTICATED_CLOSE_CODE, "membership_ended": 4403}
 PONG_MESSAGE = PongEvent().model_dump_json()
 
 router = APIRouter()
@@ -80,8 +82,8 @@ async def send_events(websocket: WebSocket, queue: EventQueue, context: AppConte
             if event_type == "call":
                 await record_ring(context, CallEvent.model_validate_json(message).call, device_id)
             await websocket.send_text(message)
-            if event_type == "session_revoked":
-                await websocket.close(UNAUTHENTICATED_CLOSE_CODE)
+            if close_code := CLOSE_CODE_BY_EVENT_TYPE.get(event_type):
+                await websocket.close(close_code)
                 return
 
 

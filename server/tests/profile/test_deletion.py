@@ -28,8 +28,7 @@ async def test_deletion_signs_out_the_other_devices(client, sign_in, flat, conne
 
     await client.delete("/me")
 
-    await connection.websocket.wait_closed()
-    assert connection.websocket.close_code == 4401
+    assert await connection.wait_for_close_code() == 4401
 
 
 async def test_holder_regains_the_contract_without_personal_data(client, flat, get_user_after_sign_in):

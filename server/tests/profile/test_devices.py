@@ -34,8 +34,7 @@ async def test_remote_sign_out_closes_the_websocket(client, second_client, conne
 
     await client.delete(f"/me/devices/{await get_own_device_id(second_client)}")
 
-    await connection.websocket.wait_closed()
-    assert connection.websocket.close_code == 4401
+    assert await connection.wait_for_close_code() == 4401
 
 
 async def test_device_of_another_user_returns_404(client, member_client):

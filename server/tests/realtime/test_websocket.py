@@ -27,8 +27,7 @@ async def test_sign_out_closes_the_connection(client, connect_events):
 
     await client.post("/auth/sign-out")
 
-    await connection.websocket.wait_closed()
-    assert connection.websocket.close_code == 4401
+    assert await connection.wait_for_close_code() == 4401
 
 
 async def test_neighbour_receives_none_of_the_flats_events(client, intercom, create_flat, sign_in, connect_events):

@@ -8,6 +8,8 @@ from websockets.asyncio.client import connect
 from kalitka.tasks import TaskSet
 from tests.support.servers import serve_on_loopback
 
+EVENT_TIMEOUT_SECONDS = 30
+
 
 class EventConnection:
     def __init__(self, websocket):
@@ -19,10 +21,14 @@ class EventConnection:
 
     async def receive_events_through(self, event_type):
         events = []
-        async with asyncio.timeout(30):
+        async with asyncio.timeout(EVENT_TIMEOUT_SECONDS):
             while not events or events[-1]["type"] != event_type:
                 events.append(json.loads(await self.websocket.recv()))
         return events
+
+    async def wait_for_close_code(self):
+        await asyncio.wait_for(self.websocket.wait_closed(), EVENT_TIMEOUT_SECONDS)
+        return self.websocket.close_code
 
 
 @pytest.fixture
