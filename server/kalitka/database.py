@@ -1,6 +1,9 @@
 """The declarative base, the engine and migrations."""
 
-from collections.abc import Iterable
+import asyncio
+import logging
+import time
+from collections.abc import Awaitable, Callable, Iterable
 from datetime import datetime
 from decimal import Decimal
 from enum import StrEnum
@@ -9,9 +12,16 @@ from uuid import UUID, uuid4
 
 from alembic import command
 from alembic.config import Config
+from asyncpg import PostgresError
 from sqlalchemy import ARRAY, ColumnElement, DateTime, Enum, MetaData, Numeric, Text, any_, func, literal, select
+from sqlalchemy.exc import IntegrityError, NoResultFound, SQLAlchemyError
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, InstrumentedAttribute, mapped_column
+
+logger = logging.getLogger(__name__)
+
+COMMIT_RETRY_INTERVAL_SECONDS = 0.5
+COMMIT_RETRY_TIMEOUT_SECONDS = 600
 
 ValueT = TypeVar("ValueT")
 SessionFactory = async_sessionmaker[AsyncSession]
@@ -63,6 +73,25 @@ def matches_any(column: InstrumentedAttribute[ValueT], values: Iterable[ValueT])
 async def acquire_transaction_lock(session: AsyncSession, key: str) -> None:
     """Block until no other transaction, in any process, holds `key`."""
     await session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(key, 0))))
+
+
+async def commit_with_retries(
+    create_session: SessionFactory, action: Callable[[AsyncSession], Awaitable[ValueT]]
+) -> ValueT:
+    """Run `action` in a new transaction until one commits, to store what has already happened outside the database.
+
+    `action` must be idempotent, because a connection can be lost after its commit has succeeded.
+    """
+    deadline = time.monotonic() + COMMIT_RETRY_TIMEOUT_SECONDS
+    while True:
+        try:
+            async with create_session() as session, session.begin():
+                return await action(session)
+        except (OSError, PostgresError, SQLAlchemyError) as error:
+            if isinstance(error, IntegrityError | NoResultFound) or time.monotonic() >= deadline:
+                raise
+            logger.warning("transaction failed and will be retried: %s", error)
+            await asyncio.sleep(COMMIT_RETRY_INTERVAL_SECONDS)
 
 
 def create_alembic_config(database_url: str) -> Config:

@@ -10,7 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from kalitka.calls.lifecycle import end_call_after_opening
 from kalitka.context import AppContext
-from kalitka.database import acquire_transaction_lock
+from kalitka.database import acquire_transaction_lock, commit_with_retries
 from kalitka.errors import AppError
 from kalitka.gateways.door_relay import PanelRefusedError, PanelTimeoutError
 from kalitka.intercoms.models import Intercom, IntercomEvent, IntercomEventType, OpenAttempt, OpenOutcome
@@ -67,10 +67,11 @@ async def open_door(
     session.add(attempt)
     await session.commit()
     await pulse_relay_before_deadline(session, context, intercom, attempt)
-    event = await record_opening(session, context, intercom, opener)
-    attempt.outcome, attempt.event_id = OpenOutcome.OPENED, event.id
-    await session.commit()
-    return event
+    opened_at = context.clock.now()
+    return await commit_with_retries(
+        context.create_session,
+        lambda new_session: record_opening(new_session, context, intercom, opener, attempt.id, opened_at),
+    )
 
 
 async def find_duplicated_attempt(
@@ -115,23 +116,31 @@ async def pulse_relay_before_deadline(
 
 
 async def record_opening(
-    session: AsyncSession, context: AppContext, intercom: Intercom, opener: Opener
+    session: AsyncSession,
+    context: AppContext,
+    intercom: Intercom,
+    opener: Opener,
+    attempt_id: UUID,
+    opened_at: datetime,
 ) -> IntercomEvent:
-    now = context.clock.now()
+    attempt = await session.get_one(OpenAttempt, attempt_id, with_for_update=True)
+    if attempt.outcome is OpenOutcome.OPENED:
+        return await session.get_one(IntercomEvent, attempt.event_id)
     # A guest pass does not end the call, which may be another visitor's.
-    call = await end_call_after_opening(session, context.settings, intercom.id, now) if opener.user_id else None
+    call = await end_call_after_opening(session, context.settings, intercom.id, opened_at) if opener.user_id else None
     event = IntercomEvent(
         intercom_id=intercom.id,
         type=IntercomEventType.OPENED,
-        at=now,
+        at=opened_at,
         user_id=opener.user_id,
         guest_name=opener.guest_name,
         call_id=call.id if call else None,
     )
     session.add(event)
     await session.flush()
+    attempt.outcome, attempt.event_id = OpenOutcome.OPENED, event.id
     if call is None:
-        await notify_media_nodes(session, StoreSnapshotRequest(camera_id=intercom.panel.camera_id, at=now))
+        await notify_media_nodes(session, StoreSnapshotRequest(camera_id=intercom.panel.camera_id, at=opened_at))
     await publish_to_accounts(session, [intercom.address.account_id], EventsChangedEvent())
     return event
 

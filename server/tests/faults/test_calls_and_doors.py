@@ -5,6 +5,7 @@ from sqlalchemy import select, update
 
 from kalitka.calls.models import Call, CallEndReason
 from tests.faults.residents import answer_call
+from tests.support.intercom_events import list_event_types
 from tests.support.servers import wait_until
 
 IDEMPOTENCY_HEADERS = {"Idempotency-Key": "first-tap"}
@@ -43,8 +44,7 @@ async def test_interrupted_answer_can_be_repeated(client, follower_client, sip_p
 
     await answer_call(follower_client, sip_panel)
 
-    events = (await follower_client.get("/events")).json()["items"]
-    assert [event["type"] for event in events] == ["answered", "call"]
+    assert await list_event_types(follower_client) == ["answered", "call"]
 
 
 async def test_visitor_can_hang_up_while_the_database_is_down(sip_panel, sip_call, database, wait_for_end_reason):
@@ -105,3 +105,10 @@ async def test_door_stays_closed_after_the_database_stalls_past_the_deadline(
         await wait_until(lambda: context.clock.now() > expires_at)
 
     assert ((await response).json()["code"], count_pulses()) == ("request_expired", 0)
+
+
+@pytest.mark.parametrize("inject_fault", ["dropped_connections"], indirect=True)
+async def test_opening_is_recorded_after_dropped_connections(client, intercom, interrupt_request):
+    await interrupt_request(client.post(f"/intercoms/{intercom.id}/open"), "intercom_events")
+
+    assert await list_event_types(client) == ["opened"]

@@ -2,12 +2,14 @@ import asyncio
 from datetime import timedelta
 
 import pytest
-from sqlalchemy import delete, update
+from sqlalchemy import delete, event, update
+from sqlalchemy.orm import Session
 
 from kalitka.accounts.models import Account
 from kalitka.billing.subscriptions import Subscription
 from kalitka.gateways.door_relay import PanelTimeoutError
 from kalitka.intercoms import door
+from tests.support.intercom_events import list_event_types
 from tests.support.servers import wait_until
 
 
@@ -16,16 +18,32 @@ def open_door(client, intercom):
     return lambda **options: client.post(f"/intercoms/{intercom.id}/open", **options)
 
 
-@pytest.fixture
-def relay(gateways):
-    return gateways.door_relay
+@pytest.fixture(params=["before_commit", "after_commit"])
+def connection_loss_after_pulse(request, relay):
+    """Fail the first transaction after the pulse, either before its commit or once that has succeeded."""
+    errors = [ConnectionResetError()]
+
+    def raise_error_once(_session):
+        if relay.pulse_count and errors:
+            raise errors.pop()
+
+    event.listen(Session, request.param, raise_error_once)
+    yield
+    event.remove(Session, request.param, raise_error_once)
 
 
 async def test_open_records_who_opened(open_door, client):
     await open_door()
 
     events = (await client.get("/events")).json()["items"]
-    assert [(event["type"], event["userName"]) for event in events] == [("opened", "Anna Sokolova")]
+    assert [(item["type"], item["userName"]) for item in events] == [("opened", "Anna Sokolova")]
+
+
+@pytest.mark.usefixtures("connection_loss_after_pulse")
+async def test_acknowledged_opening_is_recorded_once_despite_a_lost_connection(open_door, client, relay):
+    response = await open_door()
+
+    assert (response.status_code, relay.pulse_count, await list_event_types(client)) == (200, 1, ["opened"])
 
 
 async def test_panel_timeout_returns_its_error_code(open_door, relay):
