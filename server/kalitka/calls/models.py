@@ -39,6 +39,7 @@ class Call(Base):
     end_reason: Mapped[CallEndReason | None]
     # Set for a test call, which rings only this device, has no SIP dialog and writes no events.
     test_device_id: Mapped[UUID | None]
+    missed_heartbeat_count: Mapped[int] = mapped_column(server_default="0")
 
     @property
     def talk_seconds(self) -> int | None:

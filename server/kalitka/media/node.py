@@ -4,6 +4,7 @@ from collections.abc import AsyncIterator
 from contextlib import AsyncExitStack, asynccontextmanager
 from functools import partial
 
+from kalitka.calls.heartbeats import HEARTBEAT_INTERVAL_SECONDS, record_heartbeat
 from kalitka.media.camera_registry import CameraRegistry
 from kalitka.media.context import MediaContext
 from kalitka.media.event_snapshots import EventSnapshots
@@ -52,10 +53,16 @@ class MediaNodeRuntime:
             listen_to_channel(database_url, MEDIA_CHANNEL, self._handle_notification, self._handle_reconnect),
             run_repeatedly(self.cameras.sync_cameras, SYNC_INTERVAL_SECONDS),
             run_repeatedly(self.rooms.sync_all_rooms, SYNC_INTERVAL_SECONDS),
+            run_repeatedly(self._send_call_heartbeat, HEARTBEAT_INTERVAL_SECONDS),
             run_repeatedly(self._index_writer.wait_and_write, INDEX_WRITE_INTERVAL_SECONDS),
             run_repeatedly(partial(apply_retention, self.context), RETENTION_INTERVAL_SECONDS),
         ):
             self._tasks.start_task(coroutine)
+
+    async def _send_call_heartbeat(self) -> None:
+        if call_ids := list(self.rooms.rooms):
+            async with self.context.create_session.begin() as session:
+                await record_heartbeat(session, call_ids)
 
     def _handle_notification(self, payload: str) -> None:
         match media_request_adapter.validate_json(payload):

@@ -66,12 +66,10 @@ async def test_restarted_node_ends_its_call(cluster, client, sip_panel, wait_for
     assert await wait_for_end_reason() is CallEndReason.INTERRUPTED
 
 
-async def test_call_of_a_killed_node_ends_at_its_deadline(cluster, set_remaining_time, wait_for_end_reason):
+async def test_call_of_a_killed_node_ends_before_its_deadline(cluster, wait_for_end_reason):
     await cluster.nodes[0].kill()
 
-    await set_remaining_time(timedelta(0))
-
-    assert await wait_for_end_reason() is CallEndReason.TIMEOUT
+    assert await wait_for_end_reason() is CallEndReason.INTERRUPTED
 
 
 async def test_killed_node_affects_neither_its_door_nor_the_other_node(cluster, client, intercom, admit_visitor):
