@@ -14,8 +14,9 @@ from pyrad.dictionary import Dictionary
 
 logger = logging.getLogger(__name__)
 
-REPLY_TIMEOUT_SECONDS = 0.75
-RETRANSMISSION_COUNT = 1
+# 10 s in all. If a slow NAS's reply is missed, the next attempt ends the session that the router has just restored.
+REPLY_TIMEOUT_SECONDS = 2
+RETRANSMISSION_COUNT = 4
 # A socket has 256 packet identifiers.
 MAX_REQUESTS_PER_CALL = 100
 SESSION_NOT_FOUND_CAUSE = 503

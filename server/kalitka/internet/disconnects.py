@@ -1,8 +1,9 @@
 """Delivers the queued RADIUS Disconnects, retrying each until its NAS acknowledges it."""
 
-import asyncio
 import logging
+from collections.abc import Sequence
 from datetime import timedelta
+from functools import partial
 from uuid import UUID
 
 from sqlalchemy import delete, select
@@ -10,6 +11,7 @@ from sqlalchemy import delete, select
 from kalitka.context import AppContext
 from kalitka.gateways.radius import MAX_REQUESTS_PER_CALL, RadiusGateway
 from kalitka.internet.models import Line, PendingDisconnect
+from kalitka.keyed_tasks import run_task_per_key
 
 logger = logging.getLogger(__name__)
 
@@ -18,21 +20,18 @@ MAX_RETRY_DELAY = timedelta(seconds=30)
 
 
 async def send_pending_disconnects(context: AppContext) -> None:
-    radius = context.gateways.home_network.radius
-    if radius is None:
-        return
+    if radius := context.gateways.home_network.radius:
+        await run_task_per_key(partial(list_due_nas_addresses, context), partial(drain_nas_queue, context, radius))
+
+
+async def list_due_nas_addresses(context: AppContext) -> Sequence[str]:
+    query = select(Line.nas_address).join(PendingDisconnect).where(PendingDisconnect.due_at <= context.clock.now())
     async with context.create_session() as session:
-        due_query = (
-            select(Line.nas_address).join(PendingDisconnect).where(PendingDisconnect.due_at <= context.clock.now())
-        )
-        nas_addresses = (await session.scalars(due_query.distinct())).all()
-    async with asyncio.TaskGroup() as tasks:
-        for nas_address in nas_addresses:
-            tasks.create_task(drain_nas_queue(context, radius, nas_address))
+        return (await session.scalars(query.distinct())).all()
 
 
 async def drain_nas_queue(context: AppContext, radius: RadiusGateway, nas_address: str) -> None:
-    """Send batches until none is due. A NAS that acknowledges nothing delays the next pass by one timeout only."""
+    """Send batches until none is due or the NAS acknowledges none of a batch."""
     while ids_by_username := await claim_due_disconnects(context, nas_address):
         acknowledged_usernames = await radius.disconnect_sessions(nas_address, list(ids_by_username))
         if not acknowledged_usernames:

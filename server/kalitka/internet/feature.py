@@ -10,7 +10,7 @@ internet_feature = Feature(
     operator_routers=[operator_router.router],
     public_routers=[radius_router.router],
     jobs=[Job(apply_schedule_transitions, interval_seconds=1), Job(poll_routers, interval_seconds=60)],
-    # A leader task starts again a second after it returns, however long an unresponsive NAS held it.
+    # Not a job, because a run lasts for as long as any NAS has an unanswered request.
     leader_tasks=[send_pending_disconnects],
     import_commands={"lines": run_line_import},
 )

@@ -7,9 +7,11 @@ from urllib.parse import urlsplit
 
 from aiosmtpd.handlers import Sink
 from aiosmtpd.smtp import SMTP
+from fastapi import FastAPI
 from fastapi.responses import PlainTextResponse
 from pyrad import packet
 
+from dev.city import hls_simulator
 from dev.payments.simulators import PASSWORD, USERNAME, PaymentSimulators
 from dev.payments.standalone import create_simulator_app
 from dev.ports import find_free_port
@@ -23,10 +25,11 @@ from tests.support.programs import run_program
 from tests.support.servers import serve_on_loopback, wait_for_port
 
 RADIUS_SECRET = "shared-secret-of-the-simulator"
+SLOW_NAS_DELAY_SECONDS = 3
 
 
 class NasSimulator(asyncio.DatagramProtocol):
-    """The Disconnect port of an access server. Over UDP, a reply after the timeout is the same as none."""
+    """The Disconnect port of an access server."""
 
     def __init__(self):
         self.reset()
@@ -43,10 +46,11 @@ class NasSimulator(asyncio.DatagramProtocol):
         (self.failed_usernames if self.fault else self.disconnected_usernames).update(request["User-Name"])
         if self.fault is NetworkFault.GARBAGE:
             self._transport.sendto(GARBAGE_REPLY, addr)
-        elif self.fault is None:
+        elif self.fault is not NetworkFault.DOWN:
             reply = request.CreateReply()
             reply.code = packet.DisconnectACK
-            self._transport.sendto(reply.ReplyPacket(), addr)
+            delay_seconds = SLOW_NAS_DELAY_SECONDS if self.fault is NetworkFault.SLOW else 0
+            asyncio.get_running_loop().call_later(delay_seconds, self._transport.sendto, reply.ReplyPacket(), addr)
 
 
 def create_http_simulator_app(payment_simulators):
@@ -55,6 +59,13 @@ def create_http_simulator_app(payment_simulators):
     app.post("/sendsms")(lambda: PlainTextResponse("0: Accepted for delivery", 202))
     app.get("/devices/")(lambda: PlainTextResponse("[]"))
     app.get("/cgi-bin/intercom_cgi")(lambda: PlainTextResponse("OK"))
+    return app
+
+
+def create_hls_origin_app():
+    app = FastAPI()
+    app.state.context = SimpleNamespace(clock=SystemClock())
+    app.include_router(hls_simulator.router)
     return app
 
 
@@ -74,6 +85,7 @@ async def run_outside_systems(directory):
     async with AsyncExitStack() as stack, TaskSet() as tasks:
         http_url = await stack.enter_async_context(serve_on_loopback(create_http_simulator_app(payments)))
         ports = dict.fromkeys(["relay", "sms", "acs", "bank", "settlement"], urlsplit(http_url).port)
+        ports["hls_origin"] = urlsplit(await stack.enter_async_context(serve_on_loopback(create_hls_origin_app()))).port
         ports["broker"] = await stack.enter_async_context(run_broker(directory))
         ports["mail"], ports["camera"] = find_free_port(), find_free_port()
         mail_server = await loop.create_server(lambda: SMTP(Sink(), hostname="localhost"), "127.0.0.1", ports["mail"])

@@ -65,3 +65,23 @@ async def test_disconnect_is_repeated_until_the_nas_recovers(
 
     await wait_for_acknowledgement()
     assert line.radius_username in outside.nas.disconnected_usernames
+
+
+async def test_late_acknowledgement_of_a_slow_nas_ends_the_retries(
+    outside, line, save_current_block, wait_for_acknowledgement
+):
+    """Each further attempt would end the session that the router has just restored."""
+    outside.nas.fault = NetworkFault.SLOW
+
+    (await save_current_block()).raise_for_status()
+
+    assert await wait_for_acknowledgement()
+
+
+@pytest.mark.parametrize("fault", list(NetworkFault))
+async def test_visitor_is_admitted_while_the_nas_is_faulty(outside, line, save_current_block, admit_visitor, fault):
+    outside.nas.fault = fault
+    await save_current_block()
+    await wait_until(lambda: line.radius_username in outside.nas.failed_usernames)
+
+    assert await admit_visitor() == (200, 200)

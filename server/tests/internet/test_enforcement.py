@@ -1,3 +1,5 @@
+import asyncio
+
 import pytest
 from sqlalchemy import delete
 
@@ -6,6 +8,7 @@ from kalitka.billing.subscriptions import ServiceCode, Subscription
 from kalitka.internet.disconnects import MAX_RETRY_DELAY, send_pending_disconnects
 from kalitka.internet.jobs import apply_schedule_transitions
 from tests.support.home_network import SATURDAY, SUNDAY, build_rule, get_local_time, save_rules
+from tests.support.servers import wait_until
 
 pytestmark = pytest.mark.usefixtures("line")
 
@@ -108,16 +111,30 @@ async def test_change_during_a_disconnect_sends_another(client, radius, line, ru
     assert await run_jobs() == [line.radius_username] * 2
 
 
-async def test_unresponsive_nas_does_not_hold_up_another(client, context, create_flat, sign_in, radius, line, run_jobs):
+async def test_slow_nas_does_not_delay_a_later_disconnect_on_another(
+    client, context, create_flat, sign_in, radius, line
+):
     neighbour = await create_flat()
     async with context.create_session.begin() as session:
         add_line(session, neighbour).nas_address = "127.0.0.2"
-    radius.unresponsive_nas_addresses.add("127.0.0.2")
+    disconnect_sessions, has_request, may_reply = radius.disconnect_sessions, asyncio.Event(), asyncio.Event()
+
+    async def disconnect_slowly_on_neighbours_nas(nas_address, usernames):
+        if nas_address == "127.0.0.2":
+            has_request.set()
+            await may_reply.wait()
+        return await disconnect_sessions(nas_address, usernames)
+
+    radius.disconnect_sessions = disconnect_slowly_on_neighbours_nas
     await (await sign_in(neighbour.holder)).post("/internet/block")
+    delivery = asyncio.create_task(send_pending_disconnects(context))
+    await has_request.wait()
 
     await client.post("/internet/block")
 
-    assert await run_jobs() == [line.radius_username]
+    assert await wait_until(lambda: list(radius.disconnected_usernames)) == [line.radius_username]
+    may_reply.set()
+    await delivery
 
 
 async def test_transition_is_announced_to_the_household(client, restricted_client, clock, connect_events, run_jobs):

@@ -91,7 +91,9 @@ server default {
 
 
 @pytest.fixture
-def radius():
+def radius(monkeypatch):
+    # Shortens the tests in which FreeRADIUS does not reply.
+    monkeypatch.setattr("kalitka.gateways.radius.RETRANSMISSION_COUNT", 1)
     port = find_free_port(socket.SOCK_DGRAM)
     return PyradGateway(RadiusSettings(secret=SECRET, rest_password=REST_PASSWORD, disconnect_port=port))
 
