@@ -1,3 +1,4 @@
+import asyncio
 from io import BytesIO
 
 import pytest
@@ -8,11 +9,13 @@ from sqlalchemy import delete, select
 from dev.city import hls_simulator
 from kalitka.auth.models import DeviceSession
 from kalitka.backoffice.imports.job import InvalidFileError
+from kalitka.city import hls_probes
 from kalitka.city.hls_probes import run_requested_probes
 from kalitka.city.models import CityCamera
 from kalitka.context import AppContext
 from kalitka.errors import add_error_handlers
 from kalitka.media.models import Camera
+from tests.faults.proxy import FaultProxy, NetworkFault
 from tests.support.fakes import FakeClock
 from tests.support.panels import MEDIA_NODE_NAME
 from tests.support.servers import serve_on_loopback, wait_until
@@ -129,6 +132,27 @@ async def test_hls_camera_without_a_playlist_is_offline(import_camera, origin_ur
     city_camera = await import_camera(f"{origin_url}/streams/missing/live.m3u8")
 
     assert (await get_probed_preview(city_camera))["online"] is False
+
+
+async def test_slow_hls_camera_does_not_delay_the_probe_of_another(
+    import_text, client, context, origin_url, get_preview, monkeypatch
+):
+    async def is_online():
+        return (await get_preview(working_camera))["online"]
+
+    monkeypatch.setattr(hls_probes, "PROBE_TIMEOUT_SECONDS", 3600)
+    async with FaultProxy(upstream_port=None).listen() as slow_origin:
+        slow_origin.set_fault(NetworkFault.SLOW)
+        slow_row = f"Northport,Central,A,{slow_origin.url}/live.m3u8,"
+        working_row = f"Northport,Central,B,{origin_url}/streams/market-square/live.m3u8,"
+        await import_text("cameras", f"{HEADER}{slow_row}\n{working_row}")
+        slow_camera, working_camera = (await client.get("/cameras")).json()
+        await get_preview(slow_camera)
+        probes = asyncio.create_task(run_requested_probes(context))
+        await wait_until(lambda: slow_origin.faulty_connection_count)
+
+        assert await wait_until(is_online)
+    await probes
 
 
 async def test_rtsp_camera_plays_from_its_media_node(rtsp_camera, camera, media_client, anonymous_client, get_preview):

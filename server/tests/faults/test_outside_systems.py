@@ -4,6 +4,7 @@ import httpx
 import pytest
 
 from kalitka.app import create_app
+from kalitka.city.models import CityCamera
 from kalitka.gateways.registry import create_gateways
 from tests.faults.outside_systems import build_gateway_variables
 from tests.faults.proxy import FaultProxy, NetworkFault
@@ -46,6 +47,18 @@ def use_system(context, flat, iron, line, invoices):
         return senders_by_system[system]()
 
     return use_system
+
+
+@pytest.fixture
+async def preview_path(context, flat, outside):
+    """The preview route of a new city camera on the HLS origin."""
+    hls_url = f"{outside.proxies['hls_origin'].url}/streams/market-square/live.m3u8"
+    camera = CityCamera(
+        city_id=flat.address.city_id, district="Central", title=flat.account.contract_no, hls_url=hls_url
+    )
+    async with context.create_session.begin() as session:
+        session.add(camera)
+    return f"/cameras/{camera.id}/preview"
 
 
 @for_each_fault
@@ -121,6 +134,23 @@ async def test_visitor_is_admitted_while_the_camera_is_reported_offline(client, 
     await wait_until(lambda: outside.proxies["camera"].faulty_connection_count)
     await wait_for_json(client, "/intercoms", lambda intercoms: not intercoms[0]["cameraOnline"])
     assert await admit_visitor() == (200, 200)
+
+
+async def test_city_camera_is_online_while_its_origin_works(client, preview_path):
+    await wait_for_json(client, preview_path, lambda preview: not preview["refreshing"])
+
+    assert (await get_json(client, preview_path))["online"] is True
+
+
+@for_each_fault
+async def test_faulty_hls_origin_affects_only_its_own_camera(client, outside, preview_path, admit_visitor, fault):
+    outside.proxies["hls_origin"].set_fault(fault)
+    await get_json(client, preview_path)
+    await wait_until(lambda: outside.proxies["hls_origin"].faulty_connection_count)
+
+    assert await admit_visitor() == (200, 200)
+    await wait_for_json(client, preview_path, lambda preview: not preview["refreshing"])
+    assert (await get_json(client, preview_path))["online"] is False
 
 
 @for_each_fault
