@@ -10,7 +10,7 @@ import typer
 import uvicorn
 from fastapi import FastAPI
 from pydantic import ValidationError
-from pydantic_settings import BaseSettings
+from pydantic_settings import BaseSettings, SettingsError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kalitka.config import DatabaseSettings
@@ -32,6 +32,8 @@ def load_settings(settings_type: type[SettingsT]) -> SettingsT:
     """Read `settings_type` from the environment, or exit with one line for each invalid variable."""
     try:
         return settings_type()
+    except SettingsError as error:
+        exit_with_error(f'{error}: a list must be written as JSON, such as ["a", "b"]')
     except ValidationError as error:
         prefix = settings_type.model_config.get("env_prefix", "")
         lines = []

@@ -1,9 +1,26 @@
 """Settings that the operator gives through environment variables."""
 
 from pathlib import Path
+from typing import Annotated
 
-from pydantic import Field, SecretStr
+from phonenumbers import SUPPORTED_REGIONS
+from pydantic import AfterValidator, Field, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
+
+
+def validate_phone_region(region: str) -> str:
+    if region not in SUPPORTED_REGIONS:
+        raise ValueError(f"region={region!r} is not an upper-case ISO 3166-1 alpha-2 code")
+    return region
+
+
+def validate_bind_address(address: str) -> str:
+    if address == "0.0.0.0":
+        raise ValueError("address must belong to one interface, because it is sent to panels and phones")
+    return address
+
+
+PhoneRegion = Annotated[str, AfterValidator(validate_phone_region)]
 
 
 class DatabaseSettings(BaseSettings):
@@ -20,17 +37,17 @@ class Settings(DatabaseSettings):
 
 
 class ApiSettings(Settings):
-    public_url: str
+    public_url: Annotated[str, Field(pattern=r"^https?://"), AfterValidator(lambda url: url.rstrip("/"))]
     upload_directory: Path = Path("uploads")
     # The first region also interprets numbers that are typed without a country code.
-    phone_regions: list[str] = Field(default=["RU"], min_length=1)
+    phone_regions: list[PhoneRegion] = Field(default=["RU"], min_length=1)
     hourly_codes_per_phone: int = 10
     hourly_codes_per_client_address: int = 60
 
 
 class MediaSettings(Settings):
     media_node_name: str
-    media_bind_address: str
+    media_bind_address: Annotated[str, AfterValidator(validate_bind_address)]
     media_public_address: str | None = None
     extra_ice_addresses: list[str] = []
     sip_port: int = 5060

@@ -38,7 +38,7 @@ async def create_guest_pass(
     await session.commit()
     return CreateGuestPassResponse(
         guest_pass=GuestPassResponse.from_pass(guest_pass, user, now),
-        url=context.settings.public_url.rstrip("/") + PAGE_PATH.format(token=token),
+        url=context.settings.public_url + PAGE_PATH.format(token=token),
     )
 
 
