@@ -1,5 +1,6 @@
 """The error base class, the errors that all features share, and their HTTP handlers."""
 
+import logging
 from typing import Any, ClassVar
 
 from fastapi import FastAPI, Request
@@ -8,6 +9,8 @@ from fastapi.responses import JSONResponse
 from starlette.exceptions import HTTPException
 
 from kalitka.schemas import ApiModel
+
+logger = logging.getLogger(__name__)
 
 
 class ErrorResponse(ApiModel):
@@ -79,11 +82,14 @@ class FeatureUnavailableError(AppError):
 
 
 FRAMEWORK_ERRORS = {404: NotFoundError, 405: MethodNotAllowedError, 413: BodyTooLargeError}
+GATEWAY_FAILURE_STATUS_CODES = (502, 504)
 
 
 def add_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(AppError)
     async def handle_app_error(_request: Request, error: AppError) -> JSONResponse:
+        if error.status_code in GATEWAY_FAILURE_STATUS_CODES:
+            logger.warning("request failed with code=%s: %s", error.code, error)
         return error.to_response()
 
     @app.exception_handler(RequestValidationError)

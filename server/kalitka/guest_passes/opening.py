@@ -1,5 +1,6 @@
 """What a guest does with a pass."""
 
+import logging
 from uuid import uuid4
 
 from sqlalchemy import select, update
@@ -15,6 +16,8 @@ from kalitka.intercoms.door import Opener, RequestExpiredError, open_door
 from kalitka.intercoms.models import Intercom
 from kalitka.realtime.publisher import publish_to_accounts
 from kalitka.tokens import hash_random_token
+
+logger = logging.getLogger(__name__)
 
 DOOR_ERRORS = (PanelTimeoutError, PanelRefusedError, RequestExpiredError)
 
@@ -36,7 +39,8 @@ async def open_door_with_pass(
     pass_update = update(GuestPass).where(GuestPass.id == guest_pass.id)
     try:
         event = await open_door(session, context, intercom, opener, idempotency_key)
-    except DOOR_ERRORS:
+    except DOOR_ERRORS as error:
+        logger.warning("opening with pass_id=%s failed with code=%s: %s", guest_pass.id, error.code, error)
         # The condition makes the requests that shared one failed pulse replace its key only once.
         has_failed_key = GuestPass.idempotency_key == guest_pass.idempotency_key
         await session.execute(pass_update.where(has_failed_key).values(idempotency_key=uuid4()))

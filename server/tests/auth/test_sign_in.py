@@ -1,10 +1,12 @@
 import asyncio
+from unittest.mock import AsyncMock
 
 import pytest
 from sqlalchemy import select
 
 from kalitka.auth.delivery import JOIN_CONTRACT_TEXTS, SIGN_IN_TEXTS
 from kalitka.auth.models import VerificationCode
+from kalitka.gateways.sms import SmsUnavailableError
 
 PHONE = "+79123456789"
 
@@ -140,6 +142,14 @@ async def test_sends_are_limited_per_client_address(request_code, settings):
     await request_code("+79120000001")
 
     assert (await request_code("+79120000002")).status_code == 429
+
+
+async def test_sms_failure_is_logged_for_the_operator(request_code, gateways, caplog):
+    gateways.sms.send_sms = AsyncMock(side_effect=SmsUnavailableError("Kannel answered status_code=403"))
+
+    await request_code()
+
+    assert "Kannel answered status_code=403" in caplog.text
 
 
 async def test_phone_outside_configured_countries_is_refused(request_code):

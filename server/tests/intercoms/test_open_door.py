@@ -7,7 +7,7 @@ from sqlalchemy.orm import Session
 
 from kalitka.accounts.models import Account
 from kalitka.billing.subscriptions import Subscription
-from kalitka.gateways.door_relay import PanelTimeoutError
+from kalitka.gateways.door_relay import PanelRefusedError, PanelTimeoutError
 from kalitka.intercoms import door
 from tests.support.intercom_events import list_event_types
 from tests.support.servers import wait_until
@@ -50,6 +50,14 @@ async def test_panel_timeout_returns_its_error_code(open_door, relay):
     relay.error = PanelTimeoutError("timeout")
 
     assert (await open_door()).json()["code"] == "panel_timeout"
+
+
+async def test_panel_error_is_logged_for_the_operator(open_door, relay, caplog):
+    relay.error = PanelRefusedError("panel_id=entrance refused with status_code=401")
+
+    await open_door()
+
+    assert "panel_id=entrance refused with status_code=401" in caplog.text
 
 
 async def test_panel_timeout_records_no_event(open_door, client, relay):
