@@ -49,5 +49,8 @@ class HttpDoorRelay:
             raise PanelTimeoutError(
                 f"panel_id={panel.id} did not respond within timeout_seconds={timeout_seconds:.1f}"
             ) from error
+        except (KeyError, NotImplementedError, ValueError) as error:
+            # `httpx.DigestAuth` raises these for a challenge that it cannot parse or answer.
+            raise PanelRefusedError(f"panel_id={panel.id} sent an unsupported digest challenge: {error!r}") from error
         if not (response.is_success and profile.is_success_body(response)):
             raise PanelRefusedError(f"panel_id={panel.id} refused with status_code={response.status_code}")

@@ -89,6 +89,15 @@ async def test_digest_challenge_is_answered(device):
     assert device.requests[-1].headers["Authorization"].startswith('Digest username="admin"')
 
 
+@pytest.mark.parametrize("field", ['qop="auth-int"', "algorithm=SHA-512-256", "stale"])
+async def test_unsupported_digest_challenge_raises_refusal(device, field):
+    challenge = {"WWW-Authenticate": f'Digest realm="panel", nonce="abc", {field}'}
+    device.responses.append(Response(status_code=401, headers=challenge))
+
+    with pytest.raises(PanelRefusedError):
+        await pulse_relay(device, "dahua", RelayAuthScheme.DIGEST)
+
+
 async def test_unresponsive_panel_raises_timeout(device):
     with pytest.raises(PanelTimeoutError):
         await pulse_relay(device, "beward", timeout_seconds=0.1)
