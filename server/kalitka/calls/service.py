@@ -6,6 +6,7 @@ from sqlalchemy import exists, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from kalitka.auth.models import DeviceSession
 from kalitka.auth.sessions import Resident
 from kalitka.calls.lifecycle import add_call_event, finish_calls
 from kalitka.calls.models import Call, CallDelivery, CallEndReason, CallState
@@ -76,7 +77,9 @@ async def leave_call(session: AsyncSession, context: AppContext, locked_call: Ca
         .values(call_id=locked_call.id, device_id=device_id, is_declined=True)
         .on_conflict_do_update(constraint="pk_call_deliveries", set_={"is_declined": True})
     )
-    is_ringing_elsewhere = exists().where(CallDelivery.call_id == locked_call.id, ~CallDelivery.is_declined)
+    is_ringing_elsewhere = exists().where(
+        CallDelivery.call_id == locked_call.id, ~CallDelivery.is_declined, CallDelivery.device_id == DeviceSession.id
+    )
     if locked_call.answered_device_id == device_id:
         reason = CallEndReason.RESIDENT_ENDED
     elif locked_call.state is CallState.RINGING and not await session.scalar(select(is_ringing_elsewhere)):

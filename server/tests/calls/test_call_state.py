@@ -43,7 +43,7 @@ async def test_remaining_time_counts_from_the_ring(client, call, clock):
     assert (await client.get("/calls/current")).json()["remainingMs"] == 45_000
 
 
-async def test_one_of_two_simultaneous_answers_wins(client, member_client, call):
+async def test_one_of_two_simultaneous_answers_succeeds(client, member_client, call):
     responses = await asyncio.gather(*(phone.post(f"/calls/{call.id}/answer") for phone in (client, member_client)))
 
     assert sorted(response.status_code for response in responses) == [200, 409]
@@ -79,6 +79,14 @@ async def test_last_decline_ends_the_call(client, member_client, call, get_call_
 @pytest.mark.usefixtures("member_client")
 async def test_decline_does_not_wait_for_a_phone_that_never_rang(client, ring_flat, get_call_state):
     call = await ring_flat()
+
+    await client.post(f"/calls/{call.id}/decline")
+
+    assert await get_call_state(call) == "ended"
+
+
+async def test_decline_does_not_wait_for_a_phone_that_was_signed_out(client, member_client, call, get_call_state):
+    await member_client.post("/auth/sign-out")
 
     await client.post(f"/calls/{call.id}/decline")
 
