@@ -1,4 +1,4 @@
-"""The production API with stand-ins, sample data and the /dev routes."""
+"""The production API with fakes, simulators, sample data and the /dev routes."""
 
 import asyncio
 from collections.abc import AsyncIterator, Awaitable, Callable
@@ -41,7 +41,7 @@ def create_dev_app(environment: DevEnvironment, *, is_loopback_only: bool) -> Fa
     app.state.panel_simulators = panels = create_panel_simulators(environment)
 
     @asynccontextmanager
-    async def run_stand_ins(_app: FastAPI) -> AsyncIterator[None]:
+    async def run_simulators(_app: FastAPI) -> AsyncIterator[None]:
         actions: list[Callable[[], Awaitable[None]]] = [
             partial(run_media_node, environment, is_loopback_only=is_loopback_only),
             *(partial(task, context) for feature in DEV_FEATURES for task in feature.background_tasks),
@@ -55,7 +55,7 @@ def create_dev_app(environment: DevEnvironment, *, is_loopback_only: bool) -> Fa
             print(f"Ready: API {environment.api_url}, media node {environment.media_url}", flush=True)
             yield
 
-    dev_router = APIRouter(lifespan=run_stand_ins)
+    dev_router = APIRouter(lifespan=run_simulators)
     control_routers = [router, *(item for feature in DEV_FEATURES for item in feature.control_routers)]
     for control_router in control_routers:
         dev_router.include_router(control_router, prefix="/dev", dependencies=[Depends(require_loopback_client)])

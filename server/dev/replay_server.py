@@ -1,4 +1,4 @@
-"""`python -m dev.replay_server SCRIPT PORT`: a `/ws` stand-in that replays a JSON array of events to each client."""
+"""`python -m dev.replay_server SCRIPT PORT`: a `/ws` simulator that sends each client a JSON array of events."""
 
 import asyncio
 import json

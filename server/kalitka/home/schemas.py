@@ -6,7 +6,7 @@ from kalitka.sockets.schemas import SocketSummary
 
 
 class HomeResponse(ApiModel):
-    """The selected account at a glance. Without a contract, every field has its default."""
+    """A summary of the selected account. Without a contract, every field has its default."""
 
     account: AccountResponse | None = None
     addresses: list[AddressResponse] = []

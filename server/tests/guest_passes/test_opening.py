@@ -44,7 +44,7 @@ async def test_request_that_read_the_pass_before_its_use_gives_no_pulse(
 
 
 @pytest.mark.parametrize("error", [PanelTimeoutError("timeout"), PanelRefusedError("refused")])
-async def test_panel_error_does_not_spend_a_single_use_pass(single_use_url, anonymous_client, relay, error):
+async def test_panel_error_does_not_consume_a_single_use_pass(single_use_url, anonymous_client, relay, error):
     relay.error = error
     await anonymous_client.post(single_use_url)
     relay.error = None

@@ -40,13 +40,13 @@ async def get_latest_call_state(client):
     return (await client.get("/events")).json()["items"][0]["call"]["state"]
 
 
-async def test_removal_cuts_door_access(remove_member, member_client, intercom):
+async def test_removal_revokes_door_access(remove_member, member_client, intercom):
     await remove_member()
 
     assert (await member_client.post(f"/intercoms/{intercom.id}/open")).status_code == 404
 
 
-async def test_removal_cuts_events(call, remove_member, member_client):
+async def test_removal_hides_events(call, remove_member, member_client):
     await remove_member()
 
     assert (await member_client.get("/events")).json()["items"] == []
@@ -82,7 +82,7 @@ async def test_reconnected_websocket_gets_nothing_of_the_account(
     assert await connection.receive_events_through("session_revoked") == [{"type": "session_revoked"}]
 
 
-async def test_removal_cuts_a_stream_in_progress(camera_stream, remove_member, member_client, media_client):
+async def test_removal_revokes_a_stream_in_progress(camera_stream, remove_member, member_client, media_client):
     live_url = (await member_client.get("/intercoms")).json()[0]["liveUrl"]
     (await media_client.get(live_url)).raise_for_status()
 
@@ -132,7 +132,7 @@ async def test_removal_disconnects_the_phone_from_the_room(
     assert await wait_until(lambda: not room.peers, timeout_seconds=10)
 
 
-async def test_removal_cuts_guest_passes(pass_url, remove_member, anonymous_client):
+async def test_removal_revokes_guest_passes(pass_url, remove_member, anonymous_client):
     await remove_member()
 
     assert (await anonymous_client.post(pass_url)).status_code == 404

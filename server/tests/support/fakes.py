@@ -3,7 +3,7 @@ from datetime import UTC, datetime, timedelta
 
 
 class FakeClock:
-    """Stands still on a Saturday, at 15:00 in Moscow, until a test moves it."""
+    """Frozen on a Saturday, at 15:00 in Moscow, until a test advances it."""
 
     def __init__(self):
         self.time = datetime(2027, 1, 9, 12, tzinfo=UTC)
