@@ -3,11 +3,13 @@ from collections.abc import Iterable
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kalitka.archive.models import Recording
-from kalitka.database import SessionFactory
+from kalitka.database import SessionFactory, matches_any
+from kalitka.media.models import Camera
 from kalitka.media.recording.recorder import RecordedFile
 
 GROWING_COLUMNS = ("ended_at", "segment_duration_ticks", "segment_sizes_bytes")
@@ -40,7 +42,10 @@ class IndexWriter:
     async def write_pending_files(self) -> None:
         written = dict(self._pending_files)
         async with self._create_session.begin() as session:
-            await upsert_recordings(session, written.values())
+            # A deleted camera still delivers its last segment, whose row would fail the whole statement.
+            query = select(Camera.id).where(matches_any(Camera.id, {file.camera_id for file in written.values()}))
+            camera_ids = set(await session.scalars(query))
+            await upsert_recordings(session, (file for file in written.values() if file.camera_id in camera_ids))
         self._pending_files = {key: file for key, file in self._pending_files.items() if written.get(key) is not file}
         if not self._pending_files:
             self._has_pending_files.clear()
