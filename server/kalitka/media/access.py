@@ -1,7 +1,7 @@
-"""Re-checks a viewer's access on every media request, so that a revocation takes effect at once."""
+"""Checks a viewer's access in the database, since a token outlives a revocation."""
 
 from dataclasses import dataclass
-from datetime import datetime
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import bindparam, exists, select
@@ -16,6 +16,7 @@ from kalitka.intercoms.models import Intercom
 from kalitka.media.context import MediaContext
 from kalitka.media.urls import MediaToken
 
+GRANT_CACHE_LIFETIME = timedelta(seconds=1)
 VIEWABLE_INTERCOM_QUERY = (
     ACTIVE_INTERCOMS_QUERY.join(Membership, Membership.account_id == Account.id)
     .join(DeviceSession, DeviceSession.user_id == Membership.user_id)
@@ -48,3 +49,20 @@ async def authorize_media_token(context: MediaContext, signed_token: str) -> Cam
         elif intercom := await find_viewable_intercom(session, token.device_id, token.intercom_id):
             return CameraGrant(token.device_id, intercom.panel.camera_id, get_archive_start(intercom, now))
     raise ForbiddenError(f"device_id={token.device_id} no longer has access to camera_id={token.camera_id}")
+
+
+class GrantCache:
+    """Reuses each successful check for up to `GRANT_CACHE_LIFETIME`."""
+
+    def __init__(self, context: MediaContext) -> None:
+        self._context = context
+        self._grants_by_token: dict[str, CameraGrant] = {}
+        self._cleared_at = context.clock.now()
+
+    async def get_grant(self, signed_token: str) -> CameraGrant:
+        now = self._context.clock.now()
+        if abs(now - self._cleared_at) >= GRANT_CACHE_LIFETIME:
+            self._grants_by_token, self._cleared_at = {}, now
+        if signed_token not in self._grants_by_token:
+            self._grants_by_token[signed_token] = await authorize_media_token(self._context, signed_token)
+        return self._grants_by_token[signed_token]

@@ -9,6 +9,7 @@ from kalitka.clock import Clock
 from kalitka.config import MediaSettings
 from kalitka.database import create_engine, create_session_factory
 from kalitka.errors import add_error_handlers
+from kalitka.media.access import GrantCache
 from kalitka.media.archive_router import router as archive_router
 from kalitka.media.context import MediaContext
 from kalitka.media.live_router import router as live_router
@@ -37,6 +38,7 @@ def create_media_app(settings: MediaSettings, clock: Clock) -> FastAPI:
 
     app = FastAPI(lifespan=run_node, openapi_url=None)
     app.state.node = node
+    app.state.grant_cache = GrantCache(node.context)
     include_media_routers(app)
     app.include_router(health_router)
     add_error_handlers(app)

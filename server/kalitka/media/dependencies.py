@@ -2,7 +2,7 @@ from typing import Annotated
 
 from fastapi import Depends, Request
 
-from kalitka.media.access import CameraGrant, authorize_media_token
+from kalitka.media.access import CameraGrant, GrantCache, authorize_media_token
 from kalitka.media.node import MediaNodeRuntime
 
 
@@ -18,4 +18,10 @@ async def get_camera_grant(token: str, node: Node) -> CameraGrant:
     return await authorize_media_token(node.context, token)
 
 
+async def get_cached_camera_grant(token: str, request: Request) -> CameraGrant:
+    cache: GrantCache = request.app.state.grant_cache
+    return await cache.get_grant(token)
+
+
 Grant = Annotated[CameraGrant, Depends(get_camera_grant)]
+CachedGrant = Annotated[CameraGrant, Depends(get_cached_camera_grant)]

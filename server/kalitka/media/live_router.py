@@ -7,7 +7,8 @@ from fastapi import APIRouter, Depends, Path, Query
 
 from kalitka.errors import NotFoundError
 from kalitka.media.camera_stream import CameraOfflineError, CameraStream
-from kalitka.media.dependencies import Grant, Node
+from kalitka.media.dependencies import CachedGrant, Grant, Node
+from kalitka.media.hls.live_buffer import LiveBuffer
 from kalitka.media.hls.live_playlist import build_live_playlist
 from kalitka.media.responses import PICTURE_CACHE_HEADERS, JpegResponse, Mp4Response, PlaylistResponse
 
@@ -20,7 +21,13 @@ async def get_granted_stream(grant: Grant, node: Node) -> CameraStream:
     return node.cameras.get_stream(grant.camera_id)
 
 
+async def get_granted_buffer(grant: CachedGrant, node: Node) -> LiveBuffer:
+    """The grant is cached because a player requests a dozen parts in a row before its first frame."""
+    return node.cameras.get_stream(grant.camera_id).live_buffer
+
+
 Stream = Annotated[CameraStream, Depends(get_granted_stream)]
+Buffer = Annotated[LiveBuffer, Depends(get_granted_buffer)]
 
 
 async def wait_for_camera(arrival: Awaitable[None]) -> None:
@@ -47,26 +54,26 @@ async def get_live_playlist(
 
 
 @router.get("/live/init/{range_id}.mp4", response_class=Mp4Response)
-async def get_live_init_section(range_id: UUID, stream: Stream) -> Mp4Response:
-    for segment in stream.live_buffer.segments:
+async def get_live_init_section(range_id: UUID, buffer: Buffer) -> Mp4Response:
+    for segment in buffer.segments:
         if segment.continuous_range.id == range_id:
             return Mp4Response(segment.continuous_range.init_section)
     raise NotFoundError(f"range_id={range_id} is not in the live buffer")
 
 
 @router.get("/live/segments/{sequence_number}.mp4", response_class=Mp4Response)
-async def get_live_segment(sequence_number: int, stream: Stream) -> Mp4Response:
-    segment = stream.live_buffer.find_segment(sequence_number)
+async def get_live_segment(sequence_number: int, buffer: Buffer) -> Mp4Response:
+    segment = buffer.find_segment(sequence_number)
     if segment is None or not segment.is_complete:
         raise NotFoundError(f"sequence_number={sequence_number} is not in the live buffer")
     return Mp4Response(b"".join(part.data for part in segment.parts))
 
 
 @router.get("/live/parts/{sequence_number}/{part_index}.mp4", response_class=Mp4Response)
-async def get_live_part(sequence_number: int, part_index: Annotated[int, Path(ge=0)], stream: Stream) -> Mp4Response:
+async def get_live_part(sequence_number: int, part_index: Annotated[int, Path(ge=0)], buffer: Buffer) -> Mp4Response:
     """Block until the part exists, as the playlist's preload hint promises."""
-    await wait_for_camera(stream.live_buffer.wait_for_part(sequence_number, part_index))
-    segment = stream.live_buffer.find_segment(sequence_number)
+    await wait_for_camera(buffer.wait_for_part(sequence_number, part_index))
+    segment = buffer.find_segment(sequence_number)
     if segment is None or part_index >= len(segment.parts):
         raise NotFoundError(f"sequence_number={sequence_number} has no part_index={part_index}")
     return Mp4Response(segment.parts[part_index].data)

@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 from fractions import Fraction
-from typing import Any, TypeAlias
+from typing import Any, NamedTuple, TypeAlias
 
 import av
 
@@ -27,8 +27,7 @@ class EncodedFrame:
     arrival_timestamp: float
 
 
-@dataclass(frozen=True, slots=True)
-class Sample:
+class Sample(NamedTuple):
     """A video or audio frame of an MP4 track, with timestamps from the start of its continuous range."""
 
     data: bytes

@@ -5,7 +5,9 @@ from urllib.parse import urljoin
 import av
 import pytest
 from PIL import Image
+from sqlalchemy import delete
 
+from kalitka.accounts.models import Membership
 from tests.support.servers import wait_until
 
 
@@ -50,6 +52,24 @@ async def test_hold_back_is_at_least_three_part_targets(playlist):
     part_target = float(re.search(r"PART-TARGET=([\d.]+)", playlist).group(1))
 
     assert hold_back >= 3 * part_target
+
+
+async def test_parts_are_refused_one_second_after_the_membership_ends(
+    playlist, door, media_client, execute_statement, clock
+):
+    part_url = urljoin(door["liveUrl"], re.search(r'#EXT-X-PART:.+URI="(.+)"', playlist).group(1))
+    (await media_client.get(part_url)).raise_for_status()
+
+    await execute_statement(delete(Membership))
+    clock.advance(seconds=1)
+
+    assert (await media_client.get(part_url)).status_code == 403
+
+
+async def test_playlist_is_refused_as_soon_as_the_membership_ends(playlist, door, media_client, execute_statement):
+    await execute_statement(delete(Membership))
+
+    assert (await media_client.get(door["liveUrl"])).status_code == 403
 
 
 async def test_offline_camera_returns_its_error_code(door, media_client):

@@ -5,6 +5,7 @@ from itertools import groupby
 import av
 import pytest
 
+from kalitka.media.ingest.audio import AAC_FRAME_SAMPLES, BYTES_PER_SAMPLE, SAMPLE_RATE
 from kalitka.media.ingest.rtsp import FrameReader, SourceReport
 from kalitka.media.video import START_CODE, TICKS_PER_SECOND, extract_parameter_sets
 from tests.support.media import get_test_video, package_frames
@@ -64,6 +65,18 @@ def test_missing_audio_is_padded_to_the_video_duration():
     [audio_frames] = decode_ranges(package_frames(create_frames(5)), audio=0)
 
     assert sum(frame.samples / frame.sample_rate for frame in audio_frames) == pytest.approx(5, abs=0.13)
+
+
+def test_audio_of_each_part_ends_within_one_aac_frame_of_its_video():
+    part_pcm = bytes(round(0.2 * SAMPLE_RATE) * BYTES_PER_SAMPLE)
+
+    parts = package_frames(create_frames(3), read_pcm=lambda: part_pcm)
+
+    for part in parts:
+        video, audio = part.video_samples[-1], part.audio_samples[-1]
+        assert (audio.dts + audio.duration) / SAMPLE_RATE == pytest.approx(
+            (video.dts + video.duration) / TICKS_PER_SECOND, abs=AAC_FRAME_SAMPLES / SAMPLE_RATE
+        )
 
 
 def test_delayed_frames_keep_their_capture_time():

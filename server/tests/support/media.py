@@ -35,9 +35,9 @@ def count_video_frames(mp4_data):
         return len(list(container.decode(video=0)))
 
 
-def package_frames(frames):
+def package_frames(frames, read_pcm=lambda: b""):
     parts = []
-    packager = StreamPackager(lambda: b"", parts.append)
+    packager = StreamPackager(read_pcm, parts.append)
     for frame in frames:
         packager.add_frame(frame)
     packager.end_range()

@@ -9,12 +9,13 @@ from av.audio.codeccontext import AudioCodecContext
 
 from kalitka.media.video import AvPacket, Sample
 
-# An AAC frame has 1,024 samples and the encoder holds two, so at G.711's 8 kHz live audio would trail by 0.3 s.
+# At G.711's 8 kHz, `ENCODER_DELAY_SAMPLES` would put the sound noticeably behind the picture.
 SAMPLE_RATE = 16_000
 AUDIO_TIME_BASE = Fraction(1, SAMPLE_RATE)
 BYTES_PER_SAMPLE = 4
 SAMPLE_FORMAT = "fltp"
 AAC_FRAME_SAMPLES = 1024
+ENCODER_DELAY_SAMPLES = 2 * AAC_FRAME_SAMPLES
 G711_CODEC_NAMES = ("pcm_alaw", "pcm_mulaw")
 MAX_PENDING_PACKET_COUNT = 500
 # Audio may trail or lead the video by this much before it is padded or trimmed.
@@ -27,7 +28,7 @@ class AudioDecoder:
 
     def __init__(self, codec: AudioCodecContext | None) -> None:
         self._codec = codec
-        self._resampler = av.AudioResampler(SAMPLE_FORMAT, "mono", SAMPLE_RATE)
+        self._resampler = av.AudioResampler(SAMPLE_FORMAT, "mono", SAMPLE_RATE, threads=1)
         self._payloads: deque[bytes] = deque(maxlen=MAX_PENDING_PACKET_COUNT)
 
     def add_packet(self, packet: AvPacket) -> None:
@@ -49,17 +50,21 @@ class AudioDecoder:
 
 
 class AacEncoder:
-    """Encodes one continuous range's audio, with timestamps from 0."""
+    """Encodes one continuous range's audio, with timestamps from 0.
+
+    The track starts with `ENCODER_DELAY_SAMPLES` of silence, so that a part's audio ends with its video. Otherwise a
+    live player would delay the picture until the sound had left the encoder.
+    """
 
     def __init__(self, codec: AudioCodecContext) -> None:
         self._codec = codec
-        self._pending_samples = b""
+        self._pending_samples = bytes(ENCODER_DELAY_SAMPLES * BYTES_PER_SAMPLE)
         self._encoded_sample_count = 0
 
     def encode_until(self, samples: bytes, end_seconds: float, *, is_final: bool) -> list[Sample]:
         end_sample_index = round(end_seconds * SAMPLE_RATE)
-        missing_count = end_sample_index - self._encoded_sample_count
-        min_count = missing_count + AAC_FRAME_SAMPLES if is_final else missing_count - MAX_LAG_SAMPLES
+        missing_count = end_sample_index + ENCODER_DELAY_SAMPLES - self._encoded_sample_count
+        min_count = missing_count if is_final else missing_count - MAX_LAG_SAMPLES
         max_count = max(missing_count + MAX_LEAD_SAMPLES, 0)
         available = (self._pending_samples + samples).ljust(min_count * BYTES_PER_SAMPLE, b"\x00")
         available = available[: max_count * BYTES_PER_SAMPLE]

@@ -15,12 +15,12 @@ from kalitka.media.video import (
     extract_parameter_sets,
 )
 
-# Just under 0.2 s, so that timestamp jitter does not add a frame to a part.
-MIN_PART_TICKS = round(0.19 * TICKS_PER_SECOND)
+# Not a multiple of a common frame duration, so that timestamp jitter does not change a part's frame count.
+MIN_PART_TICKS = round(0.14 * TICKS_PER_SECOND)
 MAX_TIMESTAMP_STEP_TICKS = 2 * TICKS_PER_SECOND
 MAX_SEGMENT_TICKS = 30 * TICKS_PER_SECOND
 DEFAULT_FRAME_TICKS = TICKS_PER_SECOND // 25
-CLOCK_SAMPLE_COUNT = 250
+CLOCK_OFFSET_PART_COUNT = 60
 
 
 class StreamPackager:
@@ -58,9 +58,8 @@ class RangePackager:
         self._parameter_sets = extract_parameter_sets(keyframe.data)
         self._origin_dts = self._keyframe_dts = keyframe.dts
         self._frame_ticks = DEFAULT_FRAME_TICKS
-        self._part_frames: list[EncodedFrame] = []
-        self._clock_offsets: deque[float] = deque(maxlen=CLOCK_SAMPLE_COUNT)
-        self._append_frame(keyframe)
+        self._part_frames = [keyframe]
+        self._clock_offsets: deque[float] = deque(maxlen=CLOCK_OFFSET_PART_COUNT)
 
     def is_continued_by(self, frame: EncodedFrame) -> bool:
         if abs(frame.dts - self._part_frames[-1].dts) > MAX_TIMESTAMP_STEP_TICKS:
@@ -78,21 +77,18 @@ class RangePackager:
             self._keyframe_dts = frame.dts
         if frame.is_keyframe or frame.dts - self._part_frames[0].dts >= MIN_PART_TICKS:
             self._emit_part(frame.dts, ends_segment=frame.is_keyframe)
-        self._append_frame(frame)
+        self._part_frames.append(frame)
 
     def close(self) -> None:
         if self._part_frames:
             self._emit_part(self._part_frames[-1].dts + self._frame_ticks, ends_segment=True, ends_range=True)
-
-    def _append_frame(self, frame: EncodedFrame) -> None:
-        self._part_frames.append(frame)
-        self._clock_offsets.append(frame.arrival_timestamp - frame.dts / TICKS_PER_SECOND)
 
     def _emit_part(self, end_dts: int, *, ends_segment: bool, ends_range: bool = False) -> None:
         frames, self._part_frames = self._part_frames, []
         next_timestamps = [frame.dts for frame in frames[1:]] + [end_dts]
         end_seconds = (end_dts - self._origin_dts) / TICKS_PER_SECOND
         # The frame with the least network delay ties media time to server time; the camera's clock is ignored.
+        self._clock_offsets.append(min(frame.arrival_timestamp - frame.dts / TICKS_PER_SECOND for frame in frames))
         start_timestamp = min(self._clock_offsets) + frames[0].dts / TICKS_PER_SECOND
         part = Part(
             continuous_range=self._continuous_range,
