@@ -1,8 +1,10 @@
 """Reads the index of recorded footage."""
 
-from collections.abc import Iterator
+from bisect import bisect_left, bisect_right
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from itertools import accumulate
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, func, select
@@ -19,19 +21,22 @@ GAP_TOLERANCE = timedelta(seconds=1)
 
 
 @dataclass(frozen=True)
-class RecordedSegment:
+class RecordedSpan:
+    """Consecutive segments of one file."""
+
     recording: Recording
     started_at: datetime
-    ended_at: datetime
     offset_bytes: int
-    size_bytes: int
+    segment_duration_ticks: Sequence[int]
+    segment_sizes_bytes: Sequence[int]
 
     @property
     def duration_seconds(self) -> float:
-        return (self.ended_at - self.started_at).total_seconds()
+        return sum(self.segment_duration_ticks) / TICKS_PER_SECOND
 
-    def is_adjacent_to(self, previous: "RecordedSegment") -> bool:
-        return abs(self.started_at - previous.ended_at) <= GAP_TOLERANCE
+    @property
+    def ended_at(self) -> datetime:
+        return self.started_at + timedelta(seconds=self.duration_seconds)
 
 
 @dataclass(frozen=True)
@@ -54,16 +59,11 @@ class ArchiveIndex:
             if period.lower and period.upper
         ]
 
-    async def list_segments(self, start: datetime, end: datetime) -> list[RecordedSegment]:
+    async def list_spans(self, start: datetime, end: datetime) -> list[RecordedSpan]:
         recordings = await self.session.scalars(
             select(Recording).where(self._overlaps_period(start, end)).order_by(Recording.started_at)
         )
-        return [
-            segment
-            for recording in recordings
-            for segment in iterate_segments(recording)
-            if segment.ended_at > start and segment.started_at < end
-        ]
+        return [slice_recording(recording, start, end) for recording in recordings]
 
     async def find_first_footage_time(self, start: datetime, end: datetime) -> datetime | None:
         started_at = await self.session.scalar(
@@ -80,9 +80,18 @@ class ArchiveIndex:
         )
 
 
-def iterate_segments(recording: Recording) -> Iterator[RecordedSegment]:
-    started_at, offset_bytes = recording.started_at, recording.init_size_bytes
-    for ticks, size_bytes in zip(recording.segment_duration_ticks, recording.segment_sizes_bytes, strict=True):
-        ended_at = started_at + timedelta(seconds=ticks / TICKS_PER_SECOND)
-        yield RecordedSegment(recording, started_at, ended_at, offset_bytes, size_bytes)
-        started_at, offset_bytes = ended_at, offset_bytes + size_bytes
+def slice_recording(recording: Recording, start: datetime, end: datetime) -> RecordedSpan:
+    """Return the segments of `recording` that overlap the period from `start` to `end`."""
+    start_ticks, end_ticks = (
+        round((time - recording.started_at).total_seconds() * TICKS_PER_SECOND) for time in (start, end)
+    )
+    segment_start_ticks = list(accumulate(recording.segment_duration_ticks[:-1], initial=0))
+    first_index = max(bisect_right(segment_start_ticks, start_ticks) - 1, 0)
+    end_index = bisect_left(segment_start_ticks, end_ticks)
+    return RecordedSpan(
+        recording,
+        started_at=recording.started_at + timedelta(seconds=segment_start_ticks[first_index] / TICKS_PER_SECOND),
+        offset_bytes=recording.init_size_bytes + sum(recording.segment_sizes_bytes[:first_index]),
+        segment_duration_ticks=recording.segment_duration_ticks[first_index:end_index],
+        segment_sizes_bytes=recording.segment_sizes_bytes[first_index:end_index],
+    )

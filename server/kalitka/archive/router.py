@@ -1,14 +1,14 @@
 from collections.abc import Sequence
 from datetime import UTC, date, datetime, time, timedelta
-from itertools import groupby
+from itertools import accumulate
 from typing import Annotated
 from zoneinfo import ZoneInfo
 
 from fastapi import APIRouter, Query
 
-from kalitka.archive.index import ArchiveIndex, RecordedSegment
+from kalitka.archive.index import MAX_RECORDING_DURATION, ArchiveIndex, RecordedSpan
 from kalitka.archive.schemas import ArchiveDayResponse, PlaybackResponse, PlaybackSpan, RecordedRange
-from kalitka.archive.window import NoFootageError, OutsideArchiveError
+from kalitka.archive.window import NoFootageError, OutsideArchiveError, get_archive_start
 from kalitka.auth.dependencies import CurrentResident
 from kalitka.context import Context, DbSession
 from kalitka.intercoms.dependencies import OwnedIntercom
@@ -65,35 +65,28 @@ async def get_playback(
     """Return a playlist of up to one hour around `at`, or around the next footage after it."""
     now = context.clock.now()
     presenter = IntercomPresenter(context, intercom, resident.device.id)
-    index = ArchiveIndex(session, intercom.panel.camera_id, presenter.archive_start)
-    starts_at = await index.find_first_footage_time(min(max(at, presenter.archive_start), now), now)
+    # The oldest files are skipped, because they would leave the archive while they play.
+    archive_start = get_archive_start(intercom, now + MAX_RECORDING_DURATION)
+    index = ArchiveIndex(session, intercom.panel.camera_id, archive_start)
+    starts_at = await index.find_first_footage_time(min(max(at, archive_start), now), now)
     if starts_at is None:
         raise NoFootageError(f"intercom_id={intercom.id} has no footage after at={at.isoformat()}")
 
     # Whole seconds survive the URL unchanged, so the media node selects the same segments.
     start = (starts_at - REWIND_MARGIN).replace(microsecond=0)
-    segments = await index.list_segments(start, start + MAX_PLAYLIST_DURATION)
-    end = min(segments[-1].ended_at - timedelta(milliseconds=10), start + MAX_PLAYLIST_DURATION)
+    spans = await index.list_spans(start, start + MAX_PLAYLIST_DURATION)
+    end = min(spans[-1].ended_at - timedelta(milliseconds=10), start + MAX_PLAYLIST_DURATION)
     return PlaybackResponse(
         playlist_url=presenter.urls.get_archive_playlist_url(start, end),
         starts_at=starts_at,
-        spans=build_playback_spans(segments),
+        spans=build_playback_spans(spans),
     )
 
 
-def build_playback_spans(segments: Sequence[RecordedSegment]) -> list[PlaybackSpan]:
-    """Build one span per file: each file has its own clock anchor, so drift does not accumulate."""
-    spans = []
-    position_seconds = 0.0
-    for _, group in groupby(segments, lambda segment: segment.recording):
-        file_segments = list(group)
-        duration_seconds = sum(segment.duration_seconds for segment in file_segments)
-        spans.append(
-            PlaybackSpan(
-                position_seconds=position_seconds,
-                started_at=file_segments[0].started_at,
-                duration_seconds=duration_seconds,
-            )
-        )
-        position_seconds += duration_seconds
-    return spans
+def build_playback_spans(spans: Sequence[RecordedSpan]) -> list[PlaybackSpan]:
+    """Keep one span per file: each file has its own clock anchor, so drift does not accumulate."""
+    positions = accumulate((span.duration_seconds for span in spans[:-1]), initial=0.0)
+    return [
+        PlaybackSpan(position_seconds=position, started_at=span.started_at, duration_seconds=span.duration_seconds)
+        for position, span in zip(positions, spans, strict=True)
+    ]

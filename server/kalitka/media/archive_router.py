@@ -6,10 +6,9 @@ from tempfile import TemporaryDirectory
 from typing import Annotated
 
 from fastapi import APIRouter, Depends, Request, Response
-from fastapi.responses import FileResponse
 from pydantic import Field
 
-from kalitka.archive.index import ArchiveIndex, RecordedSegment
+from kalitka.archive.index import ArchiveIndex, RecordedSpan
 from kalitka.archive.window import NoFootageError
 from kalitka.clock import from_epoch_ms
 from kalitka.errors import ValidationFailedError
@@ -19,7 +18,7 @@ from kalitka.media.dependencies import Grant, Node
 from kalitka.media.hls.archive_playlist import MAX_PLAYLIST_DURATION, build_archive_playlist
 from kalitka.media.pictures import EVENT_SNAPSHOT_WIDTH, THUMBNAIL_WIDTH, render_first_frame
 from kalitka.media.recording.clips import write_clip
-from kalitka.media.responses import PICTURE_CACHE_HEADERS, JpegResponse, Mp4Response, PlaylistResponse
+from kalitka.media.responses import PICTURE_CACHE_HEADERS, JpegResponse, Mp4FileResponse, Mp4Response, PlaylistResponse
 from kalitka.rate_limits import enforce_rate_limit
 
 MAX_CLIP_DURATION = timedelta(minutes=5)
@@ -35,27 +34,23 @@ def is_within_grant(grant: CameraGrant, time: datetime) -> bool:
     return grant.archive_start is not None and time >= grant.archive_start
 
 
-async def list_granted_segments(
+async def list_granted_spans(
     context: MediaContext, grant: CameraGrant, start: datetime, end: datetime, max_duration: timedelta
-) -> list[RecordedSegment]:
+) -> list[RecordedSpan]:
     if not start < end <= start + max_duration:
         raise ValidationFailedError(
             f"end must be after start, by at most max_seconds={max_duration.total_seconds():.0f}"
         )
     if grant.archive_start:
         async with context.create_session() as session:
-            if segments := await ArchiveIndex(session, grant.camera_id, grant.archive_start).list_segments(start, end):
-                return segments
+            if spans := await ArchiveIndex(session, grant.camera_id, grant.archive_start).list_spans(start, end):
+                return spans
     raise NoFootageError(f"no footage from start={start.isoformat()} to end={end.isoformat()}")
 
 
 async def render_archive_picture(context: MediaContext, grant: CameraGrant, at: datetime, max_width: int) -> bytes:
-    segments = await list_granted_segments(
-        context, grant, at, at + THUMBNAIL_SEARCH_DURATION, THUMBNAIL_SEARCH_DURATION
-    )
-    return await asyncio.to_thread(
-        lambda: render_first_frame(context.storage.read_playable_segment(segments[0]), max_width)
-    )
+    spans = await list_granted_spans(context, grant, at, at + THUMBNAIL_SEARCH_DURATION, THUMBNAIL_SEARCH_DURATION)
+    return await asyncio.to_thread(lambda: render_first_frame(context.storage.read_playable_span(spans[0]), max_width))
 
 
 def create_temporary_directory() -> Iterator[Path]:
@@ -66,10 +61,10 @@ def create_temporary_directory() -> Iterator[Path]:
 
 @router.get("/archive.m3u8", response_class=PlaylistResponse)
 async def get_archive_playlist(start: EpochMs, end: EpochMs, grant: Grant, node: Node) -> PlaylistResponse:
-    segments = await list_granted_segments(
+    spans = await list_granted_spans(
         node.context, grant, from_epoch_ms(start), from_epoch_ms(end), MAX_PLAYLIST_DURATION
     )
-    return PlaylistResponse(build_archive_playlist(segments))
+    return PlaylistResponse(build_archive_playlist(spans))
 
 
 @router.get("/recordings/{started_at}.mp4", response_class=Mp4Response)
@@ -80,7 +75,7 @@ async def get_recording(started_at: EpochMs, request: Request, grant: Grant, nod
     if "range" not in request.headers:
         # `FileResponse` reads to the end, which passes its Content-Length if the file is still growing.
         return Mp4Response(await asyncio.to_thread(path.read_bytes))
-    return FileResponse(path, media_type=Mp4Response.media_type)
+    return Mp4FileResponse(path, media_type=Mp4Response.media_type)
 
 
 @router.get("/thumbnail.jpg", response_class=JpegResponse)
@@ -106,13 +101,13 @@ async def export_clip(
     grant: Grant,
     node: Node,
     output_directory: Annotated[Path, Depends(create_temporary_directory)],
-) -> FileResponse:
+) -> Mp4FileResponse:
     context = node.context
-    segments = await list_granted_segments(context, grant, from_epoch_ms(start), from_epoch_ms(end), MAX_CLIP_DURATION)
+    spans = await list_granted_spans(context, grant, from_epoch_ms(start), from_epoch_ms(end), MAX_CLIP_DURATION)
     async with context.create_session() as session:
         await enforce_rate_limit(
             session, f"clip:{grant.device_id}", CLIPS_PER_MINUTE, timedelta(minutes=1), context.clock.now()
         )
     output_path = output_directory / f"kalitka-{start}.mp4"
-    await asyncio.to_thread(write_clip, context.storage, segments, output_path)
-    return FileResponse(output_path, media_type=Mp4Response.media_type, filename=output_path.name)
+    await asyncio.to_thread(write_clip, context.storage, spans, output_path)
+    return Mp4FileResponse(output_path, media_type=Mp4Response.media_type, filename=output_path.name)

@@ -7,6 +7,7 @@ from PIL import Image
 from sqlalchemy import delete, update
 
 from kalitka.accounts.models import Account, Membership
+from kalitka.archive.router import REWIND_MARGIN
 from kalitka.clock import to_epoch_ms
 from tests.support.media import count_video_frames, get_test_video
 
@@ -109,6 +110,27 @@ async def test_playback_inside_a_gap_starts_at_the_next_footage(footage, get_pla
     assert playback["startsAt"] == "2027-01-06T12:01:00Z"
 
 
+async def test_playlist_and_spans_have_the_same_duration_when_they_start_inside_a_file(
+    footage, record_footage, get_playback, footage_start, media_client
+):
+    at = footage_start + REWIND_MARGIN + timedelta(seconds=1)
+    await record_footage(at, 2)
+
+    playback = (await get_playback(at)).json()
+    playlist = (await media_client.get(playback["playlistUrl"])).text
+
+    assert [span["durationSeconds"] for span in playback["spans"]] == [3, 4, 2]
+    assert playlist.count("#EXTINF:1.00000") == 9
+
+
+async def test_playback_skips_a_file_that_is_about_to_expire(record_footage, get_playback, clock):
+    window_start = clock.now() - timedelta(days=7)
+    await record_footage(window_start + timedelta(seconds=1), 4)
+    await record_footage(window_start + timedelta(minutes=3), 4)
+
+    assert (await get_playback(window_start)).json()["startsAt"] == "2027-01-02T12:03:00Z"
+
+
 async def test_playback_after_the_last_footage_returns_no_footage(footage, get_playback, clock):
     assert (await get_playback(clock.now())).json()["code"] == "no_footage"
 
@@ -123,6 +145,10 @@ async def test_thumbnail_is_a_jpeg_of_the_footage(footage, get_day, media_client
 
 async def test_clip_joins_the_footage_around_a_gap(footage, export_clip):
     assert count_video_frames((await export_clip(120)).content) == 80
+
+
+async def test_clip_ends_with_the_segment_that_holds_its_end(footage, export_clip):
+    assert count_video_frames((await export_clip(2)).content) == 20
 
 
 async def test_clip_ends_at_a_resolution_change(record_footage, footage_start, export_clip):

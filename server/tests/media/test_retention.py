@@ -1,3 +1,4 @@
+import shutil
 from datetime import timedelta
 
 import pytest
@@ -45,3 +46,15 @@ async def test_low_disk_space_deletes_the_oldest_footage_first(start_times, node
     await apply_retention(node.context)
 
     assert list_files(node) == [node.context.storage.get_recording_path(panel.camera_id, start_times[1])]
+
+
+async def test_low_disk_space_keeps_the_rows_of_files_on_another_node(
+    start_times, node, panel, monkeypatch, execute_statement
+):
+    shutil.rmtree(node.context.storage.get_recording_path(panel.camera_id, start_times[1]).parent)
+    monkeypatch.setattr(FootageStorage, "get_free_bytes", lambda _storage: 0)
+    node.context.settings.min_free_disk_bytes = 1
+
+    await apply_retention(node.context)
+
+    assert (await execute_statement(select(Recording.started_at))).scalars().all() == start_times[1:]

@@ -37,6 +37,10 @@ class Part:
     duration_ticks: int
     ends_segment: bool
 
+    @property
+    def starts_segment(self) -> bool:
+        return self.video_samples[0].is_keyframe
+
     @cached_property
     def data(self) -> bytes:
         """Muxed on first use, since most parts have no live viewer."""

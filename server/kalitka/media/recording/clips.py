@@ -6,29 +6,29 @@ from pathlib import Path
 import av
 from av.container import OutputContainer
 
-from kalitka.archive.index import RecordedSegment
+from kalitka.archive.index import RecordedSpan
 from kalitka.media.recording.storage import FootageStorage
 
 
-def write_clip(storage: FootageStorage, segments: Sequence[RecordedSegment], output_path: Path) -> None:
-    """Copy `segments` into one MP4 file without their gaps. The clip ends at a change of codec parameters."""
-    init_section = storage.read_init_section(segments[0].recording)
+def write_clip(storage: FootageStorage, spans: Sequence[RecordedSpan], output_path: Path) -> None:
+    """Copy `spans` into one MP4 file without their gaps. The clip ends at a change of codec parameters."""
+    init_section = storage.read_init_section(spans[0].recording)
     with av.open(str(output_path), "w", format="mp4", container_options={"movflags": "faststart"}) as output:
-        with av.open(BytesIO(storage.read_playable_segment(segments[0])), "r") as template:
+        with av.open(BytesIO(storage.read_playable_span(spans[0])), "r") as template:
             for stream in template.streams:
                 output.add_stream_from_template(stream, opaque=True)
         next_dts_by_stream = [0] * len(output.streams)
         position_seconds = 0.0
-        for segment in segments:
-            data = storage.read_playable_segment(segment)
+        for span in spans:
+            data = storage.read_playable_span(span)
             if not data.startswith(init_section):
                 break
-            copy_segment(data, output, position_seconds, next_dts_by_stream)
-            position_seconds += segment.duration_seconds
+            copy_span(data, output, position_seconds, next_dts_by_stream)
+            position_seconds += span.duration_seconds
 
 
-def copy_segment(data: bytes, output: OutputContainer, position_seconds: float, next_dts_by_stream: list[int]) -> None:
-    """Shift the segment's timestamps so that its video starts at `position_seconds`."""
+def copy_span(data: bytes, output: OutputContainer, position_seconds: float, next_dts_by_stream: list[int]) -> None:
+    """Shift the span's timestamps so that its video starts at `position_seconds`."""
     with av.open(BytesIO(data), "r", format="mp4") as source:
         video_stream = source.streams.video[0]
         shift_seconds = Fraction(position_seconds) - (video_stream.start_time or 0) * (video_stream.time_base or 0)

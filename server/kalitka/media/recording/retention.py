@@ -14,7 +14,7 @@ from kalitka.media.models import Camera
 logger = logging.getLogger(__name__)
 
 DELETED_CAMERA_ARCHIVE_DAYS = 7
-LOW_DISK_DELETION_STEP = timedelta(hours=1)
+HOUR = timedelta(hours=1)
 
 
 async def apply_retention(context: MediaContext) -> None:
@@ -26,19 +26,19 @@ async def apply_retention(context: MediaContext) -> None:
     for camera_id in camera_ids:
         archive_days = days_by_camera.get(camera_id, DELETED_CAMERA_ARCHIVE_DAYS)
         await delete_footage_before(context, camera_id, now - timedelta(days=archive_days))
-    await free_disk_space(context, camera_ids, now)
+    await free_disk_space(context, now)
 
 
-async def free_disk_space(context: MediaContext, camera_ids: list[UUID], now: datetime) -> None:
+async def free_disk_space(context: MediaContext, now: datetime) -> None:
     min_free_bytes = context.settings.min_free_disk_bytes
-    oldest_hour = await asyncio.to_thread(context.storage.find_oldest_hour)
-    cutoff = (oldest_hour or now) + LOW_DISK_DELETION_STEP
+    hour = await asyncio.to_thread(context.storage.find_oldest_hour) or now
     # The last hour is kept because the recorders are appending to it.
-    while context.storage.get_free_bytes() < min_free_bytes and cutoff < now - LOW_DISK_DELETION_STEP:
-        logger.warning("free space is below min_free_disk_bytes=%d; deleting footage before %s", min_free_bytes, cutoff)
-        for camera_id in camera_ids:
-            await delete_footage_before(context, camera_id, cutoff)
-        cutoff += LOW_DISK_DELETION_STEP
+    while context.storage.get_free_bytes() < min_free_bytes and hour + HOUR < now - HOUR:
+        logger.warning("free space is below min_free_disk_bytes=%d; deleting footage of hour=%s", min_free_bytes, hour)
+        # A camera with no files of this hour may have moved to another node, whose index rows must stay.
+        for camera_id in await asyncio.to_thread(context.storage.list_camera_ids_in_hour, hour):
+            await delete_footage_before(context, camera_id, hour + HOUR)
+        hour += HOUR
 
 
 async def delete_footage_before(context: MediaContext, camera_id: UUID, cutoff: datetime) -> None:

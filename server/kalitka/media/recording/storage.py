@@ -7,7 +7,7 @@ from datetime import UTC, datetime
 from pathlib import Path
 from uuid import UUID
 
-from kalitka.archive.index import RecordedSegment
+from kalitka.archive.index import RecordedSpan
 from kalitka.archive.models import Recording
 from kalitka.archive.window import NoFootageError
 from kalitka.clock import to_epoch_ms
@@ -22,8 +22,7 @@ class FootageStorage:
     root_directory: Path
 
     def get_recording_path(self, camera_id: UUID, started_at: datetime) -> Path:
-        hour = started_at.astimezone(UTC).strftime(HOUR_FORMAT)
-        return self.root_directory / str(camera_id) / hour / f"{to_epoch_ms(started_at)}.mp4"
+        return self.root_directory / str(camera_id) / format_hour(started_at) / f"{to_epoch_ms(started_at)}.mp4"
 
     def get_snapshot_path(self, camera_id: UUID, at: datetime) -> Path:
         return self.get_recording_path(camera_id, at).with_suffix(".jpg")
@@ -31,13 +30,17 @@ class FootageStorage:
     def read_init_section(self, recording: Recording) -> bytes:
         return self._read_range(recording, 0, recording.init_size_bytes)
 
-    def read_playable_segment(self, segment: RecordedSegment) -> bytes:
+    def read_playable_span(self, span: RecordedSpan) -> bytes:
         """Return a complete MP4 file. Only indexed bytes are read, so a torn last write is never seen."""
-        media = self._read_range(segment.recording, segment.offset_bytes, segment.size_bytes)
-        return self.read_init_section(segment.recording) + media
+        media = self._read_range(span.recording, span.offset_bytes, sum(span.segment_sizes_bytes))
+        return self.read_init_section(span.recording) + media
 
     def list_camera_ids(self) -> list[UUID]:
         return [UUID(directory.name) for directory in self.root_directory.glob(UUID_GLOB)]
+
+    def list_camera_ids_in_hour(self, hour: datetime) -> list[UUID]:
+        directories = self.root_directory.glob(f"{UUID_GLOB}/{format_hour(hour)}")
+        return [UUID(directory.parent.name) for directory in directories]
 
     def find_oldest_hour(self) -> datetime | None:
         return min(map(parse_hour, self.root_directory.glob(f"{UUID_GLOB}/{HOUR_GLOB}")), default=None)
@@ -63,6 +66,10 @@ class FootageStorage:
                 return file.read(size_bytes)
         except FileNotFoundError as error:
             raise NoFootageError(f"recording with started_at={recording.started_at} is not on this node") from error
+
+
+def format_hour(time: datetime) -> str:
+    return time.astimezone(UTC).strftime(HOUR_FORMAT)
 
 
 def parse_hour(hour_directory: Path) -> datetime:
