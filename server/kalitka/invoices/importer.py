@@ -19,7 +19,7 @@ from kalitka.invoices.matching import AccountIndex, load_account_index
 from kalitka.invoices.models import Invoice, Supplier, SupplierKind, UtilityAccount
 from kalitka.invoices.registry import RegistryRow, parse_registry
 from kalitka.invoices.schemas import RegistryOptions
-from kalitka.invoices.service import UPSERT_UTILITY_ACCOUNT
+from kalitka.invoices.service import IS_TRANSFERRED, UPSERT_UTILITY_ACCOUNT
 from kalitka.payments.events import PaymentsChangedEvent
 from kalitka.payments.models import PaymentItem
 from kalitka.realtime.publisher import publish_to_accounts
@@ -193,6 +193,7 @@ async def warn_about_uncertain_transfers(
         .join(PaymentItem, PaymentItem.utility_account_id == UtilityAccount.id)
         .where(
             UtilityAccount.supplier_code == supplier_code,
+            IS_TRANSFERRED,
             PaymentItem.pay_sent_at <= as_of,
             PaymentItem.posted_at.is_(None) | (PaymentItem.posted_at > as_of),
             PaymentItem.refunded_amount < PaymentItem.amount,

@@ -9,15 +9,16 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from kalitka.invoices.models import Invoice, Supplier, UtilityAccount
 from kalitka.invoices.schemas import InvoiceResponse, InvoiceStatus
-from kalitka.payments.models import Payment, PaymentItem, PaymentStatus
+from kalitka.payments.models import Payment, PaymentItem, PaymentStatus, PostingState
 
+# The money of a confirmed item that has reached the supplier or may still reach it.
+IS_TRANSFERRED = PaymentItem.posting_state.in_([PostingState.QUEUED, PostingState.POSTED, PostingState.UNKNOWN])
 # Items are matched by utility account, so a payment of a superseded invoice counts towards its successor.
 PAID_AMOUNT = (
     select(func.coalesce(func.sum(PaymentItem.amount - PaymentItem.refunded_amount), 0))
-    .join(Payment)
     .where(
         PaymentItem.utility_account_id == Invoice.utility_account_id,
-        Payment.confirmed_at.is_not(None),
+        IS_TRANSFERRED,
         # What the supplier received before `as_of` is already part of the registry's balance.
         or_(PaymentItem.posted_at.is_(None), PaymentItem.posted_at > Invoice.as_of),
     )

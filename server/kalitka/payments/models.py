@@ -51,7 +51,7 @@ class PostingState(StrEnum):
     REFUSED = "refused"
     # Refunded at the bank before any `pay` request was sent.
     CANCELLED = "cancelled"
-    # A `pay` request was sent and never answered; the operator finds out what happened.
+    # A `pay` request was sent and may be booked; the operator finds out what happened.
     UNKNOWN = "unknown"
 
 
@@ -103,6 +103,10 @@ class Payment(Base):
     @property
     def refunded_amount(self) -> Decimal:
         return sum((item.refunded_amount for item in self.items), Decimal(0))
+
+    @property
+    def amount_to_refund(self) -> Decimal:
+        return sum((item.net_amount for item in self.items if item.posting_state is PostingState.REFUSED), Decimal(0))
 
 
 class PaymentItem(Base):

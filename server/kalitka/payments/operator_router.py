@@ -1,7 +1,7 @@
 from typing import Annotated
 
 from fastapi import APIRouter, Path
-from sqlalchemy import or_, select
+from sqlalchemy import and_, or_, select
 
 from kalitka.context import Context, DbSession
 from kalitka.errors import NotFoundError, ValidationFailedError
@@ -9,7 +9,7 @@ from kalitka.invoices.models import UtilityAccount
 from kalitka.payments.checkout import TRANSACTION_IDS
 from kalitka.payments.models import Payment, PaymentItem, PaymentStatus, PostingState
 from kalitka.payments.posting import finish_posting
-from kalitka.payments.queries import lock_payment_item
+from kalitka.payments.queries import PAYMENTS_WITH_ITEMS, lock_payment_item
 from kalitka.payments.reconciliation import ABANDONED_ORDER_AGE
 from kalitka.payments.schemas import (
     ResolveTransferRequest,
@@ -25,11 +25,11 @@ operator_router = APIRouter(tags=["operator"])
 
 @operator_router.get("/payments/unresolved")
 async def list_unresolved_payments(session: DbSession, context: Context) -> UnresolvedPaymentsResponse:
-    """List the oldest payments that the bank has left open, and transfers whose `pay` request got no answer."""
+    """List the oldest payments that the bank has left open or has yet to refund, and transfers of unknown outcome."""
     is_overdue = Payment.created_at < context.clock.now() - 2 * ABANDONED_ORDER_AGE
+    is_left_open = and_(Payment.status == PaymentStatus.PENDING, or_(Payment.has_amount_mismatch, is_overdue))
     payments = await session.scalars(
-        select(Payment)
-        .where(Payment.status == PaymentStatus.PENDING, or_(Payment.has_amount_mismatch, is_overdue))
+        PAYMENTS_WITH_ITEMS.where(or_(is_left_open, Payment.refund_due_at.is_not(None)))
         .order_by(Payment.created_at)
         .limit(MAX_LISTED_ROW_COUNT)
     )

@@ -2,7 +2,6 @@
 
 import logging
 from datetime import datetime, timedelta
-from decimal import Decimal
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -31,22 +30,18 @@ def build_transfer(item: PaymentItem) -> Transfer:
 
 
 async def post_item(context: AppContext, item_id: UUID) -> None:
-    result = await check_item(context, item_id)
+    async with context.create_session.begin() as session:
+        _, item = await lock_payment_item(session, item_id)
+    is_pay_repeated = item.pay_sent_at is not None
+    settlement = get_settlement(context)
+    # After a `pay` request only its own result counts: a refused `check` would refund money that may be booked.
+    result = SettlementResult.ACCEPTED if is_pay_repeated else await settlement.check_transfer(build_transfer(item))
     if result is SettlementResult.ACCEPTED:
         result = await pay_item(context, item_id)
     async with context.create_session.begin() as session:
         payment, item = await lock_payment_item(session, item_id)
         if item.posting_state in (PostingState.QUEUED, PostingState.UNKNOWN):
-            await record_result(session, payment, item, result, context.clock.now())
-
-
-async def check_item(context: AppContext, item_id: UUID) -> SettlementResult:
-    async with context.create_session.begin() as session:
-        _, item = await lock_payment_item(session, item_id)
-    # After a `pay` request only its own result counts: a refused `check` would refund money that may be booked.
-    if item.pay_sent_at:
-        return SettlementResult.ACCEPTED
-    return await get_settlement(context).check_transfer(build_transfer(item))
+            await record_result(session, payment, item, result, context.clock.now(), is_pay_repeated=is_pay_repeated)
 
 
 async def pay_item(context: AppContext, item_id: UUID) -> SettlementResult:
@@ -59,17 +54,24 @@ async def pay_item(context: AppContext, item_id: UUID) -> SettlementResult:
 
 
 async def record_result(
-    session: AsyncSession, payment: Payment, item: PaymentItem, result: SettlementResult, now: datetime
+    session: AsyncSession,
+    payment: Payment,
+    item: PaymentItem,
+    result: SettlementResult,
+    now: datetime,
+    *,
+    is_pay_repeated: bool,
 ) -> None:
     queued_duration = now - (payment.confirmed_at or now)
     if result is SettlementResult.ACCEPTED:
         await finish_posting(session, payment, item, PostingState.POSTED, now)
     elif result is SettlementResult.REFUSED:
-        await finish_posting(session, payment, item, PostingState.REFUSED, now)
+        # Some systems check the account before they look for a repeated `txn_id`, so the first request may be booked.
+        state = PostingState.UNKNOWN if is_pay_repeated else PostingState.REFUSED
+        await finish_posting(session, payment, item, state, now)
     elif item.posting_state is PostingState.QUEUED and queued_duration < RETRY_PERIOD:
         item.posting_due_at = now + min(max(queued_duration / 2, MIN_RETRY_DELAY), MAX_RETRY_DELAY)
     elif item.pay_sent_at:
-        logger.error("transaction_id=%s has no known outcome and needs the operator", item.transaction_id)
         await finish_posting(session, payment, item, PostingState.UNKNOWN, now)
     else:
         await finish_posting(session, payment, item, PostingState.REFUSED, now)
@@ -81,23 +83,21 @@ async def finish_posting(
     item.posting_state, item.posting_due_at = state, None
     if state is PostingState.POSTED:
         item.posted_at = now
+    if state is PostingState.UNKNOWN:
+        logger.error("transaction_id=%s has no known outcome and needs the operator", item.transaction_id)
     if state is PostingState.REFUSED:
         # An existing time may be the lease of a refund in progress, which must not be started twice.
         payment.refund_due_at = payment.refund_due_at or now
     await publish_to_accounts(session, [payment.account_id], PaymentsChangedEvent())
 
 
-def get_amount_to_refund(payment: Payment) -> Decimal:
-    return sum((item.net_amount for item in payment.items if item.posting_state is PostingState.REFUSED), Decimal(0))
-
-
 async def refund_refused_items(context: AppContext, payment_id: UUID) -> None:
     # Reading the order first finds an earlier refund whose reply was lost.
     payment = await reconcile_payment(context, payment_id)
-    if payment.bank_order_id and (amount := get_amount_to_refund(payment)):
-        await get_bank(context).refund_order(payment.bank_order_id, amount)
+    if payment.bank_order_id and payment.amount_to_refund:
+        await get_bank(context).refund_order(payment.bank_order_id, payment.amount_to_refund)
         await reconcile_payment(context, payment_id)
     async with context.create_session.begin() as session:
         payment = await lock_payment(session, payment_id)
-        if not get_amount_to_refund(payment):
+        if not payment.amount_to_refund:
             payment.refund_due_at = None

@@ -100,6 +100,7 @@ class UnresolvedPaymentResponse(ApiModel):
     bank_order_id: str | None
     amount: Money
     has_amount_mismatch: bool
+    amount_to_refund: Money = Field(description="What suppliers refused and the bank has not returned to the card yet.")
     created_at: datetime
 
 

@@ -20,7 +20,7 @@ from hypothesis.stateful import (
 from sqlalchemy import delete, func, select
 
 from dev.payments.bank_router import get_refundable_amount
-from dev.payments.settlement import REFUSED_AMOUNT
+from dev.payments.settlement import ACCEPTED_RESULT, REFUSED_AMOUNT
 from kalitka.billing.models import StatementLine
 from kalitka.payments.models import Payment
 from tests.payments.driver import POWER, TOP_UP, PaymentDriver
@@ -65,8 +65,17 @@ class LedgerMachine(RuleBasedStateMachine):
         self.transport.lost_requests, self.transport.lost_replies = set(), set()
         for payment in self.payments:
             self.run(self.driver.send_callback(payment))
-        for _ in range(2):
-            self.run(self.driver.run_jobs(minutes=31))
+        self.run(self.driver.run_jobs(minutes=31))
+        self.resolve_transfers()
+        self.run(self.driver.run_jobs(minutes=31))
+
+    def resolve_transfers(self):
+        """Act as the operator, who looks each unresolved transfer up in the settlement system."""
+        for transfer in self.run(self.operator_client.get("/operator/payments/unresolved")).json()["transfers"]:
+            record = self.settlement.records_by_transaction_id.get(transfer["transactionId"])
+            body = {"state": "posted" if record and record.result == ACCEPTED_RESULT else "refused"}
+            path = f"/operator/transfers/{transfer['transactionId']}"
+            self.run(self.operator_client.put(path, json=body)).raise_for_status()
 
     @initialize(invoice_amount=AMOUNTS, top_up_amount=AMOUNTS)
     def start_first_payment(self, invoice_amount, top_up_amount):
@@ -155,13 +164,12 @@ class LedgerMachine(RuleBasedStateMachine):
         supplier_balance = self.charged_amount - self.get_credited_amount()
         # A refund in the bank's console cannot recall money that the supplier already holds.
         unrecalled_amount = sum(
-            Decimal(item["refundedAmount"]) for item in transfers if item["postingState"] in ("posted", "unknown")
+            Decimal(item["refundedAmount"]) for item in transfers if item["postingState"] == "posted"
         )
         assert invoice["pendingPaymentId"] is None
         assert sum_net_amounts(items) == self.get_amount_held_by_bank()
-        if not any(item["postingState"] == "unknown" for item in transfers):
-            assert 0 <= self.get_credited_amount() - sum_net_amounts(transfers) <= unrecalled_amount
-            assert 0 <= Decimal(invoice["amount"]) - Decimal(invoice["paid"]) - supplier_balance <= unrecalled_amount
+        assert 0 <= self.get_credited_amount() - sum_net_amounts(transfers) <= unrecalled_amount
+        assert 0 <= Decimal(invoice["amount"]) - Decimal(invoice["paid"]) - supplier_balance <= unrecalled_amount
 
 
 def sum_net_amounts(items):

@@ -1,10 +1,12 @@
 import asyncio
 from decimal import Decimal
+from unittest.mock import AsyncMock
 
 import pytest
 
 from dev.environment import Fault
 from dev.payments.settlement import REFUSED_AMOUNT
+from kalitka.gateways.settlement import SettlementResult
 from tests.payments.driver import HEATING, POWER
 
 PAY_COMMAND = "command=pay"
@@ -22,6 +24,14 @@ async def unresolved_payment(driver, transport):
     transport.lost_replies.add(PAY_COMMAND)
     await driver.run_jobs()
     await driver.run_jobs(hours=25)
+    return payment
+
+
+@pytest.fixture
+async def unrefunded_payment(driver, transport):
+    payment = await driver.complete_payment(PARTLY_REFUSED_AMOUNTS)
+    transport.lost_requests.add("refund.do")
+    await driver.run_jobs()
     return payment
 
 
@@ -79,6 +89,29 @@ async def test_account_closed_after_a_lost_pay_reply_is_not_refunded(driver, tra
     await driver.run_jobs(minutes=1)
 
     assert (await driver.get_payment(payment))["items"][0]["postingState"] == "posted"
+
+
+async def test_refusal_of_a_repeated_pay_request_is_left_to_the_operator(driver, transport, gateways, monkeypatch):
+    payment = await driver.complete_payment()
+    transport.lost_replies.add(PAY_COMMAND)
+    await driver.run_jobs()
+    monkeypatch.setattr(gateways.payments.settlement, "pay_transfer", AsyncMock(return_value=SettlementResult.REFUSED))
+
+    await driver.run_jobs(minutes=1)
+
+    [item] = (await driver.get_payment(payment))["items"]
+    assert (item["postingState"], item["refundedAmount"]) == ("unknown", "0.00")
+
+
+@pytest.mark.usefixtures("unrefunded_payment")
+async def test_refused_item_does_not_pay_the_invoice_while_its_refund_waits(driver):
+    assert (await driver.get_invoice())["paid"] == "0.00"
+
+
+async def test_failing_refund_is_listed_for_the_operator(unrefunded_payment, operator_client):
+    [payment] = (await operator_client.get("/operator/payments/unresolved")).json()["payments"]
+
+    assert (payment["id"], payment["amountToRefund"]) == (unrefunded_payment["id"], "13.13")
 
 
 async def test_final_refusal_refunds_only_that_item(driver):
