@@ -65,7 +65,7 @@ class BankGateway(Protocol):
 
     async def get_order(self, order_id: str, language: Language) -> BankOrder: ...
 
-    async def cancel_order(self, order_id: str) -> None:
+    async def cancel_order(self, order_id: str, order_number: str) -> None:
         """Close an unpaid order, so that its page no longer takes a card."""
 
     async def refund_order(self, order_id: str, amount: Decimal) -> None:

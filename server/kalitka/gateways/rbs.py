@@ -30,15 +30,16 @@ STATES_BY_ORDER_STATUS = {
     6: BankOrderState.DECLINED,
 }
 REFUNDED_ORDER_STATUS = 4
+# For any other code the payer sees the bank's own text. Banks disagree on some, such as 100 and 902.
 ACTION_CODES_BY_REASON = {
-    FailureReason.INSUFFICIENT_FUNDS: (116,),
-    FailureReason.CARD_EXPIRED: (101,),
-    FailureReason.WRONG_CARD_DETAILS: (111, 125, 71015),
-    FailureReason.CARD_BLOCKED: (100, 120, 208, 902),
+    FailureReason.INSUFFICIENT_FUNDS: (20, 116),
+    FailureReason.CARD_EXPIRED: (101, 906),
+    FailureReason.WRONG_CARD_DETAILS: (73, 82, 111, 125, 71015),
+    FailureReason.CARD_BLOCKED: (106, 208, 2030),
     FailureReason.LIMIT_EXCEEDED: (121, 123, 903, -20010),
-    FailureReason.AUTHENTICATION_FAILED: (-2006, 151017),
-    FailureReason.BANK_UNAVAILABLE: (907, 910),
-    FailureReason.SESSION_EXPIRED: (-2007,),
+    FailureReason.AUTHENTICATION_FAILED: (-2006, -2009, -2025, 4032),
+    FailureReason.BANK_UNAVAILABLE: (907, 912, 151018, 151019),
+    FailureReason.SESSION_EXPIRED: (-2007, -2014),
     FailureReason.CANCELLED: (4005,),
     FailureReason.DECLINED: (0, 5, -2013),
 }
@@ -58,6 +59,8 @@ class RbsSettings(TlsSettings):
     username: str
     password: SecretStr
     currency: int = 643
+    # Sberbank's older gateway requires it to cancel an order.
+    merchant_login: str | None = None
     # Sberbank's newer gateway takes JSON.
     body_format: Literal["form", "json"] = "form"
 
@@ -154,8 +157,12 @@ class RbsBankGateway:
             return BankOrder(BankOrderState.DECLINED, failure_reason=FailureReason.BANK_UNAVAILABLE)
         return build_bank_order(parse_reply(StatusReply, content))
 
-    async def cancel_order(self, order_id: str) -> None:
-        await self._call_method("decline.do", {"orderId": order_id})
+    async def cancel_order(self, order_id: str, order_number: str) -> None:
+        # Some gateways require both identifiers.
+        parameters = {"orderId": order_id, "orderNumber": order_number}
+        if self._settings.merchant_login:
+            parameters["merchantLogin"] = self._settings.merchant_login
+        await self._call_method("decline.do", parameters)
 
     async def refund_order(self, order_id: str, amount: Decimal) -> None:
         await self._call_method("refund.do", {"orderId": order_id, "amount": to_kopecks(amount)})

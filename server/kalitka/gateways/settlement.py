@@ -91,4 +91,5 @@ class OsmpSettlementGateway:
         )
         async with asyncio.timeout(REQUEST_TIMEOUT_SECONDS):
             response = await self._client.get(url, auth=(settings.username, settings.password.get_secret_value()))
-        return int(fromstring(response.raise_for_status().content).findtext("result", ""))
+        # Some servers send whitespace before the XML declaration, which the parser rejects.
+        return int(fromstring(response.raise_for_status().content.lstrip()).findtext("result", ""))

@@ -111,7 +111,7 @@ async def cancel_payment(
     if payment.bank_order_id and payment.status is PaymentStatus.PENDING:
         # The bank refuses to cancel a finished order, which the status below tells from a real failure.
         with suppress(BankUnavailableError):
-            await get_bank(context).cancel_order(payment.bank_order_id)
+            await get_bank(context).cancel_order(payment.bank_order_id, payment.id.hex)
     payment = await reconcile_payment(context, payment.id)
     if payment.status is PaymentStatus.PENDING:
         raise BankUnavailableError(f"bank has not cancelled payment_id={payment.id}")

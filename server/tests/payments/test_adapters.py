@@ -83,6 +83,21 @@ async def test_json_dialect_sends_kopecks_as_a_number(create_bank, requests):
     assert json.loads(requests[0].content) == {"userName": "user", "password": "secret", "orderId": "1", "amount": 1999}
 
 
+async def test_payer_who_left_the_page_is_not_reported_as_declined(create_bank):
+    bank = create_bank({"orderStatus": 6, "amount": 1, "actionCode": -2014})
+
+    assert (await bank.get_order("1", Language.ENGLISH)).failure_reason == "session_expired"
+
+
+@pytest.mark.parametrize(
+    ("settings", "expected_suffix"), [({}, ""), ({"merchant_login": "provider"}, "&merchantLogin=provider")]
+)
+async def test_cancellation_sends_every_identifier_of_the_order(create_bank, requests, settings, expected_suffix):
+    await create_bank({"errorCode": "0"}, **settings).cancel_order("1", "2")
+
+    assert requests[0].content.decode() == f"userName=user&password=secret&orderId=1&orderNumber=2{expected_suffix}"
+
+
 async def test_pay_request_has_the_osmp_parameters(create_settlement, requests):
     await create_settlement("").pay_transfer(TRANSFER, datetime(2027, 1, 9, 22, 30, tzinfo=UTC))
 
@@ -106,6 +121,12 @@ async def test_windows_1251_reply_maps_to_a_result(create_settlement, result_cod
     content = f'<?xml version="1.0" encoding="windows-1251"?>{body}'.encode("cp1251")
 
     assert await create_settlement(content).check_transfer(TRANSFER) is SettlementResult[expected_result]
+
+
+async def test_settlement_reply_may_start_with_whitespace(create_settlement):
+    settlement = create_settlement('\n  <?xml version="1.0" encoding="UTF-8"?><response><result>0</result></response>')
+
+    assert await settlement.check_transfer(TRANSFER) is SettlementResult.ACCEPTED
 
 
 async def test_malformed_settlement_reply_is_retried(create_settlement):
