@@ -88,6 +88,8 @@ class SmtpMailGateway:
             reply_code = error.recipients[0].code
             error_type = MailRecipientRefusedError if reply_code >= 500 else MailUnavailableError
             raise error_type(f"SMTP relay refused the recipient with reply_code={reply_code}") from error
+        except aiosmtplib.SMTPNotSupported as error:
+            raise MailRecipientRefusedError("SMTP relay lacks SMTPUTF8, which a non-ASCII recipient needs") from error
         except (aiosmtplib.SMTPException, OSError) as error:
             raise MailUnavailableError(f"SMTP delivery failed with {type(error).__name__}") from error
 

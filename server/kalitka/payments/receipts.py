@@ -2,12 +2,13 @@
 
 from contextlib import suppress
 from dataclasses import dataclass
-from datetime import date
+from datetime import timedelta
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from kalitka.accounts.models import User
 from kalitka.accounts.service import list_addresses
+from kalitka.billing.periods import parse_month
 from kalitka.context import AppContext
 from kalitka.documents.formatting import format_date_time, format_money, format_month
 from kalitka.documents.pdf import Document, DocumentRow, DocumentSection, render_pdf
@@ -16,6 +17,8 @@ from kalitka.gateways.mail import Mail, MailRecipientRefusedError, PdfAttachment
 from kalitka.localization import Language
 from kalitka.payments.models import Payment, PaymentItem
 from kalitka.payments.queries import get_payment, lock_payment
+
+EMAIL_RETRY_PERIOD = timedelta(days=3)
 
 
 @dataclass(frozen=True)
@@ -62,7 +65,7 @@ def describe_item(item: PaymentItem, language: Language) -> tuple[str, str | Non
     if item.invoice is None:
         return TEXTS[language].top_up, None
     utility_account = item.invoice.utility_account
-    month = format_month(date.fromisoformat(f"{item.invoice.period}-01"), language)
+    month = format_month(parse_month(item.invoice.period), language)
     return utility_account.supplier.name, f"{month}, {TEXTS[language].utility_account} {utility_account.number}"
 
 
@@ -120,7 +123,8 @@ async def email_receipt_to_payer(context: AppContext, payment_id: UUID) -> None:
     async with context.create_session() as session:
         payment = await get_payment(session, payment_id)
         payer = await session.get(User, payment.user_id) if payment.user_id else None
-    if payer and payer.email and context.gateways.mail:
+    is_recent = payment.confirmed_at is not None and context.clock.now() < payment.confirmed_at + EMAIL_RETRY_PERIOD
+    if is_recent and payer and payer.email and context.gateways.mail:
         with suppress(MailRecipientRefusedError):
             await email_receipt(context, payment, payer.email, payment.language)
     async with context.create_session.begin() as session:

@@ -1,4 +1,5 @@
 import ssl
+from contextlib import contextmanager
 from datetime import UTC, datetime, timedelta
 from email import message_from_bytes, policy
 from ipaddress import ip_address
@@ -24,6 +25,8 @@ MAIL = Mail("anna@example.com", "Выписка за январь", "Здрав�
 
 
 class RecordingHandler:
+    """aiosmtpd finds its hooks by these names, hence the N802 suppressions."""
+
     def __init__(self):
         self.recipient_reply = "250 OK"
         self.recipients = []
@@ -43,8 +46,8 @@ def check_password(_server, _session, _envelope, _mechanism, credentials):
     return AuthResult(success=credentials == (b"kalitka", b"secret"), handled=False)
 
 
-@pytest.fixture
-def relay():
+@contextmanager
+def run_relay(**options):
     controller = Controller(
         RecordingHandler(),
         "127.0.0.1",
@@ -52,6 +55,7 @@ def relay():
         authenticator=check_password,
         auth_require_tls=False,
         enable_SMTPUTF8=False,
+        **options,
     )
     controller.start()
     yield controller
@@ -59,8 +63,14 @@ def relay():
 
 
 @pytest.fixture
-def certificate_path(relay, tmp_path):
-    """Make the relay offer STARTTLS with a self-signed certificate."""
+def relay():
+    with run_relay() as controller:
+        yield controller
+
+
+@pytest.fixture
+def certificate_path(tmp_path):
+    """A self-signed certificate and its key."""
     key = Ed25519PrivateKey.generate()
     name = x509.Name.from_rfc4514_string("CN=relay")
     now = datetime.now(UTC)
@@ -72,10 +82,16 @@ def certificate_path(relay, tmp_path):
     path = tmp_path / "relay.pem"
     key_pem = key.private_bytes(Encoding.PEM, PrivateFormat.PKCS8, NoEncryption())
     path.write_bytes(key_pem + certificate.public_bytes(Encoding.PEM))
-    tls_context = ssl.create_default_context(ssl.Purpose.CLIENT_AUTH)
-    tls_context.load_cert_chain(path)
-    relay.SMTP_kwargs.update(tls_context=tls_context, require_starttls=True)
     return path
+
+
+@pytest.fixture
+def secure_relay(security, certificate_path):
+    context = ssl.create_default_context(ssl.Purpose.CLIENT_AUTH)
+    context.load_cert_chain(certificate_path)
+    options = {"ssl_context": context} if security == "tls" else {"tls_context": context, "require_starttls": True}
+    with run_relay(**options) as controller:
+        yield controller
 
 
 @pytest.fixture
@@ -104,6 +120,11 @@ async def test_cyrillic_domain_is_delivered_without_smtputf8(create_gateway, rel
     assert relay.handler.recipients == ["anna@xn--e1afmkfd.xn--p1ai"]
 
 
+async def test_cyrillic_mailbox_name_is_a_recipient_error_without_smtputf8(create_gateway):
+    with pytest.raises(MailRecipientRefusedError):
+        await create_gateway().send_mail(Mail("анна@пример.рф", "Subject", "Text"))
+
+
 async def test_correct_password_is_accepted(create_gateway, relay):
     await create_gateway(username="kalitka", password="secret").send_mail(MAIL)
 
@@ -115,22 +136,26 @@ async def test_wrong_password_fails(create_gateway):
         await create_gateway(username="kalitka", password="wrong").send_mail(MAIL)
 
 
-async def test_mail_is_delivered_over_starttls(create_gateway, relay, certificate_path, monkeypatch):
+@pytest.mark.parametrize("security", ["starttls", "tls"])
+async def test_mail_is_delivered_over_tls(create_gateway, security, secure_relay, certificate_path, monkeypatch):
     monkeypatch.setenv("SSL_CERT_FILE", str(certificate_path))
+    gateway = create_gateway(port=secure_relay.port, security=security, username="kalitka", password="secret")
 
-    await create_gateway(security="starttls").send_mail(MAIL)
+    await gateway.send_mail(MAIL)
 
-    assert len(relay.handler.messages) == 1
+    assert len(secure_relay.handler.messages) == 1
 
 
-async def test_untrusted_certificate_fails(create_gateway, certificate_path):
+@pytest.mark.parametrize("security", ["starttls", "tls"])
+async def test_untrusted_certificate_fails(create_gateway, security, secure_relay):
     with pytest.raises(MailUnavailableError):
-        await create_gateway(security="starttls").send_mail(MAIL)
+        await create_gateway(port=secure_relay.port, security=security).send_mail(MAIL)
 
 
-async def test_starttls_does_not_fall_back_to_plain_text(create_gateway):
+@pytest.mark.parametrize("security", ["starttls", "tls"])
+async def test_tls_does_not_fall_back_to_plain_text(create_gateway, security):
     with pytest.raises(MailUnavailableError):
-        await create_gateway(security="starttls").send_mail(MAIL)
+        await create_gateway(security=security).send_mail(MAIL)
 
 
 async def test_unreachable_relay_fails(create_gateway):

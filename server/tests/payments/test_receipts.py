@@ -8,6 +8,10 @@ from tests.payments.driver import HEATING, TOP_UP
 EMAIL = "anna@example.com"
 
 
+async def fail_delivery(_mail):
+    raise MailUnavailableError("relay is down")
+
+
 @pytest.fixture
 def sent_mail(gateways):
     return gateways.mail.messages
@@ -80,9 +84,6 @@ async def test_receipt_is_emailed_to_the_payer_once(driver, sent_mail):
 
 @pytest.mark.usefixtures("payer_email")
 async def test_receipt_email_is_retried_after_a_relay_failure(driver, gateways, sent_mail, monkeypatch):
-    async def fail_delivery(_mail):
-        raise MailUnavailableError("relay is down")
-
     await driver.complete_payment()
     with monkeypatch.context() as patch:
         patch.setattr(gateways.mail, "send_mail", fail_delivery)
@@ -91,3 +92,15 @@ async def test_receipt_email_is_retried_after_a_relay_failure(driver, gateways, 
     await driver.run_jobs(minutes=5)
 
     assert len(sent_mail) == 1
+
+
+@pytest.mark.usefixtures("payer_email")
+async def test_receipt_email_is_not_retried_after_three_days(driver, gateways, sent_mail, monkeypatch):
+    await driver.complete_payment()
+    with monkeypatch.context() as patch:
+        patch.setattr(gateways.mail, "send_mail", fail_delivery)
+        await driver.run_jobs()
+
+    await driver.run_jobs(days=3)
+
+    assert sent_mail == []
