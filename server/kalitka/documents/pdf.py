@@ -2,6 +2,7 @@
 
 import asyncio
 from collections.abc import Sequence
+from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 
 from fpdf import FPDF, Align, XPos, YPos
@@ -19,6 +20,8 @@ ROW_PADDING_MM = 3
 # A row starts on a new page unless this much space is left.
 ROW_RESERVE_MM = 28
 LINE_HEIGHT_MM_PER_POINT = 0.48
+# One thread, because each further one would compete with the event loop for the GIL and add no throughput.
+RENDERING_EXECUTOR = ThreadPoolExecutor(max_workers=1, thread_name_prefix="pdf")
 
 
 @dataclass(frozen=True)
@@ -117,4 +120,4 @@ def build_pdf(document: Document) -> bytes:
 
 async def render_pdf(document: Document) -> bytes:
     """Build the PDF in a thread, because font subsetting would block the event loop."""
-    return await asyncio.to_thread(build_pdf, document)
+    return await asyncio.get_running_loop().run_in_executor(RENDERING_EXECUTOR, build_pdf, document)
