@@ -12,7 +12,8 @@ from sqlalchemy.orm import InstrumentedAttribute
 
 from kalitka.context import AppContext
 from kalitka.errors import AppError
-from kalitka.payments.models import Payment, PaymentItem
+from kalitka.payments.cards import remove_card
+from kalitka.payments.models import Payment, PaymentItem, SavedCard
 from kalitka.payments.posting import post_item, refund_refused_items
 from kalitka.payments.receipts import email_receipt_to_payer
 from kalitka.payments.reconciliation import reconcile_payment
@@ -25,7 +26,7 @@ logger = logging.getLogger(__name__)
 
 @dataclass(frozen=True)
 class WorkQueue:
-    model: type[Payment] | type[PaymentItem]
+    model: type[Payment] | type[PaymentItem] | type[SavedCard]
     due_column: InstrumentedAttribute[datetime | None]
     # Clears or moves the row's due time when it succeeds.
     process_row: Callable[[AppContext, UUID], Awaitable[object]]
@@ -60,5 +61,6 @@ posting_queue = WorkQueue(PaymentItem, PaymentItem.posting_due_at, post_item, ti
 # The lease is long enough for a refund that timed out to appear in the bank's order.
 refund_queue = WorkQueue(Payment, Payment.refund_due_at, refund_refused_items, timedelta(minutes=15))
 receipt_email_queue = WorkQueue(Payment, Payment.receipt_email_due_at, email_receipt_to_payer, timedelta(minutes=5))
+unbinding_queue = WorkQueue(SavedCard, SavedCard.unbinding_due_at, remove_card, timedelta(minutes=5))
 
-WORK_QUEUES = [status_check_queue, posting_queue, refund_queue, receipt_email_queue]
+WORK_QUEUES = [status_check_queue, posting_queue, refund_queue, receipt_email_queue, unbinding_queue]

@@ -144,8 +144,10 @@ class SavedCard(Base):
     __table_args__ = (UniqueConstraint("user_id", "binding_id"),)
 
     id: Mapped[UuidPrimaryKey]
-    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
+    # None after the user has deleted their profile, until the bank confirms that it has removed the card.
+    user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
     binding_id: Mapped[str]
     card_mask: Mapped[str]
     card_brand: Mapped[CardBrand]
     last_used_at: Mapped[datetime]
+    unbinding_due_at: Mapped[datetime | None] = mapped_column(index=True)

@@ -100,8 +100,7 @@ async def confirm_payment(session: AsyncSession, payment: Payment, order: BankOr
             item.posting_state, item.posting_due_at = PostingState.QUEUED, now
         else:
             await credit_top_up(session, payment.account_id, item.amount, str(item.id), payment.card_label, now)
-    if payment.user_id:
-        await save_card(session, payment.user_id, order, now)
+    await save_card(session, payment.user_id, order, now)
     await announce_result(session, payment, PushKind.PAYMENT_SUCCEEDED, payment.amount, now)
 
 

@@ -4,7 +4,6 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Depends
-from sqlalchemy import delete
 
 from kalitka.auth.dependencies import CurrentResident, UnrestrictedAccount
 from kalitka.context import Context, DbSession, IdempotencyKey
@@ -14,7 +13,7 @@ from kalitka.localization import RequestLanguage
 from kalitka.pagination import RequestedPage
 from kalitka.payments import cards, checkout, receipts
 from kalitka.payments.gateways import get_bank
-from kalitka.payments.models import Payment, PaymentStatus, SavedCard
+from kalitka.payments.models import Payment, PaymentStatus
 from kalitka.payments.queries import PAYMENTS_WITH_ITEMS, get_user_payment
 from kalitka.payments.reconciliation import reconcile_payment
 from kalitka.payments.responses import Presenter
@@ -143,6 +142,4 @@ async def delete_saved_card(card_id: UUID, resident: CurrentResident, session: D
     """Remove the card at the bank and then here."""
     card = await cards.get_saved_card(session, resident.user.id, card_id)
     await limit_bank_requests(resident, session, context)
-    await get_bank(context).delete_binding(card.binding_id)
-    await session.execute(delete(SavedCard).where(SavedCard.id == card.id))
-    await session.commit()
+    await cards.remove_card(context, card.id)
