@@ -46,6 +46,17 @@ async def test_rotated_photo_is_stored_upright(client, attach_photo):
     assert Image.open(BytesIO(response.content)).size == (30, 40)
 
 
+async def test_photo_with_a_mistyped_exif_tag_is_stored_upright(client, attach_photo):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation], exif[ExifTags.Base.Model] = 6, "text"
+    model_tag, resolution_tag = ExifTags.Base.Model.to_bytes(2), ExifTags.Base.XResolution.to_bytes(2)
+    content = encode_image(exif=exif.tobytes().replace(model_tag, resolution_tag))
+
+    response = await client.get(await attach_photo(content))
+
+    assert Image.open(BytesIO(response.content)).size == (30, 40)
+
+
 async def test_metadata_is_dropped(client, attach_photo):
     response = await client.get(await attach_photo(encode_with_exif(ExifTags.Base.Model, "Phone")))
 

@@ -9,7 +9,7 @@ from typing import BinaryIO
 from uuid import UUID
 
 from fastapi.responses import FileResponse
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -48,6 +48,14 @@ def get_photo_path(context: AppContext, photo_id: UUID) -> Path:
     return context.settings.upload_directory / "order-photos" / f"{photo_id}.jpg"
 
 
+def apply_orientation(image: Image.Image) -> None:
+    # `exif_transpose` encodes the remaining tags again, and fails on one that a camera wrote with a wrong type.
+    exif = image.getexif()
+    for tag in set(exif) - {ExifTags.Base.Orientation}:
+        del exif[tag]
+    ImageOps.exif_transpose(image, in_place=True)
+
+
 def convert_to_jpeg(file: BinaryIO) -> bytes:
     """Re-encode the pixels, which drops the location metadata and anything else that the file holds."""
     try:
@@ -55,8 +63,9 @@ def convert_to_jpeg(file: BinaryIO) -> bytes:
             if image.width * image.height > MAX_PIXEL_COUNT:
                 raise InvalidPhotoError(f"image of size={image.size} exceeds max_pixel_count={MAX_PIXEL_COUNT}")
             image.thumbnail(STORED_SIZE_PIXELS)
-            upright_image = ImageOps.exif_transpose(image).convert("RGBA")
-    except (OSError, ValueError, SyntaxError, Image.DecompressionBombError) as error:
+            apply_orientation(image)
+            upright_image = image.convert("RGBA")
+    except (OSError, ValueError, IndexError, SyntaxError, Image.DecompressionBombError) as error:
         raise InvalidPhotoError(f"file is not a readable image in one of formats={ACCEPTED_FORMATS}") from error
     opaque_image = Image.new("RGB", upright_image.size, "white")
     opaque_image.paste(upright_image, mask=upright_image)
