@@ -2,8 +2,11 @@ from contextlib import suppress
 from uuid import UUID
 
 from fastapi import APIRouter
+from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
+from kalitka.accounts.identifiers import normalize_contract_no
+from kalitka.accounts.models import Account
 from kalitka.backoffice.lookups import get_open_account
 from kalitka.context import Context, DbSession
 from kalitka.errors import NotFoundError, ValidationFailedError
@@ -17,8 +20,13 @@ router = APIRouter(tags=["operator"])
 
 @router.get("/accounts/{contract_no}/sockets")
 async def list_provisioned_sockets(contract_no: str, session: DbSession) -> list[ProvisionedSocketResponse]:
-    account = await get_open_account(session, contract_no)
-    sockets = await session.scalars(select_account_sockets(account.id))
+    """List the sockets of an open or a closed contract."""
+    account_id = await session.scalar(
+        select(Account.id).where(Account.contract_key == normalize_contract_no(contract_no))
+    )
+    if account_id is None:
+        raise NotFoundError(f"contract_no={contract_no!r} not found")
+    sockets = await session.scalars(select_account_sockets(account_id))
     return [ProvisionedSocketResponse.model_validate(socket) for socket in sockets]
 
 

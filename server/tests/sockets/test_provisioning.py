@@ -1,5 +1,7 @@
 import pytest
+from sqlalchemy import update
 
+from kalitka.accounts.models import Account
 from tests.support.home_network import get_json
 
 
@@ -36,3 +38,13 @@ async def test_deleted_socket_is_no_longer_listed(operator_client, flat, iron):
     sockets = await get_json(operator_client, f"/operator/accounts/{flat.account.contract_no}/sockets")
 
     assert [socket["name"] for socket in sockets] == ["Heater", "Kettle"]
+
+
+async def test_sockets_of_a_closed_contract_are_listed_for_deletion(
+    operator_client, flat, clock, iron, execute_statement
+):
+    await execute_statement(update(Account).values(closed_at=clock.now()))
+
+    sockets = await get_json(operator_client, f"/operator/accounts/{flat.account.contract_no}/sockets")
+
+    assert sockets[0]["id"] == str(iron.id)
