@@ -3,6 +3,7 @@
 import asyncio
 import re
 import secrets
+from concurrent.futures import ThreadPoolExecutor
 from datetime import datetime, timedelta
 
 from passlib.context import CryptContext
@@ -21,6 +22,8 @@ MAX_PASSWORD_LENGTH = 200
 SESSION_LIFETIME = timedelta(hours=12)
 
 password_hasher = CryptContext(schemes=["argon2"])
+# Anyone can submit the sign-in form, so its checks stay out of the default executor, which door requests need.
+verification_executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="staff-password")
 
 
 def normalize_login(login: str) -> str:
@@ -60,8 +63,12 @@ async def replace_password(session: AsyncSession, member: StaffMember, password:
 
 async def verify_credentials(session: AsyncSession, login: str, password: str) -> StaffMember | None:
     member = await session.get(StaffMember, login) if LOGIN_PATTERN.fullmatch(login) else None
+    # Ends the transaction, so that a queued check holds no database connection.
+    await session.commit()
     # Without a hash, passlib verifies a dummy one, so the response time does not reveal which logins exist.
-    is_valid = await asyncio.to_thread(password_hasher.verify, password, member.password_hash if member else None)
+    is_valid = await asyncio.get_running_loop().run_in_executor(
+        verification_executor, password_hasher.verify, password, member.password_hash if member else None
+    )
     return member if is_valid else None
 
 

@@ -3,7 +3,7 @@ from uuid import uuid4
 
 import pytest
 
-from kalitka.staff import chat_pages, order_pages, outage_pages
+from kalitka.staff import chat_pages, logins, order_pages, outage_pages
 from kalitka.staff.sign_in_pages import ATTEMPTS_PER_LOGIN
 from tests.support.staff import StaffBrowser
 
@@ -54,6 +54,16 @@ async def test_sign_in_is_rate_limited(browser):
         await browser.sign_in(password="wrong")
 
     assert (await browser.sign_in()).status_code == 429
+
+
+async def test_password_check_holds_no_database_connection(browser, engine, monkeypatch):
+    """Otherwise 15 simultaneous sign-ins would delay the doors."""
+    connection_counts = []
+    monkeypatch.setattr(logins.password_hasher, "verify", lambda *_: connection_counts.append(engine.pool.checkedout()))
+
+    await browser.sign_in()
+
+    assert connection_counts == [0]
 
 
 async def test_sign_in_replaces_the_cookie(browser):
