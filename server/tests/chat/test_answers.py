@@ -1,16 +1,18 @@
 from dataclasses import replace
-from datetime import date, timedelta
+from datetime import date
 from decimal import Decimal
 
 import pytest
 from sqlalchemy import delete, func, insert, select, update
 
+from dev.home_network.equipment import add_line
 from kalitka.accounts.models import Account
 from kalitka.auth.models import DeviceSession
 from kalitka.billing.subscriptions import Subscription
 from kalitka.city.models import WifiNetwork
+from kalitka.gateways.home_network import HomeNetworkGateways
 from kalitka.intercoms.models import Intercom
-from kalitka.internet.models import InternetControl, Line, Outage
+from kalitka.internet.models import InternetControl, Line
 from kalitka.invoices.models import Invoice, Supplier, SupplierKind, UtilityAccount
 from kalitka.media.models import Camera, CameraStatus
 from kalitka.payments.models import Payment
@@ -21,8 +23,14 @@ SATURDAY_START_MINUTE = 5 * 24 * 60
 
 @pytest.fixture
 def gateways(gateways):
-    """The bot only checks that payments are configured; any call to this object would fail the test."""
-    return replace(gateways, payments=object())
+    """The bot only checks that these gateways are configured; any call to one would fail the test."""
+    return replace(gateways, payments=object(), home_network=HomeNetworkGateways(radius=object(), acs=object()))
+
+
+@pytest.fixture(autouse=True)
+async def line(context, flat):
+    async with context.create_session.begin() as session:
+        add_line(session, flat)
 
 
 @pytest.fixture
@@ -112,11 +120,9 @@ async def test_internet_off_by_schedule_names_the_local_end_time(ask_bot, execut
     assert (text.endswith("17:00."), link) == (True, "internet_schedule")
 
 
-async def test_internet_off_in_an_outage(ask_bot, execute_statement, flat, clock):
-    eta_at = clock.now() + timedelta(hours=5.5)
-    await execute_statement(
-        insert(Outage).values(city_id=flat.address.city_id, text="Cable repair", started_at=clock.now(), eta_at=eta_at)
-    )
+async def test_internet_off_in_an_outage(ask_bot, operator_client):
+    outage = {"city": "Northport", "text": "Cable repair", "etaAt": "2027-01-09T17:30:00Z"}
+    await operator_client.post("/operator/outages", json=outage)
 
     assert await ask_bot("no internet") == (
         "There’s an outage at your address:\nCable repair\nService is expected back by 20:30.",
@@ -128,13 +134,30 @@ async def test_internet_off_in_an_outage(ask_bot, execute_statement, flat, clock
     ("state", "expected_words"),
     [({"reported_state": "down"}, "your line is down"), ({"router_state": "offline"}, "your router was offline")],
 )
-async def test_internet_off_with_an_equipment_fault(ask_bot, execute_statement, flat, state, expected_words):
-    line = {"radius_username": "flat", "nas_address": "127.0.0.1", "tier_mbps": 100} | state
-    await execute_statement(insert(Line).values(account_id=flat.account.id, **line))
+async def test_internet_off_with_an_equipment_fault(ask_bot, execute_statement, state, expected_words):
+    await execute_statement(update(Line).values(state))
 
     text, _ = await ask_bot("no internet")
 
     assert expected_words in text
+
+
+@pytest.mark.parametrize("text", ["no internet", "parental control", "wifi password"])
+async def test_account_without_a_line_gets_no_link_to_a_hidden_screen(ask_bot, execute_statement, text):
+    await execute_statement(delete(Line))
+
+    _, link = await ask_bot(text)
+
+    assert link is None
+
+
+@pytest.mark.parametrize("text", ["no internet", "parental control", "wifi password"])
+async def test_unconfigured_feature_gets_no_link(ask_bot, app, context, text):
+    app.state.context = replace(context, gateways=replace(context.gateways, home_network=HomeNetworkGateways()))
+
+    _, link = await ask_bot(text)
+
+    assert link is None
 
 
 @pytest.mark.parametrize(

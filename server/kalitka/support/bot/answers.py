@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from kalitka.accounts.service import list_addresses
 from kalitka.auth.sessions import Resident
 from kalitka.context import AppContext
+from kalitka.internet.models import Line
 from kalitka.localization import Language
 from kalitka.support.bot import home_answers, intercom_answers, internet_answers, money_answers
 from kalitka.support.bot.classifier import Intent
@@ -41,6 +42,8 @@ async def compose_answer(
     if resident.account is None or resident.membership is None:
         return Answer(translate_text("general.no_contract", language), ChatLink.ADD_CONTRACT)
     addresses = await list_addresses(session, [resident.account.id])
+    line = await session.get(Line, resident.account.id)
+    home_network = context.gateways.home_network
     inquiry = Inquiry(
         session=session,
         account=resident.account,
@@ -48,7 +51,10 @@ async def compose_answer(
         device=resident.device,
         language=language,
         city=addresses[0].city if addresses else None,
+        line=line,
         now=context.clock.now(),
         are_payments_enabled=context.gateways.payments is not None,
+        is_schedule_enabled=line is not None and home_network.radius is not None,
+        is_network_status_enabled=line is not None and home_network.acs is not None,
     )
     return await ANSWER_FUNCTIONS[intent](inquiry)

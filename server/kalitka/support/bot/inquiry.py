@@ -14,6 +14,7 @@ from kalitka.accounts.models import Account, City, Membership
 from kalitka.auth.models import DeviceSession
 from kalitka.billing.subscriptions import ServiceCode, has_service
 from kalitka.documents.formatting import format_date, format_date_time, format_money
+from kalitka.internet.models import Line
 from kalitka.localization import Language
 from kalitka.support.chat.models import ChatLink
 from kalitka.support.wording import translate_text
@@ -36,8 +37,11 @@ class Inquiry:
     device: DeviceSession
     language: Language
     city: City | None
+    line: Line | None
     now: datetime
     are_payments_enabled: bool
+    is_schedule_enabled: bool
+    is_network_status_enabled: bool
 
     @property
     def time_zone(self) -> ZoneInfo:
