@@ -127,6 +127,17 @@ async def test_queue_lists_unanswered_chats_first(operator_client, send_reply, m
     assert [thread["userName"] for thread in threads] == ["Ilya Sokolov", "Anna Sokolova"]
 
 
+async def test_full_queue_omits_answered_chats(operator_client, send_reply, member_client, clock, monkeypatch):
+    monkeypatch.setattr("kalitka.support.chat.agent_service.MAX_LISTED_THREAD_COUNT", 1)
+    await send_reply()
+    clock.advance(minutes=1)
+    await start_handed_over_chat(member_client)
+
+    threads = (await operator_client.get("/operator/chats")).json()
+
+    assert [thread["userName"] for thread in threads] == ["Ilya Sokolov"]
+
+
 async def test_queue_omits_chats_with_the_bot(operator_client, send_text):
     await send_text("balance")
 

@@ -3,15 +3,16 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, select
+from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased
 
 from kalitka.accounts.models import Account, Membership, User
 from kalitka.errors import AppError, NotFoundError
 from kalitka.realtime.push import MAX_PUSH_TEXT_LENGTH, PushKind, PushMessage, push_to_user
 from kalitka.support.chat.messages import append_message, find_duplicated_message
 from kalitka.support.chat.models import ChatAuthor, ChatMessage, ChatMessageKind, ChatState, ChatThread
-from kalitka.support.chat.schemas import AgentReplyRequest, ChatMessageResponse, ChatThreadResponse
+from kalitka.support.chat.schemas import AgentReplyRequest, ChatThreadResponse
 from kalitka.support.wording import translate_text
 
 MAX_LISTED_THREAD_COUNT = 200
@@ -24,15 +25,27 @@ LAST_USER_TEXT = (
     .correlate(ChatThread)
     .scalar_subquery()
 )
-# The account is joined through the membership, so that a removed member is shown without a contract.
+LAST_MESSAGE = aliased(ChatMessage, name="last_message")
+# The fields of `ChatThreadResponse`.
 THREADS_QUERY = (
-    select(ChatThread, User, ChatMessage, Account, LAST_USER_TEXT)
+    select(
+        ChatThread.id,
+        ChatThread.state,
+        User.name.label("user_name"),
+        User.phone.label("user_phone"),
+        Account.id.label("account_id"),
+        Account.contract_no,
+        ChatThread.language,
+        ChatThread.handed_over_at,
+        ChatThread.agent_name,
+        LAST_MESSAGE,
+        LAST_USER_TEXT.label("last_user_text"),
+    )
     .join(User, User.id == ChatThread.user_id)
-    .join(ChatMessage, (ChatMessage.thread_id == ChatThread.id) & (ChatMessage.sequence == ChatThread.last_sequence))
+    .join(LAST_MESSAGE, (LAST_MESSAGE.thread_id == ChatThread.id) & (LAST_MESSAGE.sequence == ChatThread.last_sequence))
+    # Through the membership, so that a removed member is shown without a contract.
     .outerjoin(Membership, (Membership.user_id == User.id) & (Membership.account_id == ChatThread.account_id))
     .outerjoin(Account, Account.id == Membership.account_id)
-    .order_by(ChatMessage.author == ChatAuthor.AGENT, ChatThread.handed_over_at, ChatThread.id)
-    .limit(MAX_LISTED_THREAD_COUNT)
 )
 
 
@@ -41,35 +54,25 @@ class UnreadMessagesError(AppError):
     code = "unread_messages"
 
 
-async def list_threads(session: AsyncSession, condition: ColumnElement[bool]) -> list[ChatThreadResponse]:
-    return [
-        ChatThreadResponse(
-            id=thread.id,
-            state=thread.state,
-            user_name=user.name,
-            user_phone=user.phone,
-            account_id=account.id if account else None,
-            contract_no=account.contract_no if account else None,
-            language=thread.language,
-            handed_over_at=thread.handed_over_at,
-            agent_name=thread.agent_name,
-            last_message=ChatMessageResponse.model_validate(last_message),
-            last_user_text=last_user_text,
-        )
-        for thread, user, last_message, account, last_user_text in await session.execute(THREADS_QUERY.where(condition))
-    ]
-
-
 async def list_open_threads(session: AsyncSession) -> list[ChatThreadResponse]:
     """List the handed-over chats: those that need a reply first, in order of handover."""
-    return await list_threads(session, ChatThread.handed_over_at.is_not(None))
+    query = THREADS_QUERY.where(ChatThread.handed_over_at.is_not(None)).order_by(
+        ChatThread.handed_over_at, ChatThread.id
+    )
+    is_answered = LAST_MESSAGE.author == ChatAuthor.AGENT
+    threads: list[ChatThreadResponse] = []
+    # Each part follows the index of `handed_over_at`, whereas sorting by `is_answered` would scan every thread.
+    for condition in (~is_answered, is_answered):
+        rows = await session.execute(query.where(condition).limit(MAX_LISTED_THREAD_COUNT - len(threads)))
+        threads += map(ChatThreadResponse.model_validate, rows)
+    return threads
 
 
 async def get_thread(session: AsyncSession, thread_id: UUID) -> ChatThreadResponse:
-    threads = await list_threads(session, ChatThread.id == thread_id)
-    if not threads:
+    row = (await session.execute(THREADS_QUERY.where(ChatThread.id == thread_id))).first()
+    if row is None:
         raise NotFoundError(f"thread_id={thread_id} not found")
-    return threads[0]
+    return ChatThreadResponse.model_validate(row)
 
 
 async def lock_thread(session: AsyncSession, thread_id: UUID) -> ChatThread:
