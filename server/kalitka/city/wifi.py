@@ -17,12 +17,10 @@ operator_router = APIRouter(tags=["operator"])
 
 @router.get("/wifi/network")
 async def get_wifi_network(
-    account: CurrentAccount, city: AccountCity, session: DbSession, response: Response
+    account: CurrentAccount, city: AccountCity, session: DbSession
 ) -> WifiNetworkResponse | None:
     """Return the credentials of the city's network, or null if the operator has set none."""
     await require_service(session, account.id, ServiceCode.INTERNET)
-    # Keeps the password out of the phone's HTTP cache.
-    response.headers["Cache-Control"] = "no-store"
     network = await session.get(WifiNetwork, city.id)
     return WifiNetworkResponse.model_validate(network) if network else None
 

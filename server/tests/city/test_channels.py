@@ -76,7 +76,13 @@ async def test_request_headers_are_cut_from_the_address(import_text, client):
 async def test_import_warns_about_a_cleartext_stream(import_text):
     summary = await import_text("channels", build_entry("A", url="http://tv.example/a.m3u8"))
 
-    assert "play only https://" in summary.warnings[0]
+    assert summary.warnings == ["stream_count=1 use http://; release builds of the app load only https://"]
+
+
+async def test_import_warns_about_a_cleartext_logo(import_text):
+    summary = await import_text("channels", build_entry("A", 'tvg-logo="http://tv.example/a.png"'))
+
+    assert summary.warnings == ["logo_count=1 use http://; release builds of the app load only https://"]
 
 
 async def test_relative_logo_is_dropped(import_text, client):

@@ -9,7 +9,7 @@ from sqlalchemy.orm import joinedload
 
 from kalitka.backoffice.imports.job import ImportJob
 from kalitka.city.imports.city_rows import CityRow, read_rows_by_city
-from kalitka.city.imports.cleartext import warn_about_cleartext_streams
+from kalitka.city.imports.cleartext import warn_about_cleartext_urls
 from kalitka.city.models import CityCamera
 from kalitka.media.models import Camera, MediaNode
 
@@ -53,7 +53,7 @@ async def import_cameras(session: AsyncSession, job: ImportJob) -> None:
     rows_by_city = await read_rows_by_city(session, job, CameraRow)
     for rows in rows_by_city.values():
         check_rows(job, rows, node_names)
-        warn_about_cleartext_streams(job, (row.url for row in rows))
+        warn_about_cleartext_urls(job, "stream", (row.url for row in rows))
     job.raise_errors()
     for city_id, rows in rows_by_city.items():
         await replace_cameras(session, job, city_id, rows)

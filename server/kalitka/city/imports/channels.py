@@ -5,7 +5,7 @@ from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kalitka.backoffice.imports.job import ImportJob, InvalidFileError
-from kalitka.city.imports.cleartext import warn_about_cleartext_streams
+from kalitka.city.imports.cleartext import warn_about_cleartext_urls
 from kalitka.city.imports.m3u import PlaylistEntry, parse_playlist
 from kalitka.city.models import Channel
 
@@ -19,7 +19,8 @@ async def import_channels(session: AsyncSession, job: ImportJob) -> None:
     entries = read_playable_entries(job)
     if not entries:
         raise InvalidFileError("\n".join([*job.warnings[:10], "file has no HLS channel; nothing was imported"]))
-    warn_about_cleartext_streams(job, (entry.url for entry in entries))
+    warn_about_cleartext_urls(job, "stream", (entry.url for entry in entries))
+    warn_about_cleartext_urls(job, "logo", (entry.attributes.get("tvg-logo", "") for entry in entries))
     await session.execute(delete(Channel))
     session.add_all(
         Channel(

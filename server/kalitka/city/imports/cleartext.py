@@ -3,6 +3,6 @@ from collections.abc import Iterable
 from kalitka.backoffice.imports.job import ImportJob
 
 
-def warn_about_cleartext_streams(job: ImportJob, stream_urls: Iterable[str]) -> None:
-    if stream_count := sum(url.lower().startswith("http://") for url in stream_urls):
-        job.warnings.append(f"stream_count={stream_count} use http://; release builds of the app play only https://")
+def warn_about_cleartext_urls(job: ImportJob, kind: str, urls: Iterable[str]) -> None:
+    if url_count := sum(url.lower().startswith("http://") for url in urls):
+        job.warnings.append(f"{kind}_count={url_count} use http://; release builds of the app load only https://")
