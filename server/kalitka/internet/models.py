@@ -98,6 +98,8 @@ class Outage(Base):
     city_id: Mapped[UUID] = mapped_column(ForeignKey("cities.id", ondelete="CASCADE"))
     street: Mapped[str | None]
     building: Mapped[str | None]
+    # The start of `FlatLocation.key` of each covered flat, however its address is spelled.
+    flat_key_prefix: Mapped[str]
     text: Mapped[str]
     eta_at: Mapped[datetime | None]
     started_at: Mapped[datetime]

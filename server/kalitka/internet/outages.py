@@ -11,6 +11,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
 from kalitka.accounts.models import Address, City
+from kalitka.backoffice.provisioning.locations import FlatLocation, normalize_address_number
+from kalitka.backoffice.provisioning.models import Occupancy
 from kalitka.errors import NotFoundError, ValidationFailedError
 from kalitka.internet.events import NetworkChangedEvent
 from kalitka.internet.models import Outage
@@ -19,13 +21,7 @@ from kalitka.schemas import ApiRequest, Timestamp
 
 MAX_OUTAGE_TEXT_LENGTH = 300
 
-OUTAGE_COVERS_ADDRESS = (Outage.city_id == Address.city_id) & (
-    Outage.street.is_(None)
-    | (
-        (func.lower(Outage.street) == func.lower(Address.street))
-        & (func.lower(Outage.building) == func.lower(Address.building))
-    )
-)
+OUTAGE_COVERS_FLAT = func.starts_with(Occupancy.flat_key, Outage.flat_key_prefix)
 
 OptionalAddressPart = Annotated[str | None, Field(max_length=200), AfterValidator(lambda text: text or None)]
 
@@ -48,20 +44,29 @@ class OutageDraft(OutageNotice):
         return self
 
 
+def build_flat_key_prefix(city: City, draft: OutageDraft) -> str:
+    if draft.street and draft.building:
+        return FlatLocation(city.id, draft.street, normalize_address_number(draft.building), flat="").key
+    return city.id.hex
+
+
 async def create_outage(session: AsyncSession, city: City, draft: OutageDraft, now: datetime) -> Outage:
     """Raise `NotFoundError` for a building with no address, so that a misspelled outage does not go unseen."""
     require_future_eta(draft.eta_at, now)
-    has_building = exists().where(
-        Address.city_id == city.id,
-        func.lower(Address.street) == func.lower(draft.street),
-        func.lower(Address.building) == func.lower(draft.building),
-    )
+    flat_key_prefix = build_flat_key_prefix(city, draft)
+    has_building = exists().where(func.starts_with(Occupancy.flat_key, flat_key_prefix))
     if draft.street and not await session.scalar(select(has_building)):
         raise NotFoundError(
             f"city={city.name!r} has no address with street={draft.street!r}, building={draft.building!r}"
         )
     outage = Outage(
-        city=city, street=draft.street, building=draft.building, text=draft.text, eta_at=draft.eta_at, started_at=now
+        city=city,
+        street=draft.street,
+        building=draft.building,
+        flat_key_prefix=flat_key_prefix,
+        text=draft.text,
+        eta_at=draft.eta_at,
+        started_at=now,
     )
     session.add(outage)
     await notify_covered_accounts(session, outage)
@@ -107,7 +112,8 @@ def select_account_outages(account_id: UUID | SQLColumnExpression[UUID]) -> Sele
     """Select the open outages at the account's addresses: a building's before a city's, then newest first."""
     return (
         select(Outage)
-        .join(Address, OUTAGE_COVERS_ADDRESS)
+        .join(Occupancy, OUTAGE_COVERS_FLAT)
+        .join(Address, Address.id == Occupancy.address_id)
         .where(Address.account_id == account_id, Outage.resolved_at.is_(None))
         .order_by(Outage.street.is_(None), Outage.started_at.desc())
     )
@@ -121,6 +127,6 @@ def require_future_eta(eta_at: datetime | None, now: datetime) -> None:
 async def notify_covered_accounts(session: AsyncSession, outage: Outage) -> None:
     await session.flush()
     account_ids = await session.scalars(
-        select(Address.account_id).join(Outage, OUTAGE_COVERS_ADDRESS).where(Outage.id == outage.id)
+        select(Address.account_id).join(Occupancy).join(Outage, OUTAGE_COVERS_FLAT).where(Outage.id == outage.id)
     )
     await publish_to_accounts(session, account_ids.all(), NetworkChangedEvent())

@@ -1,7 +1,7 @@
 import pytest
-from sqlalchemy import update
 
-from kalitka.accounts.models import Address
+from kalitka.backoffice.provisioning.addresses import replace_addresses
+from kalitka.backoffice.provisioning.locations import FlatLocation
 from tests.support.home_network import get_json
 
 pytestmark = pytest.mark.usefixtures("line")
@@ -13,6 +13,16 @@ def post_outage(operator_client):
         return await operator_client.post("/operator/outages", json={"city": "Northport", "text": "Repair"} | fields)
 
     return post_outage
+
+
+@pytest.fixture
+def change_address(context):
+    async def change_address(flat, street, building):
+        location = FlatLocation(flat.address.city_id, street, building, flat.address.flat)
+        async with context.create_session.begin() as session:
+            await replace_addresses(session, {flat.account.id: [location]})
+
+    return change_address
 
 
 async def get_outage_text(client):
@@ -37,11 +47,27 @@ async def test_building_outage_takes_precedence_over_a_newer_city_outage(client,
     assert await get_outage_text(client) == "Cable repair"
 
 
-async def test_outage_of_another_building_is_not_shown(client, create_flat, execute_statement, post_outage):
-    neighbour = await create_flat()
-    await execute_statement(update(Address).where(Address.id == neighbour.address.id).values(building="14"))
+async def test_outage_covers_every_spelling_of_its_building(client, flat, create_flat, change_address, post_outage):
+    await change_address(flat, "Зелёная улица", "5А")
+    await change_address(await create_flat(), "ул. Зеленая", "5А")
 
-    (await post_outage(street="Linden St", building="14")).raise_for_status()
+    await post_outage(street="ул. Зеленая", building="5А")
+
+    assert await get_outage_text(client) == "Repair"
+
+
+@pytest.mark.parametrize("building", ["12", "д. 12", "012"])
+async def test_building_number_is_read_as_in_an_import(client, post_outage, building):
+    await post_outage(street="Linden St", building=building)
+
+    assert await get_outage_text(client) == "Repair"
+
+
+@pytest.mark.parametrize("building", ["1", "14", "12А"])
+async def test_outage_of_another_building_is_not_shown(client, create_flat, change_address, post_outage, building):
+    await change_address(await create_flat(), "Linden St", building)
+
+    (await post_outage(street="Linden St", building=building)).raise_for_status()
 
     assert await get_outage_text(client) is None
     assert (await get_json(client, "/home"))["network"]["diagnosis"] == "healthy"
