@@ -25,7 +25,8 @@ def render_last_frame(frames: Sequence[EncodedFrame], max_width: int) -> bytes:
 
 
 def render_first_frame(mp4_data: bytes, max_width: int) -> bytes:
-    with av.open(BytesIO(mp4_data), "r", format="mp4") as container:
+    # `options` applies only to FFmpeg's stream probe, which would decode the keyframe a second time.
+    with av.open(BytesIO(mp4_data), "r", format="mp4", options={"skip_frame": "all"}) as container:
         return encode_jpeg(next(container.decode(video=0)), max_width)
 
 
