@@ -4,7 +4,7 @@ import asyncio
 import secrets
 import time
 from collections import defaultdict, deque
-from collections.abc import AsyncIterator, Callable
+from collections.abc import AsyncIterator, Callable, Mapping
 from contextlib import asynccontextmanager, closing
 from itertools import count
 from typing import Literal
@@ -12,7 +12,7 @@ from typing import Literal
 from aiortc.rtp import RtpPacket
 from aiosipua import SipMessage, SipRequest, SipResponse
 from aiosipua.dialog import Dialog, create_dialog_from_request
-from aiosipua.headers import parse_auth
+from aiosipua.headers import AuthCredentials, parse_auth, stringify_auth
 from aiosipua.sdp import parse_sdp
 
 from dev.video.tones import PCMA_PAYLOAD_TYPE, SAMPLE_RATE, generate_tone, measure_tone_hz
@@ -116,21 +116,10 @@ class SipClientSimulator:
         response = await self._receive_final_response(unauthenticated_request)
         challenge = parse_auth(response.get_header("WWW-Authenticate") or "").params
         request = self._create_request(dialog, method)
-        credentials = {
-            "username": self.username,
-            "realm": challenge["realm"],
-            "nonce": challenge["nonce"],
-            "uri": request.uri,
-            "qop": "auth",
-            "nc": "00000001",
-            "cnonce": secrets.token_hex(4),
-        }
-        credentials["response"] = compute_digest_response(
-            hash_sip_password(self.username, self.password), method, credentials
+        authorization = build_authorization(
+            self.username, self.password, challenge, method=method, uri=request.uri, client_nonce=secrets.token_hex(4)
         )
-        request.set_header(
-            "Authorization", "Digest " + ", ".join(f'{key}="{value}"' for key, value in credentials.items())
-        )
+        request.set_header("Authorization", authorization)
         self._send_message(request)
         return request
 
@@ -188,6 +177,22 @@ class SipClientSimulator:
 
     def _receive_rtp(self, data: bytes) -> None:
         self.received_payloads.append(RtpPacket.parse(data).payload)
+
+
+def build_authorization(
+    username: str, password: str, challenge: Mapping[str, str], *, method: str, uri: str, client_nonce: str
+) -> str:
+    credentials = {
+        "username": username,
+        "realm": challenge["realm"],
+        "nonce": challenge["nonce"],
+        "uri": uri,
+        "qop": "auth",
+        "nc": "00000001",
+        "cnonce": client_nonce,
+    }
+    credentials["response"] = compute_digest_response(hash_sip_password(username, password), method, credentials)
+    return stringify_auth(AuthCredentials("Digest", credentials))
 
 
 def derive_request(invite: SipRequest, method: str, to_header_source: SipMessage) -> SipRequest:

@@ -31,6 +31,14 @@ async def test_wrong_password_gets_403(sip_panel, flat):
     assert await sip_panel.place_call(flat.logins.flat_number) == 403
 
 
+async def test_unknown_user_is_logged(sip_panel, caplog):
+    sip_panel.username = "8001"
+
+    await sip_panel.register()
+
+    assert "username='8001'" in caplog.text
+
+
 async def test_repeated_wrong_passwords_block_the_host(sip_panel):
     sip_panel.password = "wrong"
     for _ in range(MAX_FAILURE_COUNT):

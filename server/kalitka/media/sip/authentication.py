@@ -34,7 +34,11 @@ class PanelAuthenticator:
 
         panel_id = credentials.get("username", "")
         password_hash = await self._find_password_hash(panel_id)
-        if password_hash is None or self._get_failure_count(host, panel_id) >= MAX_FAILURE_COUNT:
+        if password_hash is None:
+            logger.warning("SIP username=%.80r from host=%s is not a panel_id of this node", panel_id, host)
+            transaction.send_response(403)
+            return None
+        if self._get_failure_count(host, panel_id) >= MAX_FAILURE_COUNT:
             transaction.send_response(403)
             return None
         # Some clients sign only the host part; a signed user part must be the number that is dialled.
@@ -44,7 +48,8 @@ class PanelAuthenticator:
             logger.warning("wrong SIP digest for panel_id=%s from host=%s", panel_id, host)
             transaction.send_response(403)
             return None
-        if not self._nonces.consume_response(credentials["response"]):
+        # Dahua panels refresh a registration with the same digest. Unlike an INVITE, it is harmless to replay.
+        if request.method == "INVITE" and not self._nonces.consume_response(credentials["response"]):
             self._send_challenge(transaction, is_stale=True)
             return None
         return panel_id

@@ -7,7 +7,8 @@ from contextlib import asynccontextmanager, closing
 from datetime import timedelta
 from urllib.parse import unquote
 
-from aiosipua.headers import parse_uri, stringify_uri
+from aiosipua import SipRequest
+from aiosipua.headers import Address, parse_uri, stringify_uri
 from sqlalchemy import update
 
 from kalitka.intercoms.access import find_dialled_intercom
@@ -22,11 +23,16 @@ from kalitka.tasks import TaskSet
 
 logger = logging.getLogger(__name__)
 
-ALLOW_HEADER = {"Allow": "INVITE, ACK, CANCEL, BYE, OPTIONS, INFO, REGISTER"}
+ALLOW_HEADER = {"Allow": "INVITE, ACK, CANCEL, BYE, OPTIONS, INFO, UPDATE, REGISTER"}
 MAX_REGISTRATION_SECONDS = 3600
 
 # Returns when the call is over.
 CallHandler = Callable[[Intercom, PanelDialog], Awaitable[None]]
+
+
+def get_registration_seconds(request: SipRequest, contact: Address) -> int:
+    requested_seconds = contact.params.get("expires") or request.get_header("Expires") or MAX_REGISTRATION_SECONDS
+    return max(0, min(int(requested_seconds), MAX_REGISTRATION_SECONDS))
 
 
 class SipServer:
@@ -38,14 +44,14 @@ class SipServer:
         self._tasks = TaskSet()
 
     @asynccontextmanager
-    async def listen(self) -> AsyncIterator[None]:
+    async def listen(self) -> AsyncIterator[SipTransport]:
         settings = self._context.settings
-        socket, _ = await asyncio.get_running_loop().create_datagram_endpoint(
+        socket, transport = await asyncio.get_running_loop().create_datagram_endpoint(
             lambda: SipTransport(self._start_request_task), local_addr=(settings.media_bind_address, settings.sip_port)
         )
         with closing(socket):
             async with self._tasks:
-                yield
+                yield transport
 
     def _start_request_task(self, transaction: ServerTransaction) -> None:
         self._tasks.start_task(self._respond_to_request(transaction))
@@ -67,7 +73,7 @@ class SipServer:
             await self._register_panel(transaction)
         elif local_tag in self._dialogs_by_local_tag:
             self._dialogs_by_local_tag[local_tag].handle_request(transaction)
-        elif local_tag or method in ("BYE", "INFO"):
+        elif local_tag or method in ("BYE", "INFO", "UPDATE"):
             transaction.send_response(481)
         elif method == "INVITE":
             await self._accept_invite(transaction)
@@ -82,17 +88,16 @@ class SipServer:
         if not request.contact:
             transaction.send_response(200)
             return
-        contact = request.contact[0]
-        requested_seconds = contact.params.get("expires") or request.get_header("Expires") or MAX_REGISTRATION_SECONDS
-        seconds = max(0, min(int(requested_seconds), MAX_REGISTRATION_SECONDS))
+        # A panel whose address has changed also lists its old contact, with `expires=0`.
+        contact = max(request.contact, key=lambda contact: get_registration_seconds(request, contact))
+        seconds = get_registration_seconds(request, contact)
         registered_until = self._context.clock.now() + timedelta(seconds=seconds)
         async with self._context.create_session.begin() as session:
             await session.execute(
                 update(Panel).where(Panel.id == panel_id).values(sip_registered_until=registered_until)
             )
-        transaction.send_response(
-            200, {"Contact": f"<{stringify_uri(contact.uri)}>;expires={seconds}", "Expires": str(seconds)}
-        )
+        headers = {"Contact": f"<{stringify_uri(contact.uri)}>;expires={seconds}", "Expires": str(seconds)}
+        transaction.send_response(200, headers if seconds else None)
 
     async def _accept_invite(self, invite: ServerTransaction) -> None:
         panel_id = await self._authenticator.authenticate_panel(invite)

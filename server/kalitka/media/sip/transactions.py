@@ -8,15 +8,18 @@ from typing import NamedTuple, cast
 
 from aiosipua import SipMessage, SipRequest, SipResponse
 from aiosipua.dialog import create_dialog_from_request
+from aiosipua.headers import Via
 
 logger = logging.getLogger(__name__)
 
 SocketAddress = tuple[str, int]
 
+DEFAULT_SIP_PORT = 5060
 T1_SECONDS = 0.5
 T2_SECONDS = 4.0
 TRANSACTION_TIMEOUT_SECONDS = 64 * T1_SECONDS
 MAX_DATAGRAM_BYTES = 8192
+MAX_HEADER_VALUE_COUNT = 128
 MAX_TRANSACTIONS_PER_HOST = 2000
 MAX_TRANSACTION_COUNT = 20_000
 
@@ -28,6 +31,29 @@ class TransactionKey(NamedTuple):
     call_id: str
     sequence_number: int
     method: str
+
+
+def parse_datagram(data: bytes) -> SipRequest | SipResponse:
+    """Raise `ValueError` for a datagram that is malformed or would take too much memory as a transaction."""
+    if len(data) > MAX_DATAGRAM_BYTES:
+        raise ValueError(f"datagram exceeds max_bytes={MAX_DATAGRAM_BYTES}")
+    message = SipMessage.parse(data)
+    if sum(len(values) for _, values in message.headers.items()) > MAX_HEADER_VALUE_COUNT:
+        raise ValueError(f"message exceeds max_header_value_count={MAX_HEADER_VALUE_COUNT}")
+    return message
+
+
+def validate_port(port: int) -> int:
+    if not 0 < port < 2**16:
+        raise ValueError(f"port={port} is out of range")
+    return port
+
+
+def get_reply_address(via: Via, source_address: SocketAddress) -> SocketAddress:
+    """A client may listen on another port than it sends from (section 18.2.2), unless it is behind NAT."""
+    if "rport" in via.params or via.host != source_address[0]:
+        return source_address
+    return via.host, validate_port(via.port or DEFAULT_SIP_PORT)
 
 
 def get_transaction_key(message: SipMessage, address: SocketAddress) -> TransactionKey:
@@ -49,9 +75,11 @@ class ServerTransaction:
 
         self.transport = transport
         self.request = request
-        self.address = address
+        self.address = get_reply_address(top_via, address)
         self.key = get_transaction_key(request, address)
         self.dialog = create_dialog_from_request(request)
+        # aiosipua reverses the routes, whose order a server must keep (section 12.1.1).
+        self.dialog.route_set = request.get_header_values("Record-Route")
         self.is_completed = False
         self.on_cancel: Callable[[], None] | None = None
         self._last_response: bytes | None = None
@@ -61,7 +89,7 @@ class ServerTransaction:
         if self.is_completed:
             return
         response = self.dialog.create_response(self.request, status_code)
-        for route in self.request.get_header_values("Record-Route"):
+        for route in self.dialog.route_set:
             response.add_header("Record-Route", route)
         for name, value in (headers or {}).items():
             response.set_header(name, value)
@@ -98,10 +126,8 @@ class SipTransport(asyncio.DatagramProtocol):
         self._socket = cast(asyncio.DatagramTransport, transport)
 
     def datagram_received(self, data: bytes, addr: SocketAddress) -> None:
-        if len(data) > MAX_DATAGRAM_BYTES:
-            return
         try:
-            self._dispatch_message(SipMessage.parse(data), addr)
+            self._dispatch_message(parse_datagram(data), addr)
         except ValueError as error:
             logger.debug("dropped a malformed datagram from host=%s: %s", addr[0], error)
 
