@@ -24,6 +24,8 @@ async def get_operator_key(
         raise UnauthenticatedError("Authorization header has no operator key")
     key_hash = hash_random_token(credentials.credentials)
     key = await session.scalar(select(OperatorKey).where(OperatorKey.key_hash == key_hash))
+    # Returns the connection to the pool, since the request may now wait in `queue_provisioning_write`.
+    await session.commit()
     if key is None or key.revoked_at:
         raise UnauthenticatedError("operator key is unknown or revoked")
     return key

@@ -1,7 +1,18 @@
+import asyncio
+
 import pytest
+from sqlalchemy import text
+
+from kalitka.backoffice.provisioning.lock import acquire_provisioning_lock
+from tests.support.servers import wait_until
 
 OTHER_PHONE = "+79125550999"
 OTHER_ADDRESS = {"city": "Northport", "street": "Orchard Lane", "building": "4"}
+# More than the connection pool holds.
+PARALLEL_WRITE_COUNT = 20
+BLOCKED_CONNECTIONS_QUERY = text(
+    "SELECT count(*) FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))"
+)
 
 
 async def test_creates_contract_with_normalized_phone_and_opening_balance(save_account):
@@ -82,6 +93,17 @@ async def test_refusal_names_invalid_value(save_account, changes, expected_text)
     response = await save_account("77-1", **changes)
 
     assert expected_text in response.json()["message"]
+
+
+async def test_door_opens_while_writes_wait_for_an_import(context, save_account, client, intercom):
+    async with context.create_session.begin() as import_session:
+        await acquire_provisioning_lock(import_session)
+        writes = asyncio.gather(*(save_account(f"77-{index}") for index in range(PARALLEL_WRITE_COUNT)))
+        await wait_until(lambda: import_session.scalar(BLOCKED_CONNECTIONS_QUERY))
+
+        door_response = await client.post(f"/intercoms/{intercom.id}/open")
+
+    assert {response.status_code for response in [door_response, *await writes]} == {200}
 
 
 async def test_city_update_matches_name_in_any_case_and_keeps_parking(operator_client, flat):

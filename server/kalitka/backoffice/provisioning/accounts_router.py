@@ -1,4 +1,4 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, Depends
 from sqlalchemy import select
 
 from kalitka.accounts.identifiers import normalize_phone
@@ -9,6 +9,7 @@ from kalitka.backoffice.lookups import get_city, get_open_account
 from kalitka.backoffice.provisioning import accounts, cities, closing
 from kalitka.backoffice.provisioning.fields import ContractNo, Name
 from kalitka.backoffice.provisioning.locations import FlatLocation
+from kalitka.backoffice.provisioning.lock import queue_provisioning_write
 from kalitka.backoffice.provisioning.schemas import (
     AccountDoorResponse,
     OperatorAccountResponse,
@@ -20,7 +21,7 @@ from kalitka.context import Context, DbSession
 from kalitka.errors import NotFoundError, ValidationFailedError
 from kalitka.intercoms.models import Intercom
 
-router = APIRouter(tags=["operator"])
+router = APIRouter(tags=["operator"], dependencies=[Depends(queue_provisioning_write, scope="function")])
 
 
 @router.get("/cities")

@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Depends, Query
 from sqlalchemy import func, select
 from sqlalchemy.orm import joinedload
 
@@ -8,6 +8,7 @@ from kalitka.accounts.models import Account, Address, City
 from kalitka.backoffice.lookups import get_city
 from kalitka.backoffice.provisioning import panels
 from kalitka.backoffice.provisioning.fields import Identifier
+from kalitka.backoffice.provisioning.lock import queue_provisioning_write
 from kalitka.backoffice.provisioning.models import PanelFlat
 from kalitka.backoffice.provisioning.schemas import (
     MediaNodeResponse,
@@ -22,7 +23,7 @@ from kalitka.intercoms.models import Intercom, Panel
 from kalitka.media.models import MediaNode
 from kalitka.schemas import Page
 
-router = APIRouter(tags=["operator"])
+router = APIRouter(tags=["operator"], dependencies=[Depends(queue_provisioning_write, scope="function")])
 
 
 @router.get("/media-nodes")
