@@ -1,5 +1,6 @@
 """The arguments, progress bar and output that all `kalitka import` commands share."""
 
+import gc
 from pathlib import Path
 from typing import Annotated
 
@@ -35,6 +36,8 @@ def run_import_command(
             await session.commit()
         return summary
 
+    # Otherwise each of a large import's many full collections walks every object of every loaded module.
+    gc.freeze()
     summary = run_in_session(import_file)
     for warning in summary.warnings:
         typer.echo(f"warning: {warning}", err=True)
