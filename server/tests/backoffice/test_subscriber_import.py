@@ -91,6 +91,24 @@ async def test_doors_of_shared_flat_go_to_contract_with_intercom(imported_sample
     assert await list_doors("2") == [("harbour-gate", "9#24")]
 
 
+async def test_contract_that_never_had_intercom_loses_doors_without_confirmation(
+    imported_samples, import_subscribers, list_doors
+):
+    await import_subscribers(HEADER + build_row("1", services="internet"))
+
+    await import_subscribers(HEADER + build_row("2", "+79125550302"))
+
+    assert await list_doors("2") == [("harbour-gate", "9#24")]
+
+
+async def test_warns_about_new_holder_phone(import_subscribers):
+    await import_subscribers(HEADER + build_row("77-1"))
+
+    summary = await import_subscribers(HEADER + build_row("77-1", "+79125550302"))
+
+    assert "contract_no='77-1' has a new holder_phone" in summary.warnings[0]
+
+
 async def test_closed_contract_is_skipped(imported_samples, import_subscribers, subscribers_csv, operator_client):
     await operator_client.post("/operator/accounts/4812-0001/close")
 

@@ -49,6 +49,7 @@ class SaveResult:
     unchanged_count: int
     # One for each draft that was not saved.
     skip_reasons: list[str]
+    new_holder_contract_nos: list[str]
     doors: DoorChanges
 
 
@@ -79,6 +80,9 @@ async def save_accounts(session: AsyncSession, drafts: Sequence[AccountDraft], n
         else:
             new_drafts[uuid4()] = draft
     saved_drafts = new_drafts | {account.id: draft for account, draft in stored_drafts.items()}
+    new_holder_contract_nos = [
+        account.contract_no for account, draft in stored_drafts.items() if account.holder_phone != draft.holder_phone
+    ]
 
     await insert_accounts(session, new_drafts, now)
     changed_ids = {
@@ -95,7 +99,14 @@ async def save_accounts(session: AsyncSession, drafts: Sequence[AccountDraft], n
     if updated_ids := (changed_ids | readdressed_ids) - new_drafts.keys():
         await enforce_internet_state(session, updated_ids, now)
         await publish_to_accounts(session, updated_ids, AccessChangedEvent())
-    return SaveResult(len(new_drafts), len(updated_ids), len(stored_drafts) - len(updated_ids), skip_reasons, doors)
+    return SaveResult(
+        created_count=len(new_drafts),
+        updated_count=len(updated_ids),
+        unchanged_count=len(stored_drafts) - len(updated_ids),
+        skip_reasons=skip_reasons,
+        new_holder_contract_nos=new_holder_contract_nos,
+        doors=doors,
+    )
 
 
 def find_skip_reason(account: Account | None, draft: AccountDraft, now: datetime) -> str | None:

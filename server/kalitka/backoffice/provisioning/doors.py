@@ -10,7 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from kalitka.accounts.models import Account, Address
 from kalitka.backoffice.bulk_insert import insert_rows
 from kalitka.backoffice.provisioning.models import Occupancy, PanelFlat
-from kalitka.billing.subscriptions import ServiceCode, has_service
+from kalitka.billing.subscriptions import ServiceCode, Subscription, has_service
 from kalitka.database import matches_any
 from kalitka.intercoms.models import Intercom
 from kalitka.realtime.events import AccessChangedEvent
@@ -102,8 +102,17 @@ async def compute_dial_numbers(session: AsyncSession, occupants: list[Occupant])
 
 
 async def delete_intercoms(session: AsyncSession, condition: ColumnElement[bool]) -> list[UnlinkedDoor]:
-    """Delete intercoms with their events, calls and guest passes, which never pass to another contract."""
-    rows = await session.execute(delete(Intercom).where(condition).returning(Intercom.panel_id, Intercom.dial_number))
+    """Delete intercoms with their events, calls and guest passes, which never pass to another contract.
+
+    The result omits the doors of contracts that have never had the intercom service, since nobody could use them.
+    """
+    rows = await session.execute(
+        select(Intercom.panel_id, Intercom.dial_number)
+        .join(Intercom.address)
+        .join(Subscription, Subscription.account_id == Address.account_id)
+        .where(condition, Subscription.code == ServiceCode.INTERCOM)
+    )
+    await session.execute(delete(Intercom).where(condition))
     return sorted(UnlinkedDoor(*row) for row in rows)
 
 

@@ -169,6 +169,10 @@ def record_save_result(job: ImportJob, result: SaveResult, *, allow_unlink: bool
     job.counts["contracts unchanged"] += result.unchanged_count
     job.counts["contracts skipped"] += len(result.skip_reasons)
     job.warnings += [f"skipped: {reason}" for reason in result.skip_reasons]
+    job.warnings += [
+        f"contract_no={contract_no!r} has a new holder_phone, which ends the previous holder's access"
+        for contract_no in result.new_holder_contract_nos
+    ]
     record_door_changes(job, result.doors, allow_unlink=allow_unlink)
 
 
