@@ -26,7 +26,7 @@ logger = logging.getLogger(__name__)
 RETRY_INTERVAL_SECONDS = 1
 
 
-async def may_take_part(session: AsyncSession, call: Call, device_id: UUID) -> bool:
+async def is_device_allowed(session: AsyncSession, call: Call, device_id: UUID) -> bool:
     if call.answered_device_id not in (None, device_id):
         return False
     return await find_viewable_intercom(session, device_id, call.intercom_id) is not None
@@ -68,14 +68,14 @@ class RoomRegistry:
         return await self.rooms[call.id].add_peer(token.device_id, offer_sdp, self._context.settings)
 
     async def sync_room(self, call_id: UUID) -> None:
-        """Apply the call's stored state, and disconnect phones that may no longer take part."""
+        """Apply the call's stored state, and disconnect phones that no longer have access."""
         room = self.rooms.get(call_id)
         if room is None:
             return
         async with self._context.create_session() as session:
             call = await session.get(Call, call_id)
             device_ids = list(room.peers)
-            allowed_ids = [item for item in device_ids if call and await may_take_part(session, call, item)]
+            allowed_ids = [item for item in device_ids if call and await is_device_allowed(session, call, item)]
         if call is None or call.state is CallState.MISSED:
             await self._close_room(call_id)
         elif call.ended_at:
