@@ -2,11 +2,14 @@
 
 import os
 import re
+import tracemalloc
+from contextlib import contextmanager
 
 from hypothesis import HealthCheck, settings
 from hypothesis import strategies as st
 
 FUZZ_FACTOR = int(os.environ.get("FUZZ_FACTOR", "1"))
+MAX_EXAMPLE_MEMORY_BYTES = 4 * 1024**2
 MAX_EDIT_COUNT = 4
 MAX_RANDOM_LENGTH = 20
 LONG_RUN_LENGTH = 5000
@@ -14,7 +17,7 @@ TOKEN_PATTERN = re.compile(r"\w+|\W")
 
 replacement_texts = st.one_of(
     st.sampled_from(["", "\x00", "\r", "\n", "-1", "0", "²", "NaN", "1e999", *"\"'<>[]{}#=,;:@%\\/ "]),
-    st.sampled_from("9 [a").map(lambda character: character * LONG_RUN_LENGTH),
+    st.sampled_from([*"9 [a", "ab,"]).map(lambda text: text * (LONG_RUN_LENGTH // len(text))),
     st.text(max_size=MAX_RANDOM_LENGTH),
 )
 
@@ -28,6 +31,18 @@ def build_fuzz_settings(example_count):
         deadline=None,
         suppress_health_check=list(HealthCheck),
     )
+
+
+@contextmanager
+def limit_memory(max_bytes=MAX_EXAMPLE_MEMORY_BYTES):
+    """Fail if the Python objects that the block allocates exceed `max_bytes` at any time."""
+    tracemalloc.start()
+    try:
+        yield
+        _, peak_bytes = tracemalloc.get_traced_memory()
+    finally:
+        tracemalloc.stop()
+    assert peak_bytes <= max_bytes, f"peak_bytes={peak_bytes} exceeds max_bytes={max_bytes}"
 
 
 def mutate_text(text):

@@ -18,7 +18,7 @@ from kalitka.city.imports.m3u import parse_playlist
 from kalitka.city.imports.zones import MAX_LATITUDE, read_features
 from kalitka.internet.line_import import LineRow
 from kalitka.invoices.registry import DEFAULT_COLUMNS, parse_registry
-from tests.contract.fuzzing import build_fuzz_settings, mutate_text
+from tests.contract.fuzzing import build_fuzz_settings, limit_memory, mutate_text
 
 ROW_TYPES_BY_FILE_NAME = {
     "cameras.csv": CameraRow,
@@ -47,7 +47,7 @@ def is_storable(value):
 @fuzz_settings
 @given(prefix=st.sampled_from([b"", b"\xef\xbb\xbf", b"\xff\xfe", b"\xfe\xff"]), content=st.binary(max_size=200))
 def test_bytes_decode_to_valid_unicode_or_are_refused(prefix, content):
-    with suppress(InvalidFileError):
+    with limit_memory(), suppress(InvalidFileError):
         assert is_storable(decode_text(prefix + content).replace("\x00", ""))
 
 
@@ -58,8 +58,10 @@ def test_bytes_decode_to_valid_unicode_or_are_refused(prefix, content):
 @fuzz_settings
 @given(data=st.data())
 def test_damaged_table_gives_storable_rows_or_is_refused(row_type, texts, data):
-    with suppress(InvalidFileError):
-        rows = read_table(ImportJob(data.draw(texts)), row_type, context={"phone_regions": ["RU"]})
+    text = data.draw(texts)
+
+    with limit_memory(), suppress(InvalidFileError):
+        rows = read_table(ImportJob(text), row_type, context={"phone_regions": ["RU"]})
 
         assert all(is_storable(value) for row in rows for _, value in row)
 
@@ -67,7 +69,7 @@ def test_damaged_table_gives_storable_rows_or_is_refused(row_type, texts, data):
 @fuzz_settings
 @given(text=mutate_sample_file("registry.txt"))
 def test_damaged_registry_gives_whole_kopecks_or_is_refused(text):
-    with suppress(InvalidFileError):
+    with limit_memory(), suppress(InvalidFileError):
         registry = parse_registry(ImportJob(text), DEFAULT_COLUMNS)
 
         assert all(row.amount == round(row.amount, 2) for row in registry.rows)
@@ -76,7 +78,7 @@ def test_damaged_registry_gives_whole_kopecks_or_is_refused(text):
 @fuzz_settings
 @given(text=mutate_sample_file("channels.m3u"))
 def test_damaged_playlist_gives_storable_entries_or_is_refused(text):
-    with suppress(InvalidFileError):
+    with limit_memory(), suppress(InvalidFileError):
         assert all(is_storable(entry.name + entry.group + entry.url) for entry in parse_playlist(text))
 
 
@@ -92,7 +94,7 @@ def test_playlist_with_a_megabyte_of_padding_is_parsed():
 @example(text="[" * 100_000)
 @example(text="9" * 5000)
 def test_damaged_geojson_gives_vertices_on_the_map_or_is_refused(text):
-    with suppress(InvalidFileError):
+    with limit_memory(), suppress(InvalidFileError):
         vertices = [vertex for _, zone in read_features(ImportJob(text)) for vertex in zone.geometry.get_vertices()]
 
         assert all(abs(latitude) <= MAX_LATITUDE and abs(longitude) <= 180 for latitude, longitude in vertices)

@@ -9,13 +9,9 @@ from kalitka.media.sip.rtp import PanelAudio
 from kalitka.media.sip.sdp import build_audio_answer, parse_audio_offer
 from kalitka.media.sip.server import SipServer
 from kalitka.media.sip.transactions import SipTransport
-from tests.contract.fuzzing import build_fuzz_settings, mutate_text
+from tests.contract.fuzzing import build_fuzz_settings, limit_memory, mutate_text
+from tests.media.scripted_panel import OFFER, PANEL_ADDRESS
 
-PANEL_ADDRESS = ("127.0.0.1", 5062)
-OFFER = (
-    "v=0\r\no=- 0 0 IN IP4 127.0.0.1\r\ns=-\r\nc=IN IP4 127.0.0.1\r\nb=AS:64\r\nt=0 0\r\n"
-    "m=audio 4000 RTP/AVP 8 101\r\na=rtpmap:8 PCMA/8000\r\na=fmtp:101 0-16\r\nm=video 4002 RTP/AVP 96\r\n"
-)
 HEADERS = (
     "Via: SIP/2.0/UDP 127.0.0.1:5062;branch=z9hG4bK1;rport\r\nRecord-Route: <sip:127.0.0.1;lr>\r\n"
     'From: "Door" <sip:entrance@127.0.0.1>;tag=1\r\nTo: <sip:48@127.0.0.1>\r\nCall-ID: 1\r\nCSeq: 1 {method}\r\n'
@@ -38,16 +34,12 @@ rtp_datagrams = st.builds(
 )
 
 
-def create_mock_socket():
-    return Mock(is_closing=lambda: False)
-
-
 async def deliver_sip_datagram(provider, datagram):
     """Return the transport once the server has handled `datagram` and every timer has fired."""
     transactions = []
     transport = SipTransport(transactions.append)
     transport._loop = Mock()
-    transport.connection_made(create_mock_socket())
+    transport.connection_made(Mock(is_closing=lambda: False))
     transport.datagram_received(datagram, PANEL_ADDRESS)
     for transaction in transactions:
         await SipServer(provider.media_app.state.node.context, Mock())._respond_to_request(transaction)
@@ -60,7 +52,8 @@ async def deliver_sip_datagram(provider, datagram):
 @fuzz_settings
 @given(datagram=sip_datagrams)
 async def test_damaged_sip_datagram_leaves_no_transaction(provider, datagram):
-    transport = await deliver_sip_datagram(provider, datagram)
+    with limit_memory():
+        transport = await deliver_sip_datagram(provider, datagram)
 
     assert (transport._transactions, transport._transaction_count_by_host) == ({}, {})
 
@@ -68,10 +61,11 @@ async def test_damaged_sip_datagram_leaves_no_transaction(provider, datagram):
 @fuzz_settings
 @given(text=mutate_text(OFFER))
 def test_damaged_offer_is_answered_in_its_codec_or_refused(text):
-    try:
-        offer = parse_audio_offer(text)
-    except ValueError:
-        return
+    with limit_memory():
+        try:
+            offer = parse_audio_offer(text)
+        except ValueError:
+            return
 
     assert parse_audio_offer(build_audio_answer(offer, "127.0.0.1", 5000)).codec_name == offer.codec_name
 
@@ -83,6 +77,7 @@ def test_damaged_rtp_packet_is_forwarded_with_audio_or_dropped(datagram):
     audio = PanelAudio(parse_audio_offer(OFFER), PANEL_ADDRESS[0])
     audio.on_packet = packets.append
 
-    audio.datagram_received(datagram, PANEL_ADDRESS)
+    with limit_memory():
+        audio.datagram_received(datagram, PANEL_ADDRESS)
 
     assert all(packet.payload_type == 8 and packet.payload for packet in packets)

@@ -38,11 +38,14 @@ class ScriptedPanel:
     def __init__(self, transport, intercom, dialogs):
         # The server's side of each call.
         self.dialogs = dialogs
+        # Without retransmissions, whose timing varies.
         self.received_messages = []
         self.transactions = transport._transactions.values()
         self._transport = transport
         self._intercom = intercom
-        self._sequence_number = self._invite_sequence_number = 0
+        # High enough that a damaged request does not take the number of a later one.
+        self._sequence_number = self._invite_sequence_number = 100_000
+        self._received_datagrams = set()
         self._challenge = None
         self._message_received = asyncio.Event()
         transport.connection_made(Mock(is_closing=lambda: False, sendto=self._receive_message))
@@ -93,7 +96,9 @@ class ScriptedPanel:
         return f"{first_line}\nAuthorization: {authorization}\r\n{remainder}"
 
     def _receive_message(self, data, _address):
-        self.received_messages.append(SipMessage.parse(data))
+        if data not in self._received_datagrams:
+            self._received_datagrams.add(data)
+            self.received_messages.append(SipMessage.parse(data))
         self._message_received.set()
 
 
