@@ -1,7 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildCall } from '../../dev/fixtures/intercom';
-import { setAppState } from '../support/appState';
-import { adapters, pressControl, renderSignedInApp, server } from '../support/renderApp';
+import { adapters, changeAppState, pressControl, renderSignedInApp, server } from '../support/renderApp';
 
 const HOME_WARNING = /Intercom calls may not ring/;
 const SHEET_TITLE = 'Don’t miss a visitor';
@@ -54,10 +53,10 @@ test('a fix button requests its setting and updates the result', async () => {
 
 test('settings are read again on return from the system settings', async () => {
   await renderCallCheck();
-  act(() => setAppState('background'));
+  await changeAppState('background');
   adapters.push.ringSettings.disabledNames.clear();
 
-  act(() => setAppState('active'));
+  await changeAppState('active');
 
   expect(await screen.findByRole('heading', { name: 'Your phone will ring' })).toBeVisible();
 });

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { buildHome } from '../../dev/fixtures/home';
 import { buildCall } from '../../dev/fixtures/intercom';
-import { adapters, pressControl, renderSignedInApp, server } from '../support/renderApp';
+import { adapters, pressControl, renderSignedInApp, sendServerEvent, server } from '../support/renderApp';
 
 const SETTINGS = { notifyCalls: true, notifyMissedCalls: true, notifyPayments: true, notifySupport: true };
 
@@ -105,7 +105,7 @@ test('a save that finishes during a call closes its own form', async () => {
   await typeEmail('anna@example.com');
 
   fireEvent.press(screen.getByRole('button', { name: 'Save' }));
-  act(() => adapters.webSocketServer.sendEvent({ type: 'call', call: buildCall() }));
+  await sendServerEvent({ type: 'call', call: buildCall() });
 
   await screen.findByText('Details saved');
   await waitFor(() =>

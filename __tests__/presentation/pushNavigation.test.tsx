@@ -1,4 +1,3 @@
-import { NavigationContainer } from '@react-navigation/native';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { App } from '../../App';
 import { buildCall } from '../../dev/fixtures/intercom';
@@ -6,9 +5,15 @@ import { buildPushMessage } from '../../dev/fixtures/push';
 import { FakePushService } from '../../dev/phone/fakePushService';
 import { createWebSocketPushService } from '../../src/infrastructure/services/push.service';
 import { getAppRuntime } from '../../src/presentation/providers/appRuntime';
-import { adapters, pressControl, renderSignedInApp, sendServerEvent, server } from '../support/renderApp';
+import {
+  adapters,
+  getNavigation,
+  pressControl,
+  renderSignedInApp,
+  sendServerEvent,
+  server,
+} from '../support/renderApp';
 
-const getNavigation = () => screen.UNSAFE_getByType(NavigationContainer).props.ref.current;
 const getRouteName = () => getNavigation().getCurrentRoute().name;
 
 async function pressMessage(overrides?) {

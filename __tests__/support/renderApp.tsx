@@ -1,4 +1,5 @@
-import { act, cleanup, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { NavigationContainer } from '@react-navigation/native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { App } from '../../App';
 import { buildHome } from '../../dev/fixtures/home';
 import { buildIntercom } from '../../dev/fixtures/intercom';
@@ -7,6 +8,7 @@ import { FixtureServer } from '../../dev/fixtureServer';
 import type { RealtimeEvent } from '../../src/domain/api';
 import { getAppRuntime } from '../../src/presentation/providers/appRuntime';
 import { createFakeAdapters } from './adapters';
+import { setAppState } from './appState';
 
 /** Both are replaced before each test. Arrange them, then render. */
 export let server: FixtureServer;
@@ -26,7 +28,6 @@ beforeEach(async () => {
 afterEach(async () => {
   const runtime = getAppRuntime(adapters);
   await waitFor(() => expect(runtime.session.store.getState().isRestored).toBe(true));
-  cleanup();
   runtime.stop();
   server.stop();
 });
@@ -46,9 +47,21 @@ export async function renderSignedInApp() {
 }
 
 export async function pressControl(name: string | RegExp, role = 'button') {
-  fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
+  const controls = await screen.findAllByRole(role, { name });
+  // The block discards the handler's promise, which may wait for a response.
+  await act(async () => {
+    fireEvent.press(controls.at(-1));
+  });
 }
 
 export async function sendServerEvent(event: RealtimeEvent) {
   await act(async () => adapters.webSocketServer.sendEvent(event));
+}
+
+export async function changeAppState(state: 'active' | 'background') {
+  await act(async () => setAppState(state));
+}
+
+export function getNavigation() {
+  return screen.UNSAFE_getByType(NavigationContainer).props.ref.current;
 }
