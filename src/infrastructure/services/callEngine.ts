@@ -3,7 +3,7 @@ import type { ApiClient } from '../../data/apiClient';
 import { hasErrorCode } from '../../data/requestError';
 import type { CallResponse } from '../../domain/api';
 import { getCallOutcome, type CallOutcome } from '../../domain/call';
-import type { PermissionAdapter } from '../adapters/appAdapters';
+import type { PermissionAdapter, PermissionResult } from '../adapters/appAdapters';
 import type { CallAdapters } from '../adapters/callAdapters';
 import { INITIAL_ROOM_STATUS, RoomSession, type RoomStatus } from './roomSession';
 
@@ -139,6 +139,13 @@ export class CallEngine {
     this.updateCall({ isSpeakerEnabled });
   }
 
+  /** Call it when the user may have allowed the microphone in the system settings. */
+  recheckMicrophone(): void {
+    if (this.call?.isMicrophoneDenied) {
+      this.applyMicrophonePermission(this.permissions.checkPermission('microphone'));
+    }
+  }
+
   private startCall(details: CallResponse): void {
     this.store.setState({
       call: {
@@ -171,16 +178,19 @@ export class CallEngine {
     });
   }
 
-  private async startConversation(): Promise<void> {
-    const { room } = this;
+  private startConversation(): void {
     this.adapters.audio.stopRingtone();
     this.adapters.audio.startConversation();
     this.updateCall({ phase: 'talking', answeredAtMs: Date.now() });
     this.setSpeakerEnabled(true);
+    this.applyMicrophonePermission(this.permissions.requestPermission('microphone'));
+  }
 
-    let isMicrophoneDenied = (await this.permissions.requestPermission('microphone')) !== 'granted';
+  private async applyMicrophonePermission(pendingResult: Promise<PermissionResult>): Promise<void> {
+    const { room } = this;
+    let isMicrophoneDenied = (await pendingResult) !== 'granted';
     // The call can end while the permission dialog is open.
-    if (!isMicrophoneDenied && room === this.room) {
+    if (!isMicrophoneDenied && room === this.room && this.call?.phase === 'talking') {
       await room?.startMicrophone().catch(() => {
         isMicrophoneDenied = true;
       });

@@ -8,7 +8,7 @@ import type { Unsubscribe } from '../../domain/listeners';
 import type { AppAdapters } from '../../infrastructure/adapters/appAdapters';
 import type { NotificationPress, PushPayload, PushService } from '../../infrastructure/adapters/pushAdapters';
 import { resetQueriesOnAccountChange } from '../../infrastructure/services/accountChange.service';
-import { subscribeToAppState } from '../../infrastructure/services/appState.service';
+import { isAppInBackground, subscribeToAppState } from '../../infrastructure/services/appState.service';
 import { CallEngine } from '../../infrastructure/services/callEngine';
 import { OUTBOX_STORAGE_KEY } from '../../infrastructure/services/chatOutbox';
 import { ConnectivityService } from '../../infrastructure/services/connectivity.service';
@@ -121,6 +121,7 @@ export class AppRuntime {
     focusManager.setFocused(state === 'active');
     if (state === 'active') {
       this.resumeConnection();
+      this.callEngine.recheckMicrophone();
     }
   }
 
@@ -151,7 +152,9 @@ export class AppRuntime {
   private rereadServerState = (): void => {
     if (this.session.store.getState().token && this.connectivity.store.getState().isOnline) {
       this.callEngine.syncCurrentCall();
-      this.queryClient.invalidateQueries(undefined, { cancelRefetch: false });
+      // Every phone reconnects after a server restart. One in the background refetches when it resumes.
+      const refetchType = isAppInBackground() ? 'none' : 'active';
+      this.queryClient.invalidateQueries({ refetchType }, { cancelRefetch: false });
     }
   };
 
