@@ -31,7 +31,7 @@ test.describe('TV', () => {
     await expectVideoToAdvance(page);
   });
 
-  test('says when a stream is dead', async ({ page }) => {
+  test('says when a stream is unavailable', async ({ page }) => {
     await replaceResponse(page, '/simulators/streams/cinema/live.m3u8', {}, 404);
 
     await getButton(page, 'Next channel').click();

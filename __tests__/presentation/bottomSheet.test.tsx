@@ -1,8 +1,7 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
 import { getAppRuntime } from '../../src/presentation/providers/appRuntime';
-import { setAppState } from '../support/appState';
-import { adapters, pressControl, renderSignedInApp } from '../support/renderApp';
+import { adapters, changeAppState, pressControl, renderSignedInApp } from '../support/renderApp';
 
 const PERMISSION_SHEET_TITLE = 'Don’t miss a visitor';
 
@@ -14,9 +13,9 @@ async function openAddressSheet() {
 
 /** The permission sheet opens by itself when the app resumes with notifications turned off. */
 async function requestPermissionSheet() {
-  act(() => setAppState('background'));
+  await changeAppState('background');
   adapters.push.ringSettings.disabledNames.add('notifications');
-  act(() => setAppState('active'));
+  await changeAppState('active');
   await screen.findByText(/Intercom calls may not ring/);
   await waitFor(() => expect(getAppRuntime(adapters).queryClient.isFetching()).toBe(0));
 }
@@ -44,4 +43,15 @@ test('a second sheet opens once the first has closed', async () => {
   await pressControl('Close');
 
   expect(await screen.findByText(PERMISSION_SHEET_TITLE)).toBeOnTheScreen();
+});
+
+test.each([
+  ['Android’s Back', 'requestClose'],
+  ['VoiceOver’s escape gesture', 'accessibilityEscape'],
+])('%s closes a sheet', async (_, eventName) => {
+  await openAddressSheet();
+
+  fireEvent(screen.getByRole('button', { name: 'Close' }), eventName);
+
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Close' })).not.toBeOnTheScreen());
 });

@@ -1,7 +1,14 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildChat, buildChatMessage } from '../../dev/fixtures/support';
 import { OUTBOX_STORAGE_KEY } from '../../src/infrastructure/services/chatOutbox';
-import { adapters, pressControl, renderSignedInApp, sendServerEvent, server } from '../support/renderApp';
+import {
+  adapters,
+  changeAppState,
+  pressControl,
+  renderSignedInApp,
+  sendServerEvent,
+  server,
+} from '../support/renderApp';
 
 async function openChat(items = [], nextCursor = null) {
   server.setResponse('get', '/chat', buildChat());
@@ -100,4 +107,19 @@ test('deletes the saved draft when the session ends', async () => {
   await act(async () => adapters.webSocketServer.closeConnection(4401));
 
   await waitFor(() => expect(adapters.storage.items.has(OUTBOX_STORAGE_KEY)).toBe(false));
+});
+
+test('marks a reply as read only once the app is in the foreground', async () => {
+  await openChat();
+  await changeAppState('background');
+  server.setResponse('get', '/chat', buildChat({ unreadCount: 1 }));
+  for (const sequence of [1, 2]) {
+    server.setResponse('get', '/chat/messages', { items: [buildChatMessage(sequence)], nextCursor: null });
+    await sendServerEvent({ type: 'chat_changed' });
+    await screen.findByText(`Message ${sequence}`);
+  }
+
+  await changeAppState('active');
+
+  await waitFor(() => expect(server.getRequests('put', '/chat/read')).toMatchObject([{ body: { sequence: 2 } }]));
 });

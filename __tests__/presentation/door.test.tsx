@@ -1,5 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { buildEvent } from '../../dev/fixtures/intercom';
 import { HOUR_MS } from '../../src/domain/time';
 import { adapters, pressControl, renderSignedInApp, server } from '../support/renderApp';
@@ -17,6 +18,20 @@ test('confirms an opening with a haptic', async () => {
   await openDoorFromHome();
 
   expect(adapters.playHaptic).toHaveBeenCalledWith('success');
+});
+
+test('announces which door opened to the screen reader', async () => {
+  await openDoorFromHome();
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Door open. Entrance 2');
+});
+
+test.each(['Live view', 'Archive'])('tells the screen reader which door %s is for', async name => {
+  await renderSignedInApp();
+
+  await pressControl(/^Intercom/);
+
+  expect(await screen.findByRole('button', { name })).toHaveProp('accessibilityHint', 'Entrance 2');
 });
 
 test('sends expiresAt in server time', async () => {

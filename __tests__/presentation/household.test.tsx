@@ -5,8 +5,8 @@ import { pressControl, renderSignedInApp, sendServerEvent, server } from '../sup
 
 const INVITATION = { id: 'invitation-1', phone: '+79125550177', expiresAt: '2027-01-16T12:00:00Z' };
 
-async function openHousehold() {
-  server.setResponse('get', '/household', buildHousehold());
+async function openHousehold(household = buildHousehold()) {
+  server.setResponse('get', '/household', household);
   await renderSignedInApp();
   await pressControl(/Profile/);
   await pressControl(/Household members/);
@@ -54,4 +54,10 @@ test('shows an invitation on Home as it arrives', async () => {
   await sendServerEvent({ type: 'household_changed' });
 
   expect(await screen.findByText('Pavel invites you')).toBeOnTheScreen();
+});
+
+test('tells the screen reader whose invitation a button cancels', async () => {
+  await openHousehold(buildHousehold({ invitations: [INVITATION] }));
+
+  expect(screen.getByHintText('+7 (912) 555-01-77')).toHaveAccessibleName('Cancel invitation');
 });

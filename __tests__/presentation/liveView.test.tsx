@@ -1,6 +1,14 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { StatusBar } from 'react-native';
 import { buildCall, buildIntercom } from '../../dev/fixtures/intercom';
-import { pressControl, renderSignedInApp, sendServerEvent, server } from '../support/renderApp';
+import {
+  changeAppState,
+  getNavigation,
+  pressControl,
+  renderSignedInApp,
+  sendServerEvent,
+  server,
+} from '../support/renderApp';
 
 async function renderLiveView() {
   await renderSignedInApp();
@@ -52,4 +60,38 @@ test('says so when access to the door ends', async () => {
   await sendServerEvent({ type: 'access_changed' });
 
   expect(await screen.findByText('This door isn’t available')).toBeVisible();
+});
+
+test('stops streaming in the background', async () => {
+  await renderLiveView();
+
+  await changeAppState('background');
+
+  expect(screen.queryByTestId('video-surface')).not.toBeOnTheScreen();
+});
+
+test('goes back only on a swipe from the edge', async () => {
+  await renderLiveView();
+
+  expect(getNavigation().getCurrentOptions().fullScreenGestureEnabled).toBe(false);
+});
+
+test('Back leaves full screen before it leaves the screen', async () => {
+  await renderLiveView();
+  await pressControl('Full screen');
+
+  await act(async () => getNavigation().goBack());
+
+  expect(screen.getByRole('button', { name: 'Full screen' })).toBeOnTheScreen();
+});
+
+test('a call shows the status bar that full screen has hidden', async () => {
+  await renderLiveView();
+  await pressControl('Full screen');
+
+  await sendServerEvent({ type: 'call', call: buildCall() });
+
+  // React Native merges the props of all status bars, and the one mounted last wins.
+  const statusBarProps = Object.assign({}, ...screen.UNSAFE_getAllByType(StatusBar).map(({ props }) => props));
+  expect(statusBarProps.hidden).toBe(false);
 });

@@ -31,6 +31,12 @@ test('counts the characters of the comment', async () => {
   expect(screen.getByText('13 / 500')).toBeOnTheScreen();
 });
 
+test('the comment field does not scroll, so that iOS moves it above the keyboard', async () => {
+  await fillComment('');
+
+  expect(screen.getByLabelText('Comment')).toHaveProp('scrollEnabled', false);
+});
+
 test('keeps the form after a failed send', async () => {
   server.setRefusal('post', '/orders', 422, 'unknown_order_type');
   await fillComment('The tap drips');

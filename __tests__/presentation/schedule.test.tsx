@@ -1,8 +1,16 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildHome } from '../../dev/fixtures/home';
 import { buildInternetState, buildRule, buildSchedule } from '../../dev/fixtures/homeNetwork';
+import { buildCall } from '../../dev/fixtures/intercom';
 import { buildUser } from '../../dev/fixtures/user';
-import { adapters, pressControl, renderSignedInApp, server } from '../support/renderApp';
+import {
+  adapters,
+  getNavigation,
+  pressControl,
+  renderSignedInApp,
+  sendServerEvent,
+  server,
+} from '../support/renderApp';
 
 const DEBT_BLOCK = buildInternetState({ blocked: true, reason: 'debt' });
 const SCHEDULED_BLOCK = buildInternetState({
@@ -87,6 +95,18 @@ test('saves a new rule with the chosen days', async () => {
     end: '07:00',
     enabled: true,
   });
+});
+
+test('a save that finishes during a call closes its own form', async () => {
+  server.setResponse('put', '/schedule', buildSchedule());
+  await openSchedule();
+  await pressControl('Add rule');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await sendServerEvent({ type: 'call', call: buildCall() });
+
+  const expectedRoutes = [{ name: 'Tabs' }, { name: 'InternetSchedule' }, { name: 'Call' }];
+  await waitFor(() => expect(getNavigation().getRootState().routes).toMatchObject(expectedRoutes));
 });
 
 test('deletes a rule after confirmation', async () => {

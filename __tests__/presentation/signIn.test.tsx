@@ -44,6 +44,14 @@ test('asks for the whole number when it is incomplete', async () => {
   expect(screen.getByText('Enter the whole phone number')).toBeVisible();
 });
 
+test('the keyboard follows the theme of the app', async () => {
+  await renderSignedOutApp();
+
+  await act(async () => getAppRuntime(adapters).preferences.setState({ theme: 'dark' }));
+
+  expect(screen.getByLabelText('Phone number')).toHaveProp('keyboardAppearance', 'dark');
+});
+
 test('switches to Russian', async () => {
   await renderSignedOutApp();
 

@@ -1,5 +1,5 @@
 import { launchImageLibrary } from 'react-native-image-picker';
-import { phoneSupportAdapters } from '../../src/infrastructure/adapters/phone/support';
+import { phoneSupportAdapters } from '../../../src/infrastructure/adapters/phone/support';
 
 jest.mock('react-native-image-picker', () => ({ launchImageLibrary: jest.fn() }));
 

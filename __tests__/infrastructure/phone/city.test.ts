@@ -2,7 +2,7 @@ import Clipboard from '@react-native-clipboard/clipboard';
 import Geolocation from '@react-native-community/geolocation';
 import { Platform } from 'react-native';
 import WifiManager from 'react-native-wifi-reborn';
-import { phoneCityAdapters } from '../../src/infrastructure/adapters/phone/city';
+import { phoneCityAdapters } from '../../../src/infrastructure/adapters/phone/city';
 
 jest.mock('@react-native-clipboard/clipboard', () => ({ setString: jest.fn() }));
 jest.mock('@react-native-community/geolocation', () => ({
