@@ -2,7 +2,7 @@ from collections.abc import Awaitable, Callable, Collection
 from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import Date, Select, cast, func, or_, select
+from sqlalchemy import Date, Select, cast, func, or_, select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kalitka.accounts.models import Account, City
@@ -23,6 +23,8 @@ BatchAction = Callable[[AsyncSession, Collection[UUID], datetime], Awaitable[Non
 
 async def process_accounts(context: AppContext, account_id_query: Select[UUID], action: BatchAction) -> None:
     async with context.create_session() as session:
+        # The planner prices the time zone subquery for every account, and would compile for longer than the query runs.
+        await session.execute(text("SET LOCAL jit = off"))
         result = await session.stream_scalars(account_id_query.distinct())
         batches = [account_ids async for account_ids in result.partitions(BATCH_ACCOUNT_COUNT)]
     for account_ids in batches:
@@ -31,10 +33,7 @@ async def process_accounts(context: AppContext, account_id_query: Select[UUID], 
 
 
 async def get_latest_local_date(context: AppContext, now: datetime) -> date:
-    """Return an upper bound of every account's date, with which a job skips accounts without reading their addresses.
-
-    As a subquery it would hide from the planner that few accounts match, and each run would pay for JIT compilation.
-    """
+    """Return an upper bound of `to_account_date`, with which a job skips accounts without reading their addresses."""
     latest_local_time = func.greatest(func.max(func.timezone(City.time_zone, now)), func.timezone("UTC", now))
     async with context.create_session() as session:
         return (await session.scalars(select(cast(latest_local_time, Date)))).one()
