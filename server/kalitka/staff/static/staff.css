@@ -4,7 +4,7 @@ strong { font-weight: 600; }
 small { display: block; color: var(--secondary-text); font-size: 13px; font-weight: 400; }
 button { flex-shrink: 0; }
 label { display: grid; gap: 6px; color: var(--neutral); font-size: 13px; }
-input, select, textarea { width: 100%; min-height: 44px; padding: 10px 12px; border: 1px solid var(--border); border-radius: 12px; background: var(--surface); color: var(--text); font: 15px/1.4 Onest, sans-serif; }
+input, select, textarea { width: 100%; min-height: 44px; padding: 10px 12px; border: 1px solid var(--secondary-text); border-radius: 12px; background: var(--surface); color: var(--text); font: 15px/1.4 Onest, sans-serif; }
 textarea { resize: vertical; }
 ::placeholder { color: var(--secondary-text); }
 :focus-visible { outline: 2px solid var(--primary); outline-offset: 1px; }
@@ -58,4 +58,12 @@ dt:not(:last-of-type), dd:not(:last-of-type) { border-bottom: 1px solid var(--bo
 @media (max-width: 860px) {
   .columns { grid-template-columns: minmax(0, 1fr); }
   .list-row { grid-template-columns: repeat(2, minmax(0, 1fr)); }
+}
+
+@media (max-width: 720px) {
+  main { padding: 12px; }
+  .top-bar { gap: 4px 12px; padding-inline: 12px; }
+  .top-bar nav { order: 1; width: 100%; }
+  .top-bar .secondary { display: none; }
+  .conversation { height: max(420px, 100dvh - 190px); }
 }
