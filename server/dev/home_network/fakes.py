@@ -1,4 +1,4 @@
-"""In-process stand-ins for the operator's access servers, ACS and MQTT broker."""
+"""In-process fakes of the operator's access servers, ACS and MQTT broker."""
 
 import asyncio
 import secrets

@@ -1,4 +1,4 @@
-"""Plays the operator under the `line_down` fault: posts an outage, and resolves it when the fault ends."""
+"""Simulates the operator under the `line_down` fault: posts an outage, and resolves it when the fault ends."""
 
 import asyncio
 from datetime import timedelta

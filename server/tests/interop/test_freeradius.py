@@ -29,7 +29,7 @@ ATTRIBUTE Filter-Id 11 string
 ATTRIBUTE Session-Timeout 27 integer
 ATTRIBUTE Message-Authenticator 80 octets
 """
-# Accepts every login. Its CoA port plays a NAS, which answers by user name.
+# Accepts every login. Its CoA port simulates a NAS, which answers by user name.
 CONFIGURATION = """
 proxy_requests = no
 libdir = /usr/lib/freeradius
