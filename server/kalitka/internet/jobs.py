@@ -21,8 +21,14 @@ async def apply_schedule_transitions(context: AppContext) -> None:
     while True:
         now = context.clock.now()
         async with context.create_session.begin() as session:
-            due_query = select(InternetControl.account_id).where(InternetControl.next_transition_at <= now)
-            account_ids = (await session.scalars(due_query.limit(TRANSITION_BATCH_SIZE))).all()
+            due_query = (
+                select(InternetControl.account_id)
+                .where(InternetControl.next_transition_at <= now)
+                # Keeps the planner on the index while its statistics still count the past transitions as due.
+                .order_by(InternetControl.next_transition_at)
+                .limit(TRANSITION_BATCH_SIZE)
+            )
+            account_ids = (await session.scalars(due_query)).all()
             if not account_ids:
                 return
             await enforce_internet_state(session, account_ids, now)
