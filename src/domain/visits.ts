@@ -4,7 +4,7 @@ import { SECOND_MS } from './time';
 
 export const EVENT_PREROLL_MS = 5 * SECOND_MS;
 
-export type VisitOutcome = 'ringing' | 'answered' | 'missed' | 'declined' | 'opened';
+export type VisitOutcome = 'ringing' | 'answered' | 'missed' | 'declined' | 'opened' | 'unconfirmed';
 
 /** One row of the Events list: a call with everything that followed it, or an opening without a call. */
 export interface DoorVisit {
@@ -16,7 +16,7 @@ export interface DoorVisit {
   wasDoorOpened: boolean;
 }
 
-const EVENT_PRIORITIES = { call: 0, missed: 1, opened: 2, answered: 3 };
+const EVENT_PRIORITIES = { call: 0, unconfirmed: 0, missed: 1, opened: 2, answered: 3 };
 
 function getVisitOutcome({ type, call }: IntercomEventResponse): VisitOutcome {
   if (type !== 'call') {

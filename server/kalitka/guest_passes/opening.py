@@ -8,18 +8,15 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from kalitka.context import AppContext
 from kalitka.errors import NotFoundError
-from kalitka.gateways.door_relay import PanelRefusedError, PanelTimeoutError
 from kalitka.guest_passes.models import GuestPass
 from kalitka.guest_passes.schemas import GuestPassesChangedEvent
 from kalitka.intercoms.access import get_user_intercom
-from kalitka.intercoms.door import Opener, RequestExpiredError, open_door
+from kalitka.intercoms.door import DOOR_ERRORS, Opener, open_door
 from kalitka.intercoms.models import Intercom
 from kalitka.realtime.publisher import publish_to_accounts
 from kalitka.tokens import hash_random_token
 
 logger = logging.getLogger(__name__)
-
-DOOR_ERRORS = (PanelTimeoutError, PanelRefusedError, RequestExpiredError)
 
 
 async def resolve_token(session: AsyncSession, token: str) -> tuple[GuestPass, Intercom]:

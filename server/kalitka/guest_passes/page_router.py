@@ -9,8 +9,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from kalitka.context import ClientAddress, Context, DbSession
 from kalitka.errors import NotFoundError, RateLimitedError
 from kalitka.guest_passes.models import GuestPassStatus
-from kalitka.guest_passes.opening import DOOR_ERRORS, open_door_with_pass, resolve_token
+from kalitka.guest_passes.opening import open_door_with_pass, resolve_token
 from kalitka.guest_passes.page import PageState, render_message_page, render_pass_page
+from kalitka.intercoms.door import DOOR_ERRORS
 from kalitka.localization import RequestLanguage
 from kalitka.pages.rendering import PAGE_HEADERS
 from kalitka.rate_limits import enforce_rate_limit

@@ -3,9 +3,9 @@
 import asyncio
 from dataclasses import dataclass
 from datetime import datetime, timedelta
-from uuid import UUID
+from uuid import UUID, uuid4
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kalitka.calls.lifecycle import end_call_after_opening
@@ -28,6 +28,9 @@ IDEMPOTENCY_KEY_LIFETIME = timedelta(days=1)
 class RequestExpiredError(AppError):
     status_code = 409
     code = "request_expired"
+
+
+DOOR_ERRORS = (PanelTimeoutError, PanelRefusedError, RequestExpiredError)
 
 
 @dataclass(frozen=True)
@@ -56,6 +59,15 @@ async def open_door(
     if duplicated_attempt := await find_duplicated_attempt(session, intercom, opener, idempotency_key, now):
         return await wait_for_outcome(session, context, duplicated_attempt)
 
+    # The event is committed before the pulse, so that a process that is killed after the pulse still leaves it.
+    event = IntercomEvent(
+        id=uuid4(),
+        intercom_id=intercom.id,
+        type=IntercomEventType.UNCONFIRMED,
+        at=now,
+        user_id=opener.user_id,
+        guest_name=opener.guest_name,
+    )
     deadline_at = now + MAX_RELAY_DURATION
     attempt = OpenAttempt(
         intercom_id=intercom.id,
@@ -63,14 +75,20 @@ async def open_door(
         idempotency_key=idempotency_key,
         deadline_at=min(deadline_at, expires_at or deadline_at),
         outcome=OpenOutcome.PENDING,
+        event_id=event.id,
     )
-    session.add(attempt)
+    session.add_all([attempt, event])
     await session.commit()
-    await pulse_relay_before_deadline(session, context, intercom, attempt)
+    try:
+        await pulse_relay_before_deadline(context, intercom, attempt)
+    except DOOR_ERRORS:
+        await session.delete(event)
+        await publish_to_accounts(session, [intercom.address.account_id], EventsChangedEvent())
+        await session.commit()
+        raise
     opened_at = context.clock.now()
     return await commit_with_retries(
-        context.create_session,
-        lambda new_session: record_opening(new_session, context, intercom, opener, attempt.id, opened_at),
+        context.create_session, lambda new_session: confirm_opening(new_session, context, intercom, attempt, opened_at)
     )
 
 
@@ -99,9 +117,8 @@ async def wait_for_outcome(session: AsyncSession, context: AppContext, attempt: 
     raise error_type(f"request duplicates attempt_id={attempt.id} with outcome={attempt.outcome}")
 
 
-async def pulse_relay_before_deadline(
-    session: AsyncSession, context: AppContext, intercom: Intercom, attempt: OpenAttempt
-) -> None:
+async def pulse_relay_before_deadline(context: AppContext, intercom: Intercom, attempt: OpenAttempt) -> None:
+    """Return once the panel acknowledges. A panel error sets `attempt.outcome`, which the caller commits."""
     now = context.clock.now()
     if now >= attempt.deadline_at:
         raise RequestExpiredError(f"deadline_at={attempt.deadline_at.isoformat()} has passed", {"serverTime": now})
@@ -110,35 +127,20 @@ async def pulse_relay_before_deadline(
     except (PanelTimeoutError, PanelRefusedError) as error:
         attempt.outcome = OpenOutcome.REFUSED if isinstance(error, PanelRefusedError) else OpenOutcome.TIMEOUT
         DOOR_PULSES.labels(attempt.outcome).inc()
-        await session.commit()
         raise
     DOOR_PULSES.labels(OpenOutcome.OPENED).inc()
 
 
-async def record_opening(
-    session: AsyncSession,
-    context: AppContext,
-    intercom: Intercom,
-    opener: Opener,
-    attempt_id: UUID,
-    opened_at: datetime,
+async def confirm_opening(
+    session: AsyncSession, context: AppContext, intercom: Intercom, attempt: OpenAttempt, opened_at: datetime
 ) -> IntercomEvent:
-    attempt = await session.get_one(OpenAttempt, attempt_id, with_for_update=True)
-    if attempt.outcome is OpenOutcome.OPENED:
-        return await session.get_one(IntercomEvent, attempt.event_id)
+    event = await session.get_one(IntercomEvent, attempt.event_id, with_for_update=True)
+    if event.type is IntercomEventType.OPENED:
+        return event
     # A guest pass does not end the call, which may be another visitor's.
-    call = await end_call_after_opening(session, context.settings, intercom.id, opened_at) if opener.user_id else None
-    event = IntercomEvent(
-        intercom_id=intercom.id,
-        type=IntercomEventType.OPENED,
-        at=opened_at,
-        user_id=opener.user_id,
-        guest_name=opener.guest_name,
-        call_id=call.id if call else None,
-    )
-    session.add(event)
-    await session.flush()
-    attempt.outcome, attempt.event_id = OpenOutcome.OPENED, event.id
+    call = await end_call_after_opening(session, context.settings, intercom.id, opened_at) if event.user_id else None
+    event.type, event.at, event.call_id = IntercomEventType.OPENED, opened_at, call.id if call else None
+    await session.execute(update(OpenAttempt).where(OpenAttempt.id == attempt.id).values(outcome=OpenOutcome.OPENED))
     if call is None:
         await notify_media_nodes(session, StoreSnapshotRequest(camera_id=intercom.panel.camera_id, at=opened_at))
     await publish_to_accounts(session, [intercom.address.account_id], EventsChangedEvent())

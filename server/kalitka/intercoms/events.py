@@ -17,7 +17,7 @@ FILTER_CONDITIONS: dict[EventFilter, ColumnElement[bool]] = {
     EventFilter.ALL: true(),
     EventFilter.CALLS: IntercomEvent.call_id.is_not(None),
     EventFilter.MISSED: IntercomEvent.type == IntercomEventType.MISSED,
-    EventFilter.OPENINGS: IntercomEvent.type == IntercomEventType.OPENED,
+    EventFilter.OPENINGS: IntercomEvent.type.in_([IntercomEventType.OPENED, IntercomEventType.UNCONFIRMED]),
 }
 
 

@@ -30,6 +30,8 @@ class IntercomEventType(StrEnum):
     ANSWERED = "answered"
     MISSED = "missed"
     OPENED = "opened"
+    # An opening whose outcome is unknown: its pulse is in progress, or its process was killed.
+    UNCONFIRMED = "unconfirmed"
 
 
 class OpenOutcome(StrEnum):

@@ -29,16 +29,19 @@ class DatabaseFaults:
             yield
 
     async def wait_for_blocked_insert(self, table_name):
-        condition = f"wait_event_type = 'Lock' AND query LIKE '%INSERT INTO {table_name} %'"
+        await self.wait_for_blocked_statement(f"INSERT INTO {table_name}")
+
+    async def wait_for_blocked_statement(self, fragment):
+        condition = f"wait_event_type = 'Lock' AND query LIKE '%{fragment} %'"
         async with self._create_session() as session:
 
-            async def is_insert_blocked():
+            async def is_statement_blocked():
                 # A transaction sees one snapshot of pg_stat_activity.
                 await session.rollback()
                 query = text(f"SELECT count(*) FROM {SERVER_CONNECTIONS} AND {condition}")
                 return await session.scalar(query, {"name": make_url(self._url).database})
 
-            await wait_until(is_insert_blocked)
+            await wait_until(is_statement_blocked)
 
     async def drop_connections(self):
         """Terminate all connections but that of `block_writes`, and wait until the leader has stopped its tasks."""

@@ -9,6 +9,7 @@ from kalitka.accounts.models import Account
 from kalitka.billing.subscriptions import Subscription
 from kalitka.gateways.door_relay import PanelRefusedError, PanelTimeoutError
 from kalitka.intercoms import door
+from kalitka.tasks import TaskSet
 from tests.support.intercom_events import list_event_types
 from tests.support.servers import wait_until
 
@@ -44,6 +45,17 @@ async def test_acknowledged_opening_is_recorded_once_despite_a_lost_connection(o
     response = await open_door()
 
     assert (response.status_code, relay.pulse_count, await list_event_types(client)) == (200, 1, ["opened"])
+
+
+async def test_request_that_stops_during_the_pulse_leaves_an_unconfirmed_opening(open_door, client, relay):
+    relay.may_respond.clear()
+
+    async with TaskSet() as tasks:
+        tasks.start_task(open_door())
+        await wait_until(lambda: relay.pulse_count)
+
+    events = (await client.get("/events", params={"filter": "openings"})).json()["items"]
+    assert [(item["type"], item["userName"]) for item in events] == [("unconfirmed", "Anna Sokolova")]
 
 
 async def test_panel_timeout_returns_its_error_code(open_door, relay):
@@ -106,6 +118,12 @@ async def test_expired_request_gives_no_pulse(open_door, relay, clock):
     response = await open_door(json={"expiresAt": (clock.now() - timedelta(seconds=1)).isoformat()})
 
     assert (response.json()["code"], relay.pulse_count) == ("request_expired", 0)
+
+
+async def test_expired_request_records_no_event(open_door, client, clock):
+    await open_door(json={"expiresAt": clock.now().isoformat()})
+
+    assert await list_event_types(client) == []
 
 
 async def test_expired_request_returns_the_server_time(open_door, clock):

@@ -16,12 +16,13 @@ export const OUTCOME_ICONS: Record<VisitOutcome, TonedIcon> = {
   missed: { name: 'phone-missed', tone: 'error' },
   declined: { name: 'phone-hangup', tone: 'neutral' },
   opened: { name: 'door-open', tone: 'success' },
+  unconfirmed: { name: 'door-open', tone: 'warning' },
 };
 
 function useVisitTitle({ outcome, event }: DoorVisit): string {
   const { t } = useTranslation();
   const ownUserId = useUserQuery().data?.id;
-  if (event.guestName !== null) {
+  if (outcome === 'opened' && event.guestName !== null) {
     return event.guestName ? t('events.guest', { name: event.guestName }) : t('events.guestPass');
   }
   if (outcome === 'answered' || outcome === 'opened') {
@@ -46,12 +47,13 @@ interface VisitRowProps {
 export function VisitRow({ visit, context, trailing, onPress }: VisitRowProps) {
   const { t } = useTranslation();
   const { formatInstant } = useFormatters();
-  const { call, snapshotUrl, timeZone } = visit.event;
+  const { call, guestName, snapshotUrl, timeZone, userName } = visit.event;
   const details = [
     context,
     formatInstant(visit.startMs, timeZone),
     call?.talkSeconds && t('events.seconds', { seconds: call.talkSeconds }),
     visit.outcome === 'answered' && visit.wasDoorOpened && t('events.letIn'),
+    visit.outcome === 'unconfirmed' && (guestName ?? userName),
   ];
 
   return (
