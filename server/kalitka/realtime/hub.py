@@ -37,7 +37,6 @@ class RealtimeHub:
     @contextmanager
     def subscribe(self, *recipient_ids: UUID) -> Iterator[EventQueue]:
         queue = EventQueue()
-        queue.put_event(READY_MESSAGE)
         for recipient_id in recipient_ids:
             self._queues_by_recipient.setdefault(recipient_id, set()).add(queue)
         try:

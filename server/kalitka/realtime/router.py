@@ -9,6 +9,7 @@ from uuid import UUID
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect
 from pydantic import ValidationError
 
+from kalitka.auth.models import DeviceSession
 from kalitka.auth.sessions import Resident, authenticate_resident
 from kalitka.calls.models import CallState
 from kalitka.calls.schemas import CallEvent, CallResponse
@@ -16,8 +17,8 @@ from kalitka.calls.service import record_call_delivery
 from kalitka.context import AppContext, Context
 from kalitka.errors import UnauthenticatedError
 from kalitka.monitoring.metrics import RING_LATENCY_SECONDS
-from kalitka.realtime.events import PongEvent
-from kalitka.realtime.hub import EventQueue, RealtimeHub
+from kalitka.realtime.events import PongEvent, SessionRevokedEvent
+from kalitka.realtime.hub import READY_MESSAGE, EventQueue, RealtimeHub
 from kalitka.schemas import ApiRequest
 from kalitka.tasks import TaskSet
 
@@ -47,8 +48,9 @@ async def serve_events(websocket: WebSocket, context: Context) -> None:
             await websocket.close(UNAUTHENTICATED_CLOSE_CODE)
             return
         with hub.subscribe(resident.user.id, resident.device.id) as queue:
+            await websocket.send_text(READY_MESSAGE)
             async with TaskSet() as tasks:
-                sender = tasks.start_task(send_events(websocket, queue, context, resident.device.id))
+                sender = tasks.start_task(send_events(websocket, queue, context, hub, resident.device.id))
                 receiver = tasks.start_task(answer_pings(websocket, queue))
                 await asyncio.wait([sender, receiver], return_when=asyncio.FIRST_COMPLETED)
 
@@ -74,10 +76,20 @@ async def answer_pings(websocket: WebSocket, queue: EventQueue) -> None:
             queue.put_event(PONG_MESSAGE)
 
 
-async def send_events(websocket: WebSocket, queue: EventQueue, context: AppContext, device_id: UUID) -> None:
+async def is_session_revoked(context: AppContext, hub: RealtimeHub, device_id: UUID) -> bool:
+    async with hub.authentication_semaphore, context.create_session() as session:
+        return await session.get(DeviceSession, device_id) is None
+
+
+async def send_events(
+    websocket: WebSocket, queue: EventQueue, context: AppContext, hub: RealtimeHub, device_id: UUID
+) -> None:
     with suppress(WebSocketDisconnect):
         while True:
             message = await queue.get()
+            # A queued `ready` stands for lost events, one of which may have been the revocation.
+            if message == READY_MESSAGE and await is_session_revoked(context, hub, device_id):
+                message = SessionRevokedEvent().model_dump_json()
             event_type = json.loads(message)["type"]
             if event_type == "call":
                 await record_ring(context, CallEvent.model_validate_json(message).call, device_id)

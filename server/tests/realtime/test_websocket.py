@@ -1,8 +1,15 @@
 import json
 
 import pytest
-from sqlalchemy import text
+from sqlalchemy import delete, text
 from websockets.asyncio.client import connect
+
+from kalitka.auth.models import DeviceSession
+
+TERMINATE_OTHER_CONNECTIONS = text(
+    "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
+    " WHERE datname = current_database() AND pid <> pg_backend_pid()"
+)
 
 
 async def test_ping_gets_a_pong(client, connect_events):
@@ -43,11 +50,15 @@ async def test_neighbour_receives_none_of_the_flats_events(client, intercom, cre
 async def test_clients_are_told_to_reread_after_the_listener_reconnects(client, connect_events, execute_statement):
     connection = await connect_events(client)
 
-    await execute_statement(
-        text(
-            "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
-            " WHERE datname = current_database() AND pid <> pg_backend_pid()"
-        )
-    )
+    await execute_statement(TERMINATE_OTHER_CONNECTIONS)
 
     assert await connection.receive_event("ready") == {"type": "ready"}
+
+
+async def test_revocation_that_the_listener_missed_closes_the_connection(client, connect_events, execute_statement):
+    connection = await connect_events(client)
+
+    await execute_statement(delete(DeviceSession))
+    await execute_statement(TERMINATE_OTHER_CONNECTIONS)
+
+    assert await connection.wait_for_close_code() == 4401
