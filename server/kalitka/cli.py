@@ -6,7 +6,7 @@ import typer
 
 from kalitka.app import create_app
 from kalitka.clock import SystemClock
-from kalitka.commands import load_settings, serve_app
+from kalitka.commands import check_database, load_settings, serve_app
 from kalitka.config import ApiSettings, DatabaseSettings, MediaSettings
 from kalitka.database import migrate_database
 from kalitka.features import FEATURES
@@ -22,19 +22,25 @@ cli.add_typer(import_cli, name="import")
 @cli.command("api")
 def run_api(host: str = "127.0.0.1", port: int = 8000) -> None:
     """Serve the HTTP API and /ws."""
-    serve_app(create_app(load_settings(ApiSettings), create_gateways(), SystemClock()), host, port)
+    settings, gateways = load_settings(ApiSettings), create_gateways()
+    check_database(settings.database_url)
+    serve_app(create_app(settings, gateways, SystemClock()), host, port)
 
 
 @cli.command("media")
 def run_media_node(host: str = "127.0.0.1", port: int = 8001) -> None:
     """Serve the calls, live video and archive of the panels assigned to this node."""
-    serve_app(create_media_app(load_settings(MediaSettings), SystemClock()), host, port)
+    settings = load_settings(MediaSettings)
+    check_database(settings.database_url)
+    serve_app(create_media_app(settings, SystemClock()), host, port)
 
 
 @cli.command("migrate")
 def run_migrations() -> None:
     """Upgrade the database schema to this release."""
-    migrate_database(load_settings(DatabaseSettings).database_url)
+    database_url = load_settings(DatabaseSettings).database_url
+    check_database(database_url, allow_pending_migrations=True)
+    migrate_database(database_url)
 
 
 @cli.command("openapi")

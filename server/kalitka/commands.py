@@ -8,13 +8,15 @@ from typing import NoReturn, TypeVar
 
 import typer
 import uvicorn
+from asyncpg import PostgresError
 from fastapi import FastAPI
 from pydantic import ValidationError
 from pydantic_settings import BaseSettings, SettingsError
+from sqlalchemy.exc import DBAPIError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kalitka.config import DatabaseSettings
-from kalitka.database import create_engine, create_session_factory
+from kalitka.database import create_engine, create_session_factory, has_pending_migrations
 from kalitka.errors import AppError
 
 ResultT = TypeVar("ResultT")
@@ -44,11 +46,23 @@ def load_settings(settings_type: type[SettingsT]) -> SettingsT:
         exit_with_error("\n".join(lines))
 
 
+def check_database(database_url: str, *, allow_pending_migrations: bool = False) -> None:
+    """Exit with one line unless the database answers and has this release's schema."""
+    try:
+        is_outdated = asyncio.run(has_pending_migrations(database_url))
+    except (OSError, PostgresError, DBAPIError) as error:
+        exit_with_error(f"DATABASE_URL: cannot connect: {error.orig if isinstance(error, DBAPIError) else error}")
+    if is_outdated and not allow_pending_migrations:
+        exit_with_error("DATABASE_URL: the schema is older than this release; run `kalitka migrate`")
+
+
 def run_in_session(action: Callable[[AsyncSession], Awaitable[ResultT]]) -> ResultT:
     """Run `action`, which commits its own changes, on DATABASE_URL. An `AppError` exits with its message."""
+    database_url = load_settings(DatabaseSettings).database_url
+    check_database(database_url)
 
     async def connect_and_run() -> ResultT:
-        engine = create_engine(load_settings(DatabaseSettings).database_url)
+        engine = create_engine(database_url)
         try:
             async with create_session_factory(engine)() as session:
                 return await action(session)

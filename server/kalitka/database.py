@@ -12,6 +12,8 @@ from uuid import UUID, uuid4
 
 from alembic import command
 from alembic.config import Config
+from alembic.migration import MigrationContext
+from alembic.script import ScriptDirectory
 from asyncpg import PostgresError
 from sqlalchemy import ARRAY, ColumnElement, DateTime, Enum, MetaData, Numeric, Text, any_, func, literal, select
 from sqlalchemy.exc import IntegrityError, NoResultFound, SQLAlchemyError
@@ -98,6 +100,16 @@ def create_alembic_config(database_url: str) -> Config:
     config = Config(attributes={"database_url": database_url})
     config.set_main_option("script_location", "kalitka:migrations")
     return config
+
+
+async def has_pending_migrations(database_url: str) -> bool:
+    """A later release's schema has none, so that a process can restart during a rolling upgrade."""
+    engine = create_engine(database_url)
+    async with engine.connect() as connection:
+        revision = await connection.run_sync(lambda bind: MigrationContext.configure(bind).get_current_revision())
+    await engine.dispose()
+    scripts = ScriptDirectory.from_config(create_alembic_config(database_url)).walk_revisions()
+    return any(script.down_revision == revision for script in scripts)
 
 
 def migrate_database(database_url: str) -> None:

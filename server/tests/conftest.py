@@ -37,6 +37,14 @@ async def database_url():
     await drop_database(url)
 
 
+@pytest.fixture
+async def empty_database_url():
+    url = replace_database_name(DevSettings().database_url, f"kalitka_test_empty_{os.getpid()}")
+    await create_database_if_missing(url)
+    yield url
+    await drop_database(url)
+
+
 @pytest.fixture(scope="session")
 async def engine(database_url):
     """Shared by all tests, since a new engine would compile and prepare every statement again."""
