@@ -47,9 +47,8 @@ async def provider_database_url():
     await drop_database(url)
 
 
-@pytest.fixture(scope="session")
-async def provider(provider_database_url, tmp_path_factory):
-    shared_settings = {"database_url": provider_database_url, "secret_key": secrets.token_hex()}
+async def create_arranged_provider(database_url, tmp_path_factory):
+    shared_settings = {"database_url": database_url, "secret_key": secrets.token_hex()}
     api_settings = ApiSettings(
         **shared_settings, public_url=BASE_URL, upload_directory=tmp_path_factory.mktemp("uploads")
     )
@@ -64,7 +63,22 @@ async def provider(provider_database_url, tmp_path_factory):
     api_app = create_app(api_settings, create_in_process_gateways(bank_transport), clock)
     provider = Provider(api_app, create_media_app(media_settings, clock))
     await arrange_provider(provider, simulators, bank_transport)
-    async with api_app.state.engine.connect() as connection:
+    return provider, api_app.state.engine
+
+
+@pytest.fixture(scope="session")
+async def provider(provider_database_url, tmp_path_factory):
+    provider, engine = await create_arranged_provider(provider_database_url, tmp_path_factory)
+    async with engine.connect() as connection:
         provider.bind_connection(connection)
         yield provider
-    await api_app.state.engine.dispose()
+    await engine.dispose()
+
+
+@pytest.fixture
+async def arranged_database_url(empty_database_url, tmp_path_factory):
+    """A second arranged database, which a test may alter."""
+    await asyncio.to_thread(migrate_database, empty_database_url)
+    _, engine = await create_arranged_provider(empty_database_url, tmp_path_factory)
+    await engine.dispose()
+    return empty_database_url

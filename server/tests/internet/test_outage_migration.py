@@ -1,13 +1,9 @@
 import asyncio
-import os
 from uuid import uuid4
 
 import asyncpg
-import pytest
 from alembic import command
 
-from dev.databases import create_database_if_missing, drop_database, replace_database_name
-from dev.environment import DevSettings
 from kalitka.database import create_alembic_config
 
 PREVIOUS_REVISION = "0010"
@@ -24,14 +20,6 @@ INSERT INTO outages (id, city_id, street, building, text, started_at) VALUES
     (gen_random_uuid(), '{CITY_ID}', 'Linden St', '1', 'vacated building', now()),
     (gen_random_uuid(), '{CITY_ID}', NULL, NULL, 'city', now());
 """
-
-
-@pytest.fixture
-async def empty_database_url():
-    url = replace_database_name(DevSettings().database_url, f"kalitka_outage_migration_{os.getpid()}")
-    await create_database_if_missing(url)
-    yield url
-    await drop_database(url)
 
 
 async def test_existing_outages_keep_their_coverage(empty_database_url):
