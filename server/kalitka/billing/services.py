@@ -10,6 +10,7 @@ from sqlalchemy import and_, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kalitka.accounts.models import Account
+from kalitka.backoffice.provisioning.doors import sync_account_intercoms
 from kalitka.billing.events import BillingChangedEvent
 from kalitka.billing.fees import build_fee_entry, charge_due_fees
 from kalitka.billing.ledger import lock_accounts, post_entries
@@ -148,6 +149,9 @@ async def settle_pending_services(session: AsyncSession, account_ids: Collection
             subscription.is_month_charged = True
         subscription.state = ServiceState.ACTIVE if is_connecting else ServiceState.AVAILABLE
         subscription.changed_at = now
+        if is_connecting and subscription.code is ServiceCode.INTERCOM:
+            # Another contract of the same flat may hold the doors without having the service.
+            await sync_account_intercoms(session, subscription.account_id)
     await post_entries(session, entries, now)
     await enforce_internet_state(session, account_ids, now)
     await publish_to_accounts(session, account_ids, BillingChangedEvent())

@@ -1,10 +1,12 @@
 import pytest
 from sqlalchemy import insert, select, update
 
+from dev.billing.seed import add_tariffs
 from kalitka.accounts.models import Account
 from kalitka.backoffice.imports.job import InvalidFileError
 from kalitka.backoffice.imports.text import decode_text
 from kalitka.backoffice.provisioning.subscriber_import import BATCH_SIZE
+from kalitka.billing.jobs import confirm_service_changes
 from kalitka.billing.models import Tariff
 from kalitka.billing.subscriptions import ServiceState, Subscription
 
@@ -97,6 +99,21 @@ async def test_contract_that_never_had_intercom_loses_doors_without_confirmation
     await import_subscribers(HEADER + build_row("1", services="internet"))
 
     await import_subscribers(HEADER + build_row("2", "+79125550302"))
+
+    assert await list_doors("2") == [("harbour-gate", "9#24")]
+
+
+async def test_doors_of_shared_flat_move_to_contract_that_connects_intercom(
+    imported_samples, import_subscribers, list_doors, sign_in_by_phone, context
+):
+    await import_subscribers(HEADER + build_row("1", services="internet"))
+    await import_subscribers(HEADER + build_row("2", "+79125550302", services="internet"))
+    async with context.create_session.begin() as session:
+        await add_tariffs(session)
+    client = await sign_in_by_phone("+79125550302")
+
+    await client.put("/services/intercom", json={"state": "active"})
+    await confirm_service_changes(context)
 
     assert await list_doors("2") == [("harbour-gate", "9#24")]
 

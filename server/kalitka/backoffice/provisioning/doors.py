@@ -69,6 +69,11 @@ async def sync_intercoms(session: AsyncSession, flat_keys: Collection[str]) -> D
     return DoorChanges(len(added), unlinked)
 
 
+async def sync_account_intercoms(session: AsyncSession, account_id: UUID) -> None:
+    flat_keys = await session.scalars(select(Occupancy.flat_key).join(Address).where(Address.account_id == account_id))
+    await sync_intercoms(session, flat_keys.all())
+
+
 async def list_occupants(session: AsyncSession, flat_keys: Collection[str]) -> list[Occupant]:
     """List the open contracts of the flats, in ascending priority.
 
