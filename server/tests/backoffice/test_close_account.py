@@ -34,6 +34,14 @@ async def test_connected_phone_is_notified(close_account, member_client, connect
     assert await connection.receive_event("access_changed")
 
 
+async def test_connection_is_closed(close_account, member_client, connect_events):
+    connection = await connect_events(member_client)
+
+    await close_account()
+
+    assert await connection.wait_for_close_code() == 4403
+
+
 async def test_ringing_call_ends_on_phone(close_account, context, intercom, client, connect_events):
     async with context.create_session.begin() as session:
         await start_call(session, context.settings, intercom, context.clock.now())

@@ -23,7 +23,7 @@ from kalitka.billing.models import Tariff
 from kalitka.billing.subscriptions import ServiceCode, ServiceState, Subscription
 from kalitka.database import matches_any
 from kalitka.internet.enforcement import enforce_internet_state
-from kalitka.realtime.events import AccessChangedEvent
+from kalitka.realtime.events import AccessChangedEvent, MembershipEndedEvent
 from kalitka.realtime.publisher import publish_event, publish_to_accounts
 
 
@@ -164,6 +164,7 @@ async def remove_holder_membership(session: AsyncSession, account_id: UUID) -> N
     )
     for user_id in user_ids:
         await publish_event(session, user_id, AccessChangedEvent())
+        await publish_event(session, user_id, MembershipEndedEvent())
 
 
 async def grant_holder_memberships(session: AsyncSession, phones: Sequence[str], now: datetime) -> None:

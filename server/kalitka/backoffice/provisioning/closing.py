@@ -12,7 +12,7 @@ from kalitka.context import AppContext
 from kalitka.errors import NotFoundError
 from kalitka.intercoms.models import Intercom
 from kalitka.internet.enforcement import enforce_internet_state
-from kalitka.realtime.events import AccessChangedEvent
+from kalitka.realtime.events import AccessChangedEvent, MembershipEndedEvent
 from kalitka.realtime.publisher import publish_to_accounts
 
 
@@ -28,10 +28,11 @@ async def close_account(session: AsyncSession, context: AppContext, contract_no:
     address_ids = select(Address.id).where(Address.account_id == account.id)
     is_own_intercom = Intercom.address_id.in_(address_ids)
 
-    # These two come first, because their events reach only the members of an open contract.
+    # These come first, because their events reach only the members of an open contract.
     is_own_call = Call.intercom_id.in_(select(Intercom.id).where(is_own_intercom))
     await finish_calls(session, context.settings, is_own_call, CallEndReason.INTERRUPTED, now)
     await publish_to_accounts(session, [account.id], AccessChangedEvent())
+    await publish_to_accounts(session, [account.id], MembershipEndedEvent())
 
     account.closed_at = now
     # Guest passes and invitations are deleted by cascade.

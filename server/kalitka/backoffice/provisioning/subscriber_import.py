@@ -37,7 +37,7 @@ from kalitka.backoffice.provisioning.schemas import MIN_START_DATE
 from kalitka.billing.subscriptions import ServiceCode
 from kalitka.clock import Clock, SystemClock
 from kalitka.commands import load_settings
-from kalitka.config import ApiSettings, DatabaseSettings
+from kalitka.config import ApiSettings, DatabaseSettings, PhoneRegion
 from kalitka.errors import AppError
 
 BATCH_SIZE = 1000
@@ -61,7 +61,7 @@ SERVICE_CODES_BY_NAME = {code.value: code for code in ServiceCode} | {
 
 
 class SubscriberImportSettings(DatabaseSettings):
-    phone_regions: list[str] = Field(default=ApiSettings.model_fields["phone_regions"].default, min_length=1)
+    phone_regions: list[PhoneRegion] = Field(default=ApiSettings.model_fields["phone_regions"].default, min_length=1)
 
 
 @lru_cache(CACHE_SIZE)
