@@ -1,18 +1,16 @@
 """The rooms of this node's calls, which follow the calls' rows."""
 
 import asyncio
-import logging
 from uuid import UUID
 
-from asyncpg import PostgresError
 from sqlalchemy import ColumnElement, select
-from sqlalchemy.exc import SQLAlchemyError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kalitka.calls.lifecycle import CALL_DURATION, finish_calls, start_call
 from kalitka.calls.models import Call, CallEndReason, CallState
 from kalitka.calls.publishing import RoomToken
 from kalitka.calls.service import CallAlreadyAnsweredError, CallEndedError
+from kalitka.database import commit_with_retries
 from kalitka.intercoms.models import Intercom, Panel
 from kalitka.media.access import find_viewable_intercom
 from kalitka.media.camera_registry import CameraRegistry
@@ -20,10 +18,6 @@ from kalitka.media.context import MediaContext
 from kalitka.media.models import Camera
 from kalitka.media.room.room import Room
 from kalitka.media.sip.dialog import BUSY_HERE, TEMPORARILY_UNAVAILABLE, PanelDialog
-
-logger = logging.getLogger(__name__)
-
-RETRY_INTERVAL_SECONDS = 1
 
 
 async def is_device_allowed(session: AsyncSession, call: Call, device_id: UUID) -> bool:
@@ -51,7 +45,12 @@ class RoomRegistry:
         except TimeoutError:
             reason = CallEndReason.TIMEOUT
         await self._close_room(call.id)
-        await self._store_call_end(call.id, reason)
+        # This changes nothing if a resident has already ended the call.
+        settings, now = self._context.settings, self._context.clock.now()
+        await commit_with_retries(
+            self._context.create_session,
+            lambda session: finish_calls(session, settings, Call.id == call.id, reason, now),
+        )
 
     async def join_room(self, token: RoomToken, offer_sdp: str) -> str:
         async with self._context.create_session() as session:
@@ -110,15 +109,6 @@ class RoomRegistry:
             if room.dialog:
                 room.dialog.end_call(unanswered_status_code)
             await room.close()
-
-    async def _store_call_end(self, call_id: UUID, reason: CallEndReason) -> None:
-        """Retry until the database answers. This changes nothing if a resident has already ended the call."""
-        while True:
-            try:
-                return await self._finish_calls(Call.id == call_id, reason)
-            except (OSError, PostgresError, SQLAlchemyError) as error:
-                logger.warning("end of call_id=%s was not stored and will be retried: %s", call_id, error)
-                await asyncio.sleep(RETRY_INTERVAL_SECONDS)
 
     async def _finish_calls(self, condition: ColumnElement[bool], reason: CallEndReason) -> None:
         async with self._context.create_session.begin() as session:
