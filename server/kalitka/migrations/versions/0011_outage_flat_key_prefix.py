@@ -27,3 +27,7 @@ def upgrade() -> None:
         """
     )
     op.alter_column("outages", "flat_key_prefix", nullable=False)
+
+
+def downgrade() -> None:
+    op.drop_column("outages", "flat_key_prefix")
