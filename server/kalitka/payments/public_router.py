@@ -1,4 +1,4 @@
-"""Routes without a session token. The bank's two only prompt a status read; nothing they carry is trusted."""
+"""Routes without a session token. Those of the bank only prompt a status read; nothing they carry is trusted."""
 
 from contextlib import suppress
 from datetime import timedelta
@@ -17,6 +17,7 @@ from kalitka.pages.rendering import PageRenderer
 from kalitka.payments.queries import get_payment, get_user_payment
 from kalitka.payments.receipts import build_receipt, get_receipt_file_name
 from kalitka.payments.reconciliation import reconcile_payment
+from kalitka.payments.schemas import BankCallbackRequest
 from kalitka.payments.urls import ReceiptToken
 from kalitka.rate_limits import enforce_rate_limit
 
@@ -41,6 +42,12 @@ async def receive_bank_callback(
     """The bank repeats this request until it is answered with 200."""
     payment = await get_payment(session, order_number)
     await reconcile_within_limit(session, context, payment.id)
+
+
+@public_router.post("/bank/callback")
+async def receive_json_bank_callback(body: BankCallbackRequest, session: DbSession, context: Context) -> None:
+    """The callback as Sberbank's newer gateway sends it."""
+    await receive_bank_callback(body.order_number, session, context)
 
 
 @public_router.get("/bank/return/{payment_id}", include_in_schema=False)

@@ -41,6 +41,10 @@ class CreatePaymentRequest(ApiRequest):
         return items
 
 
+class BankCallbackRequest(ApiRequest):
+    order_number: UUID
+
+
 class EmailReceiptRequest(ApiRequest):
     email: EmailStr
 

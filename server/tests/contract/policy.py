@@ -16,6 +16,7 @@ ROUTES_BY_CALLERS = {
         "POST /auth/code",
         "POST /auth/verify",
         "GET /bank/callback",
+        "POST /bank/callback",
         "GET /bank/return/{payment_id}",
         "GET /guest/{token}",
         "HEAD /guest/{token}",

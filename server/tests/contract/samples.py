@@ -79,6 +79,7 @@ def build_resident_samples(ids, token):
         "POST /auth/code": {"json": {"login": PHONE}},
         "POST /auth/verify": {"json": {"login": PHONE, "code": "000000", "deviceName": "Phone"}},
         "GET /bank/callback": {"query": {"orderNumber": ids["payment_id"]}},
+        "POST /bank/callback": {"json": {"orderNumber": ids["payment_id"]}},
         "GET /cameras/{camera_id}/live.m3u8": {"query": {"token": token}},
         "GET /cameras/{camera_id}/thumbnail.jpg": {"query": {"token": token}},
         "GET /chat/messages": {"query": {"cursor": 10, "limit": 5}},

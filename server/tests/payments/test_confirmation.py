@@ -69,6 +69,16 @@ async def test_banks_own_callback_confirms_the_payment(driver, anonymous_client,
     assert await get_status() == "succeeded"
 
 
+async def test_json_callback_confirms_the_payment(driver, anonymous_client, payment, get_status):
+    await driver.enter_card(payment)
+    order = driver.get_order(payment)
+    body = {"mdOrder": order.id, "orderNumber": order.order_number, "operation": "deposited", "status": 1}
+
+    await anonymous_client.post("/bank/callback", json=body)
+
+    assert await get_status() == "succeeded"
+
+
 async def test_return_url_confirms_the_payment(driver, anonymous_client, payment, get_status):
     await driver.enter_card(payment)
 
