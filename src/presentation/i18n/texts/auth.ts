@@ -43,7 +43,7 @@ export const authTexts = defineTexts(
   {
     signIn: {
       title: 'Дверь, счета и город в одном приложении',
-      subtitle: 'Войдите в Калитку по коду из СМС.',
+      subtitle: 'Войдите в «Калитку» по коду из СМС.',
       phoneTab: 'Телефон',
       phone: 'Номер телефона',
       contract: 'Номер договора',

@@ -44,7 +44,7 @@ export const callTexts = defineTexts(
       decline: 'Отклонить',
       end: 'Завершить',
       openDoor: 'Открыть дверь',
-      mute: 'Без звука',
+      mute: 'Выкл. микрофон',
       speaker: 'Динамик',
       timeLeft: 'До конца звонка',
       showWholePicture: 'Показать весь кадр',

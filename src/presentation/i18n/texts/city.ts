@@ -177,7 +177,7 @@ export const cityTexts = defineTexts(
       capacity_many: 'Всего {{count}} мест',
       capacity_other: 'Всего {{count}} места',
       age: {
-        now: 'сейчас',
+        now: 'только\u00A0что',
         minutes: '{{amount}}\u00A0мин\u00A0назад',
         hours: '{{amount}}\u00A0ч\u00A0назад',
         days: '{{amount}}\u00A0дн.\u00A0назад',

@@ -20,7 +20,7 @@ export const commonTexts = defineTexts(
     },
     states: {
       offlineBanner: 'You’re offline. Last updated {{time}}',
-      staleBanner: 'Couldn’t refresh. Last updated {{time}}',
+      staleBanner: 'Couldn’t refresh. Last updated {{time}}.',
       updatedToday: 'at {{time}}',
       updatedEarlier: '{{day}} at {{time}}',
       offlineTitle: 'You’re offline',
@@ -60,7 +60,7 @@ export const commonTexts = defineTexts(
     },
     states: {
       offlineBanner: 'Нет связи. Обновлено {{time}}',
-      staleBanner: 'Не удалось обновить. Обновлено {{time}}',
+      staleBanner: 'Не удалось обновить. Данные получены {{time}}.',
       updatedToday: 'в {{time}}',
       updatedEarlier: '{{day}} в {{time}}',
       offlineTitle: 'Нет связи',

@@ -43,7 +43,7 @@ export const intercomTexts = defineTexts(
       seconds: '{{seconds}}\u00A0s',
       emptyTitle: 'No events yet',
       emptyMessage: 'Calls and door openings appear here, each with a picture and its video.',
-      emptyFilterTitle: 'Nothing of this kind',
+      emptyFilterTitle: 'No matching events',
       showAll: 'Show all events',
       emptyDay: 'No calls or openings on this day.',
     },

@@ -23,7 +23,7 @@ export const networkStatusTexts = defineTexts(
       showBlock: 'See why',
       checking: {
         title: 'Checking your connection',
-        advice: 'We’re calling your router and looking for faults on the line.',
+        advice: 'We’re contacting your router and looking for faults on the line.',
       },
       diagnoses: {
         healthy: {
