@@ -12,6 +12,7 @@ import { DateTimeSheet } from '../../components/DateTimeSheet';
 import { DayVisitList } from '../../components/DayVisitList';
 import { DoorBoundary } from '../../components/DoorBoundary';
 import { IconButton } from '../../components/IconButton';
+import { RetryBanner } from '../../components/QueryBoundary';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { ScreenScroll } from '../../components/ScreenScroll';
 import { useFullScreen } from '../../components/video/useFullScreen';
@@ -67,6 +68,7 @@ function Archive({ intercom, startMs }: { intercom: IntercomResponse; startMs?: 
   const dayRange = getDayRange(day, timeZone);
   const dayQuery = useQuery({ ...createArchiveDayQuery(api, intercom.id, day), placeholderData: keepPreviousData });
   const visitsQuery = useDayVisitsQuery(intercom, day);
+  const refetchDay = () => Promise.all([dayQuery.refetch(), visitsQuery.refetch()]);
   const selectDay = (selectedDay: string) =>
     playback.seekBy(getDayRange(selectedDay, timeZone).startMs - dayRange.startMs);
 
@@ -93,7 +95,7 @@ function Archive({ intercom, startMs }: { intercom: IntercomResponse; startMs?: 
         onFullScreenChange={setIsFullScreen}
       />
       {!isFullScreen && (
-        <ScreenScroll onRefresh={() => Promise.all([dayQuery.refetch(), visitsQuery.refetch()])}>
+        <ScreenScroll onRefresh={refetchDay}>
           <DayStrip days={days} selectedDay={day} onSelect={selectDay} />
           <Card hasPadding={false}>
             <Timeline
@@ -109,16 +111,21 @@ function Archive({ intercom, startMs }: { intercom: IntercomResponse; startMs?: 
             <PlaybackControls
               transport={transport}
               isDisabled={!isOnline}
+              canShare={dayQuery.data !== undefined}
               onTransportChange={setTransport}
               onSkip={playback.seekBy}
               onShare={() => setOpenSheet('clip')}
             />
           </Card>
-          <DayVisitList
-            query={visitsQuery}
-            renderTrailing={visit => <PlayingIndicator playback={playback} visit={visit} />}
-            onVisitPress={visit => playback.seekTo(visit.startMs - EVENT_PREROLL_MS)}
-          />
+          {dayQuery.isLoadingError ? (
+            <RetryBanner error={dayQuery.error} onRetry={refetchDay} />
+          ) : (
+            <DayVisitList
+              query={visitsQuery}
+              renderTrailing={visit => <PlayingIndicator playback={playback} visit={visit} />}
+              onVisitPress={visit => playback.seekTo(visit.startMs - EVENT_PREROLL_MS)}
+            />
+          )}
         </ScreenScroll>
       )}
       <DateTimeSheet

@@ -17,6 +17,7 @@ export interface TransportState {
 interface PlaybackControlsProps {
   transport: TransportState;
   isDisabled: boolean;
+  canShare: boolean;
   onTransportChange(transport: TransportState): void;
   onSkip(offsetMs: number): void;
   onShare(): void;
@@ -25,6 +26,7 @@ interface PlaybackControlsProps {
 export function PlaybackControls({
   transport: { isPaused, rate },
   isDisabled,
+  canShare,
   onTransportChange,
   onSkip,
   onShare,
@@ -36,7 +38,7 @@ export function PlaybackControls({
         aria-label={t('archive.speed', { rate })}
         disabled={isDisabled}
         onPress={() => onTransportChange({ isPaused, rate: rate < MAX_RATE ? rate * 2 : 1 })}
-        style={styles.rateButton}
+        style={[styles.rateButton, isDisabled && styles.disabled]}
       >
         <AppText variant="bodyStrong" color={rate === 1 ? 'text' : 'primary'}>
           {rate}×
@@ -67,7 +69,7 @@ export function PlaybackControls({
       <IconButton
         icon="share-variant-outline"
         label={t('archive.shareClip')}
-        isDisabled={isDisabled}
+        isDisabled={isDisabled || !canShare}
         onPress={onShare}
       />
     </View>
@@ -82,5 +84,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.sm,
     paddingBottom: SPACE.md,
   },
+  disabled: { opacity: 0.4 },
   rateButton: { minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
 });
