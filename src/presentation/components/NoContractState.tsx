@@ -1,17 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../hooks/useIsOnline';
+import { useShowTab } from '../navigation/useShowTab';
 import { Button } from './Button';
 import { MessageState } from './MessageState';
 import { OfflineNote } from './QueryBoundary';
-import { useShowTab } from '../navigation/useShowTab';
 
-export function NoContractState() {
+export function AddContractButton() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const showTab = useShowTab();
   return (
-    <MessageState icon="home-plus-outline" title={t('addContract.title')} message={t('addContract.prompt')}>
+    <>
       <Button
         label={t('addContract.action')}
         icon="plus"
@@ -19,6 +18,16 @@ export function NoContractState() {
         onPress={() => navigation.navigate('AddContract')}
       />
       <OfflineNote />
+    </>
+  );
+}
+
+export function NoContractState() {
+  const { t } = useTranslation();
+  const showTab = useShowTab();
+  return (
+    <MessageState icon="home-plus-outline" title={t('addContract.title')} message={t('addContract.prompt')}>
+      <AddContractButton />
       <Button
         label={t('addContract.askSupport')}
         appearance="plain"

@@ -1,37 +1,24 @@
 import { useTranslation } from 'react-i18next';
 import type { UserResponse } from '../../../domain/api';
 import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
 import { ListCard } from '../../components/Card';
 import { IconDisc } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
-import { NoContractState } from '../../components/NoContractState';
-import { OfflineNote, QueryBoundary } from '../../components/QueryBoundary';
+import { AddContractButton, NoContractState } from '../../components/NoContractState';
+import { QueryBoundary } from '../../components/QueryBoundary';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { ScreenScroll } from '../../components/ScreenScroll';
 import { ListSkeleton } from '../../components/Skeleton';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSelectAccount, useUserQuery } from '../../hooks/useUser';
-import type { ScreenProps } from '../../navigation/routes';
 
-export function AddressesScreen({ navigation }: ScreenProps<'Addresses'>) {
+export function AddressesScreen() {
   const { t } = useTranslation();
   const userQuery = useUserQuery();
-  const footer = (
-    <>
-      <Button
-        label={t('addContract.action')}
-        icon="plus"
-        isDisabled={!useIsOnline()}
-        onPress={() => navigation.navigate('AddContract')}
-      />
-      <OfflineNote />
-    </>
-  );
 
   return (
-    <ScreenLayout title={t('profile.menu.Addresses')} footer={userQuery.data?.accountId && footer}>
+    <ScreenLayout title={t('profile.menu.Addresses')} footer={userQuery.data?.accountId && <AddContractButton />}>
       <QueryBoundary query={userQuery} skeleton={<ListSkeleton rowCount={2} />}>
         {user => (
           <ScreenScroll onRefresh={userQuery.refetch}>
