@@ -43,6 +43,15 @@ export function AppText({ variant = 'body', color = 'text', isCentered, isTabula
   );
 }
 
+/** The optional line above or below a title. */
+export function Caption({ text, numberOfLines }: { text?: string; numberOfLines?: number }) {
+  return text ? (
+    <AppText variant="caption" color="secondary" numberOfLines={numberOfLines}>
+      {text}
+    </AppText>
+  ) : null;
+}
+
 const styles = StyleSheet.create({
   centered: { textAlign: 'center' },
   tabular: { fontVariant: ['tabular-nums'] },

@@ -16,11 +16,12 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { FIXED_COLORS } from '../constants/colors';
-import { RADII, SPACE, TRANSITION_DURATION_MS } from '../constants/layout';
+import { MIN_TOUCH_SIZE, RADII, SPACE, TRANSITION_DURATION_MS } from '../constants/layout';
 import { createThemedStyles } from '../providers/PaletteContext';
-import { AppText } from './AppText';
-import { IconButton } from './IconButton';
+import { AppText, Caption } from './AppText';
+import { IconDisc } from './Icon';
 import { ToastHost } from './ToastHost';
+import { Touchable } from './Touchable';
 import { useModalQueue } from './useModalQueue';
 
 const DISMISS_DRAG_DISTANCE = 80;
@@ -32,10 +33,11 @@ export interface SheetProps {
 }
 
 interface BottomSheetProps extends SheetProps {
+  overline?: string;
   title: string;
   subtitle?: string;
-  /** Fills the screen's height and leaves scrolling and padding to the children. */
-  isFullHeight?: boolean;
+  /** Leaves scrolling and padding to the children. They get less height if the screen or the keyboard leaves less. */
+  contentHeight?: number | 'full';
 }
 
 /** Its children are mounted only while it is open, so their state resets each time. */
@@ -58,7 +60,15 @@ export function BottomSheet(props: PropsWithChildren<BottomSheetProps>) {
   return isShown ? <SheetModal {...props} /> : null;
 }
 
-function SheetModal({ isOpen, onClose, title, subtitle, isFullHeight, children }: PropsWithChildren<BottomSheetProps>) {
+function SheetModal({
+  isOpen,
+  onClose,
+  overline,
+  title,
+  subtitle,
+  contentHeight,
+  children,
+}: PropsWithChildren<BottomSheetProps>) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -88,28 +98,29 @@ function SheetModal({ isOpen, onClose, title, subtitle, isFullHeight, children }
         <KeyboardAvoidingView behavior="padding" style={[styles.frame, { paddingTop: insets.top + SPACE.md }]}>
           <Animated.View
             onAccessibilityEscape={onClose}
-            style={[styles.sheet, isFullHeight && styles.grow, { paddingBottom: insets.bottom }, sheetStyle]}
+            style={[styles.sheet, { paddingBottom: insets.bottom }, sheetStyle]}
           >
             <GestureDetector gesture={dragGesture}>
               <View collapsable={false}>
                 <View style={styles.handle} />
                 <View style={styles.header}>
                   <View style={styles.grow}>
-                    <AppText role="heading" variant="heading">
+                    <Caption text={overline} />
+                    <AppText role="heading" variant={overline ? 'title' : 'heading'}>
                       {title}
                     </AppText>
-                    {subtitle ? (
-                      <AppText variant="caption" color="secondary">
-                        {subtitle}
-                      </AppText>
-                    ) : null}
+                    <Caption text={subtitle} />
                   </View>
-                  <IconButton icon="close" color="secondary" label={t('common.close')} onPress={onClose} />
+                  <Touchable aria-label={t('common.close')} onPress={() => onClose()} style={styles.closeButton}>
+                    <IconDisc name="close" tone="neutral" size={32} />
+                  </Touchable>
                 </View>
               </View>
             </GestureDetector>
-            {isFullHeight ? (
-              children
+            {contentHeight ? (
+              <View style={[styles.shrink, { height: contentHeight === 'full' ? height : contentHeight }]}>
+                {children}
+              </View>
             ) : (
               <ScrollView bounces={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
                 {children}
@@ -125,6 +136,7 @@ function SheetModal({ isOpen, onClose, title, subtitle, isFullHeight, children }
 
 const useStyles = createThemedStyles(palette => ({
   grow: { flex: 1 },
+  shrink: { flexShrink: 1 },
   backdrop: { ...StyleSheet.absoluteFill, backgroundColor: FIXED_COLORS.sheetBackdrop },
   frame: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   sheet: {
@@ -141,6 +153,7 @@ const useStyles = createThemedStyles(palette => ({
     borderRadius: RADII.full,
     backgroundColor: palette.border,
   },
-  header: { flexDirection: 'row', alignItems: 'center', padding: SPACE.sm, paddingLeft: SPACE.lg },
+  header: { flexDirection: 'row', alignItems: 'center', paddingVertical: SPACE.sm, paddingHorizontal: SPACE.lg },
+  closeButton: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, alignItems: 'flex-end', justifyContent: 'center' },
   content: { gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg },
 }));

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CONTROL_HEIGHT, SPACE } from '../constants/layout';
-import { AppText } from './AppText';
+import { AppText, Caption } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -26,11 +26,7 @@ export function ListRow({ title, subtitle, leading, trailing, isSelected, isDisa
         <AppText variant="bodyStrong" color={isDisabled ? 'secondary' : 'text'}>
           {title}
         </AppText>
-        {subtitle ? (
-          <AppText variant="caption" color="secondary">
-            {subtitle}
-          </AppText>
-        ) : null}
+        <Caption text={subtitle} />
       </View>
       {trailing}
     </>

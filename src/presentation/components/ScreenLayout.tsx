@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FIXED_COLORS } from '../constants/colors';
 import { SPACE } from '../constants/layout';
 import { createThemedStyles } from '../providers/PaletteContext';
-import { AppText } from './AppText';
+import { AppText, Caption } from './AppText';
 import { IconButton } from './IconButton';
 
 interface ScreenLayoutProps {
@@ -65,11 +65,7 @@ export function ScreenLayout({
                 ) : (
                   title
                 )}
-                {subtitle ? (
-                  <AppText variant="caption" color="secondary" numberOfLines={1}>
-                    {subtitle}
-                  </AppText>
-                ) : null}
+                <Caption text={subtitle} numberOfLines={1} />
               </View>
               {headerRight}
             </View>

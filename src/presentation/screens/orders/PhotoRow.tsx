@@ -42,7 +42,7 @@ function PhotoThumbnail({ uri, label }: { uri: string; label: string }) {
       <Touchable aria-label={label} onPress={() => setIsOpen(true)} style={styles.grow}>
         <Image source={{ uri }} resizeMethod="resize" style={styles.grow} />
       </Touchable>
-      <BottomSheet isFullHeight title={label} isOpen={isOpen} onClose={() => setIsOpen(false)}>
+      <BottomSheet contentHeight="full" title={label} isOpen={isOpen} onClose={() => setIsOpen(false)}>
         <Image source={{ uri }} resizeMode="contain" style={styles.grow} />
       </BottomSheet>
     </>

@@ -59,7 +59,7 @@ export function ZonePanel({ zones, selectedZone, onSelect, onDeselect }: ZonePan
         </View>
       </GestureDetector>
       <BottomSheet
-        isFullHeight
+        contentHeight="full"
         isOpen={isListOpen}
         title={t('parking.zones')}
         subtitle={orderTitle}

@@ -16,6 +16,9 @@ import { createThemedStyles } from '../../providers/PaletteContext';
 import { useRuntime } from '../../providers/RuntimeContext';
 import { usePaymentTexts } from './usePaymentTexts';
 
+/** Fits a card form and the note under it. A taller page scrolls. */
+const BANK_FORM_HEIGHT = 384;
+
 interface CardSheetProps extends SheetProps {
   payment: PaymentResponse;
   /** Called after `onClose` when the bank's page has nothing more to ask, whatever the result. */
@@ -35,7 +38,12 @@ export function CardSheet({ payment, onFinish, ...sheetProps }: CardSheetProps) 
   }
 
   return (
-    <BottomSheet {...sheetProps} isFullHeight title={formatAmount(payment.amount)} subtitle={describePurpose(payment)}>
+    <BottomSheet
+      {...sheetProps}
+      contentHeight={BANK_FORM_HEIGHT}
+      overline={describePurpose(payment)}
+      title={formatAmount(payment.amount)}
+    >
       <BankForm key={payment.id} payment={payment} onFinish={finishPayment} />
     </BottomSheet>
   );
