@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Keyboard,
   KeyboardAvoidingView,
@@ -16,12 +15,11 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { FIXED_COLORS } from '../constants/colors';
-import { MIN_TOUCH_SIZE, RADII, SPACE, TRANSITION_DURATION_MS } from '../constants/layout';
+import { RADII, SPACE, TRANSITION_DURATION_MS } from '../constants/layout';
 import { createThemedStyles } from '../providers/PaletteContext';
 import { AppText, Caption } from './AppText';
-import { IconDisc } from './Icon';
+import { SheetCloseButton, SheetHandle } from './SheetControls';
 import { ToastHost } from './ToastHost';
-import { Touchable } from './Touchable';
 import { useModalQueue } from './useModalQueue';
 
 const DISMISS_DRAG_DISTANCE = 80;
@@ -69,7 +67,6 @@ function SheetModal({
   contentHeight,
   children,
 }: PropsWithChildren<BottomSheetProps>) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
@@ -102,18 +99,16 @@ function SheetModal({
           >
             <GestureDetector gesture={dragGesture}>
               <View collapsable={false}>
-                <View style={styles.handle} />
+                <SheetHandle />
                 <View style={styles.header}>
-                  <View style={styles.grow}>
+                  <View style={styles.titles}>
                     <Caption text={overline} />
                     <AppText role="heading" variant={overline ? 'title' : 'heading'}>
                       {title}
                     </AppText>
                     <Caption text={subtitle} />
                   </View>
-                  <Touchable aria-label={t('common.close')} onPress={() => onClose()} style={styles.closeButton}>
-                    <IconDisc name="close" tone="neutral" size={32} />
-                  </Touchable>
+                  <SheetCloseButton onPress={onClose} />
                 </View>
               </View>
             </GestureDetector>
@@ -145,15 +140,7 @@ const useStyles = createThemedStyles(palette => ({
     borderTopRightRadius: RADII.sheet,
     backgroundColor: palette.surface,
   },
-  handle: {
-    alignSelf: 'center',
-    width: 36,
-    height: 4,
-    marginTop: SPACE.sm,
-    borderRadius: RADII.full,
-    backgroundColor: palette.border,
-  },
   header: { flexDirection: 'row', alignItems: 'center', paddingVertical: SPACE.sm, paddingHorizontal: SPACE.lg },
-  closeButton: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, alignItems: 'flex-end', justifyContent: 'center' },
+  titles: { flex: 1, paddingVertical: SPACE.xs },
   content: { gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg },
 }));

@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
-import { useContext, type PropsWithChildren, type ReactNode } from 'react';
+import { createContext, useContext, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -23,6 +23,19 @@ interface ScreenLayoutProps {
   appearance?: 'standard' | 'plain' | 'fullScreen';
 }
 
+const HasBottomSpacerContext = createContext(false);
+
+/** The padding that keeps a screen's last row clear of the home bar. It is 0 above a tab bar or a footer. */
+export function useBottomInset(): number {
+  const insets = useSafeAreaInsets();
+  const isTab = useIsTab();
+  return useContext(HasBottomSpacerContext) || isTab ? 0 : insets.bottom;
+}
+
+function useIsTab(): boolean {
+  return useContext(BottomTabBarHeightContext) !== undefined;
+}
+
 /** Every screen's frame, and the one owner of safe-area insets and keyboard avoidance. It does not scroll. */
 export function ScreenLayout({
   title,
@@ -38,9 +51,11 @@ export function ScreenLayout({
   const styles = useStyles();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const isTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const isTab = useIsTab();
   const isFullScreen = appearance === 'fullScreen';
   const hasFooter = Boolean(footer) && !isFullScreen;
+  // Without the spacer, the content scrolls under the home bar.
+  const hasBottomSpacer = !isTab && (hasFooter || appearance !== 'standard');
 
   return (
     <View style={[styles.grow, styles[appearance], { paddingLeft: insets.left, paddingRight: insets.right }]}>
@@ -72,10 +87,12 @@ export function ScreenLayout({
             {headerBottom && <View style={styles.headerBottom}>{headerBottom}</View>}
           </View>
         )}
-        <View style={[styles.grow, isFullScreen && { marginTop: insets.top }]}>{children}</View>
+        <View style={[styles.grow, isFullScreen && { marginTop: insets.top }]}>
+          <HasBottomSpacerContext value={hasBottomSpacer}>{children}</HasBottomSpacerContext>
+        </View>
         {hasFooter && <View style={styles.footer}>{footer}</View>}
       </KeyboardAvoidingView>
-      {!isTab && <View style={[hasFooter && styles.plain, { height: insets.bottom }]} />}
+      {hasBottomSpacer && <View style={[hasFooter && styles.plain, { height: insets.bottom }]} />}
     </View>
   );
 }

@@ -2,12 +2,14 @@ import { useState, type PropsWithChildren } from 'react';
 import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
 import { SPACE } from '../constants/layout';
 import { usePalette } from '../providers/PaletteContext';
+import { useBottomInset } from './ScreenLayout';
 
 type Refetch = () => Promise<unknown>;
 
 /** The padding and pull to refresh of a screen's `FlatList` or `SectionList`. */
 export function useScreenListProps(refetch?: Refetch) {
   const palette = usePalette();
+  const paddingBottom = SPACE.lg + useBottomInset();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   async function refreshContent() {
@@ -17,7 +19,7 @@ export function useScreenListProps(refetch?: Refetch) {
   }
 
   return {
-    contentContainerStyle: styles.listContent,
+    contentContainerStyle: [styles.listContent, { paddingBottom }],
     keyboardShouldPersistTaps: 'handled' as const,
     refreshControl: refetch && (
       <RefreshControl
@@ -33,8 +35,9 @@ export function useScreenListProps(refetch?: Refetch) {
 
 /** A screen's scrolling column of cards. */
 export function ScreenScroll({ onRefresh, children }: PropsWithChildren<{ onRefresh?: Refetch }>) {
+  const listProps = useScreenListProps(onRefresh);
   return (
-    <ScrollView {...useScreenListProps(onRefresh)} contentContainerStyle={[styles.listContent, styles.cardGap]}>
+    <ScrollView {...listProps} contentContainerStyle={[listProps.contentContainerStyle, styles.cardGap]}>
       {children}
     </ScrollView>
   );

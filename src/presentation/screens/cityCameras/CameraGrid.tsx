@@ -25,10 +25,11 @@ interface CameraGridProps {
 
 export function CameraGrid({ cameras, onCameraPress, onRefresh }: CameraGridProps) {
   const sections = useMemo(() => groupCamerasByDistrict(cameras), [cameras]);
+  const listProps = useScreenListProps(onRefresh);
   return (
     <SectionList
-      {...useScreenListProps(onRefresh)}
-      contentContainerStyle={styles.content}
+      {...listProps}
+      contentContainerStyle={[listProps.contentContainerStyle, styles.content]}
       sections={sections}
       keyExtractor={row => row[0].id}
       windowSize={LIST_WINDOW_SIZE}
@@ -87,7 +88,7 @@ export function CameraGridSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
+  content: { paddingTop: SPACE.sm },
   row: { flexDirection: 'row', gap: SPACE.md, marginBottom: SPACE.md },
   cell: { flex: 1 },
   card: { flexGrow: 1 },

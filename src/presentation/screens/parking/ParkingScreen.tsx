@@ -28,11 +28,7 @@ const COUNT_REFRESH_INTERVAL_MS = 5 * SECOND_MS;
 export function ParkingScreen() {
   const { t } = useTranslation();
   return (
-    <ScreenLayout
-      title={t('parking.title')}
-      appearance="plain"
-      headerRight={<Badge label={t('parking.test')} tone="warning" />}
-    >
+    <ScreenLayout title={t('parking.title')} headerRight={<Badge label={t('parking.test')} tone="warning" />}>
       <ParkingBoundary />
     </ScreenLayout>
   );

@@ -4,7 +4,7 @@ import type { MapZone } from '../../../domain/parking';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { DistanceText } from '../../components/DistanceText';
-import { IconButton } from '../../components/IconButton';
+import { SheetCloseButton } from '../../components/SheetControls';
 import { RADII, SPACE } from '../../constants/layout';
 import { usePalette } from '../../providers/PaletteContext';
 import { describeAge, ZONE_TONES } from './zoneAppearance';
@@ -21,7 +21,7 @@ export function ZoneDetails({ zone, onClose }: { zone: MapZone; onClose(): void 
         <AppText role="heading" variant="heading" numberOfLines={2} style={styles.grow}>
           {zone.name}
         </AppText>
-        <IconButton icon="close" color="secondary" label={t('common.close')} onPress={onClose} style={styles.close} />
+        <SheetCloseButton onPress={onClose} />
       </View>
       <View style={styles.row}>
         <AppText variant="display" color={tone}>
@@ -51,6 +51,5 @@ const styles = StyleSheet.create({
   details: { gap: 10, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   grow: { flex: 1 },
-  close: { marginRight: -SPACE.sm },
   meter: { height: SPACE.sm, borderRadius: RADII.full, overflow: 'hidden' },
 });

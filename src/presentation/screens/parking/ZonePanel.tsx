@@ -5,7 +5,9 @@ import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { MapZone } from '../../../domain/parking';
 import { BottomSheet } from '../../components/BottomSheet';
+import { useBottomInset } from '../../components/ScreenLayout';
 import { SectionHeading } from '../../components/SectionHeading';
+import { SheetHandle } from '../../components/SheetControls';
 import { LIST_WINDOW_SIZE, RADII, SPACE } from '../../constants/layout';
 import { MAP_PANEL_SHADOW } from '../../constants/mapColors';
 import { createThemedStyles } from '../../providers/PaletteContext';
@@ -27,6 +29,7 @@ interface ZonePanelProps {
 export function ZonePanel({ zones, selectedZone, onSelect, onDeselect }: ZonePanelProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const bottomInset = useBottomInset();
   const [isListOpen, setIsListOpen] = useState(false);
   const swipeGesture = usePanGesture({ activeOffsetY: -16, onActivate: () => scheduleOnRN(setIsListOpen, true) });
   const orderTitle = t(zones[0].distanceMeters === null ? 'parking.mostFree' : 'parking.nearest');
@@ -39,8 +42,11 @@ export function ZonePanel({ zones, selectedZone, onSelect, onDeselect }: ZonePan
   return (
     <>
       <GestureDetector gesture={swipeGesture}>
-        <View collapsable={false} style={styles.panel}>
-          <View style={styles.handle} />
+        <View
+          collapsable={false}
+          style={[styles.panel, { minHeight: PANEL_MIN_HEIGHT + bottomInset, paddingBottom: bottomInset }]}
+        >
+          <SheetHandle />
           {selectedZone ? (
             <ZoneDetails zone={selectedZone} onClose={onDeselect} />
           ) : (
@@ -77,14 +83,11 @@ export function ZonePanel({ zones, selectedZone, onSelect, onDeselect }: ZonePan
 
 const useStyles = createThemedStyles(palette => ({
   panel: {
-    minHeight: PANEL_MIN_HEIGHT,
     marginTop: -RADII.sheet,
-    paddingTop: SPACE.sm,
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
     backgroundColor: palette.surface,
     boxShadow: MAP_PANEL_SHADOW,
   },
-  handle: { alignSelf: 'center', width: 36, height: 4, borderRadius: RADII.full, backgroundColor: palette.border },
   heading: { paddingHorizontal: SPACE.lg },
 }));
