@@ -1,26 +1,35 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { CreateGuestPassResponse, IntercomResponse } from '../../../domain/api';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card, ListCard } from '../../components/Card';
+import { IconButton } from '../../components/IconButton';
 import { ValueRow } from '../../components/ListRow';
 import { MessageState } from '../../components/MessageState';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { ScreenScroll } from '../../components/ScreenScroll';
+import { showToast } from '../../components/toasts';
+import { SPACE } from '../../constants/layout';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useRuntime } from '../../providers/RuntimeContext';
 import { usePassDescription } from './usePassDescription';
 
 export function CreatedPass({ guestPass, url, intercom }: CreateGuestPassResponse & { intercom: IntercomResponse }) {
   const { t } = useTranslation();
-  const { share } = useRuntime().adapters;
+  const { share, city } = useRuntime().adapters;
   const { panelName, address } = intercom;
   const building = useFormatters().formatBuilding(address);
   const { name, kind, validity } = usePassDescription(guestPass, address.timeZone);
   const shareMutation = useMutation({
     mutationFn: () => share.shareText(t('guestPasses.shareText', { building, panelName, url })),
   });
+
+  function copyLink() {
+    city.copyText(url);
+    showToast({ title: t('guestPasses.linkCopied'), icon: 'content-copy' });
+  }
 
   return (
     <ScreenLayout
@@ -35,16 +44,22 @@ export function CreatedPass({ guestPass, url, intercom }: CreateGuestPassRespons
           title={t('guestPasses.readyTitle')}
           message={t('guestPasses.readyMessage')}
         />
+        <Card hasPadding={false} style={styles.linkCard}>
+          <AppText selectable variant="label" color="primary" style={styles.link}>
+            {url}
+          </AppText>
+          <IconButton icon="content-copy" color="primary" label={t('guestPasses.copyLink')} onPress={copyLink} />
+        </Card>
         <ListCard>
           <ValueRow label={t('guestPasses.kind')}>{kind}</ValueRow>
           <ValueRow label={t('guestPasses.valid')}>{validity}</ValueRow>
         </ListCard>
-        <Card>
-          <AppText selectable variant="label" color="primary">
-            {url}
-          </AppText>
-        </Card>
       </ScreenScroll>
     </ScreenLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  linkCard: { flexDirection: 'row', alignItems: 'center', padding: SPACE.sm },
+  link: { flex: 1, margin: SPACE.sm },
+});
