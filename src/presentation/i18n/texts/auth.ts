@@ -18,7 +18,7 @@ export const authTexts = defineTexts(
     code: {
       title: 'Enter the code',
       field: 'Code from SMS',
-      sentToPhone: 'We sent it to {{phone}}',
+      sentToPhone: 'We sent it to',
       sentToContract: 'If contract {{contractNo}} exists, we sent the code to the phone number on it.',
       wrong_one: 'Wrong code. {{count}} try left.',
       wrong_other: 'Wrong code. {{count}} tries left.',
@@ -57,7 +57,7 @@ export const authTexts = defineTexts(
     code: {
       title: 'Введите код',
       field: 'Код из СМС',
-      sentToPhone: 'Мы отправили его на {{phone}}',
+      sentToPhone: 'Мы отправили его на',
       sentToContract: 'Если договор {{contractNo}} существует, мы отправили код на указанный в нём телефон.',
       wrong_one: 'Неверный код. Осталась {{count}} попытка.',
       wrong_few: 'Неверный код. Осталось {{count}} попытки.',

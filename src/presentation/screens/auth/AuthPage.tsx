@@ -6,7 +6,7 @@ import { SPACE } from '../../constants/layout';
 
 interface AuthPageProps {
   title: string;
-  subtitle: string;
+  subtitle: ReactNode;
   illustration?: ReactNode;
   hasBackButton?: boolean;
 }
@@ -36,6 +36,6 @@ export function AuthPage({ title, subtitle, illustration, hasBackButton, childre
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: SPACE.lg, paddingHorizontal: SPACE.xl, paddingBottom: SPACE.sm },
+  content: { flexGrow: 1, gap: SPACE.lg, padding: SPACE.xl, paddingBottom: SPACE.sm },
   subtitle: { marginTop: -SPACE.sm, marginBottom: SPACE.md },
 });

@@ -62,6 +62,7 @@ const useStyles = createThemedStyles(palette => ({
     borderWidth: 1.5,
     borderColor: palette.border,
     borderRadius: RADII.field,
+    backgroundColor: palette.background,
   },
   activeCell: { borderColor: palette.tones.primary.text },
   invalidCell: { borderColor: palette.tones.error.text },

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { toRequestError } from '../../../data/requestError';
 import { formatMinutesAndSeconds, MINUTE_MS } from '../../../domain/time';
 import { Button } from '../../components/Button';
@@ -9,6 +10,7 @@ import { ScreenLayout } from '../../components/ScreenLayout';
 import { ScreenScroll } from '../../components/ScreenScroll';
 import { FieldError } from '../../components/TextField';
 import { showToast } from '../../components/toasts';
+import { TEXT_VARIANTS } from '../../constants/typography';
 import { useSecondsLeft } from '../../hooks/useCurrentTime';
 import { describeError } from '../../i18n';
 import { AuthPage } from './AuthPage';
@@ -18,7 +20,7 @@ import { getLockDeadline } from './codeLock';
 const RESEND_DELAY_MS = MINUTE_MS;
 
 interface CodePageProps {
-  subtitle: string;
+  subtitle: ReactNode;
   initialLockedUntilMs?: number;
   verifyCode(code: string): Promise<void>;
   resendCode(): Promise<void>;
@@ -88,7 +90,7 @@ export function CodePage({ subtitle, initialLockedUntilMs, verifyCode, resendCod
   return (
     <AuthPage title={t('code.title')} subtitle={subtitle}>
       <CodeField value={code} hasError={Boolean(errorMessage)} onChange={changeCode} />
-      {errorMessage ? <FieldError message={errorMessage} /> : null}
+      <View style={styles.errorRow}>{errorMessage ? <FieldError message={errorMessage} /> : null}</View>
       {verifyMutation.isPending ? (
         <Button {...resendProps} label={t('code.checking')} isDisabled isPending />
       ) : (
@@ -101,3 +103,6 @@ export function CodePage({ subtitle, initialLockedUntilMs, verifyCode, resendCod
     </AuthPage>
   );
 }
+
+// Reserves the error's line, so that the button does not move when an error appears.
+const styles = StyleSheet.create({ errorRow: { minHeight: TEXT_VARIANTS.caption.lineHeight } });

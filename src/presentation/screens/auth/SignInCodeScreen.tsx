@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { formatPhone } from '../../../domain/phone';
 import { sendSignInCode, verifySignInCode } from '../../../infrastructure/services/auth.service';
+import { AppText } from '../../components/AppText';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRuntime } from '../../providers/RuntimeContext';
 import { CodePage } from './CodePage';
@@ -18,9 +19,13 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>) {
   return (
     <CodePage
       subtitle={
-        loginType === 'phone'
-          ? t('code.sentToPhone', { phone: formatPhone(login) })
-          : t('code.sentToContract', { contractNo: login })
+        loginType === 'phone' ? (
+          <>
+            {t('code.sentToPhone')} <AppText variant="bodyStrong">{formatPhone(login)}</AppText>
+          </>
+        ) : (
+          t('code.sentToContract', { contractNo: login })
+        )
       }
       initialLockedUntilMs={lockedUntilMs}
       verifyCode={signInWithCode}
