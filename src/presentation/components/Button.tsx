@@ -9,11 +9,17 @@ import { Touchable } from './Touchable';
 
 type ButtonAppearance = 'primary' | 'tinted' | 'surface' | 'plain' | 'success' | 'danger' | 'dangerTinted';
 
+const BUTTON_SIZES = {
+  compact: { labelVariant: 'bodyStrong', iconSize: 18 },
+  regular: { labelVariant: 'subheading', iconSize: 22 },
+  large: { labelVariant: 'heading', iconSize: 26 },
+} as const;
+
 export interface ButtonProps {
   label: string;
   onPress(): void;
   appearance?: ButtonAppearance;
-  size?: 'compact' | 'regular' | 'large';
+  size?: keyof typeof BUTTON_SIZES;
   icon?: IconName;
   isDisabled?: boolean;
   isPending?: boolean;
@@ -46,7 +52,7 @@ export function Button({
   style,
 }: ButtonProps) {
   const [backgroundColor, color] = getButtonColors(usePalette())[isDisabled ? 'disabled' : appearance];
-  const isCompact = size === 'compact';
+  const { labelVariant, iconSize } = BUTTON_SIZES[size];
 
   return (
     <Touchable
@@ -58,8 +64,8 @@ export function Button({
       style={[styles.button, styles[size], { backgroundColor }, style]}
     >
       {isPending && <Spinner color={color} />}
-      {!isPending && icon && <Icon name={icon} size={isCompact ? 18 : 22} color={color} />}
-      <AppText variant={isCompact ? 'bodyStrong' : 'subheading'} color={color} isCentered style={styles.label}>
+      {!isPending && icon && <Icon name={icon} size={iconSize} color={color} />}
+      <AppText variant={labelVariant} color={color} isCentered style={styles.label}>
         {label}
       </AppText>
     </Touchable>

@@ -1,4 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { SPACE } from '../constants/layout';
 import { AppText } from './AppText';
 import { BottomSheet, type SheetProps } from './BottomSheet';
 import { Button } from './Button';
@@ -26,7 +28,9 @@ export function ConfirmSheet({
   const { t } = useTranslation();
   return (
     <BottomSheet {...sheetProps}>
-      <AppText color="secondary">{message}</AppText>
+      <AppText color="secondary" style={styles.message}>
+        {message}
+      </AppText>
       <Button
         label={confirmLabel}
         appearance={isDestructive ? 'danger' : 'primary'}
@@ -37,3 +41,5 @@ export function ConfirmSheet({
     </BottomSheet>
   );
 }
+
+const styles = StyleSheet.create({ message: { marginBottom: SPACE.sm } });

@@ -24,7 +24,7 @@ export function MessageState({
   return (
     <View style={styles.container}>
       <View style={styles.illustration}>
-        <View style={[styles.halo, { backgroundColor: usePalette().tones[tone].text }]} />
+        <View style={[styles.halo, { backgroundColor: usePalette().tones[tone].tint }]} />
         <IconDisc name={icon} tone={tone} size={88} />
       </View>
       <AppText role="heading" variant="title" isCentered>
@@ -43,6 +43,6 @@ export function MessageState({
 const styles = StyleSheet.create({
   container: { flexGrow: 1, justifyContent: 'center', gap: SPACE.sm, padding: SPACE.lg },
   illustration: { alignSelf: 'center', padding: 18, marginBottom: SPACE.sm },
-  halo: { ...StyleSheet.absoluteFill, borderRadius: RADII.full, opacity: 0.07 },
+  halo: { ...StyleSheet.absoluteFill, borderRadius: RADII.full, opacity: 0.5 },
   actions: { gap: SPACE.sm, marginTop: SPACE.lg },
 });

@@ -45,5 +45,5 @@ const useStyles = createThemedStyles(palette => ({
   track: { flexDirection: 'row', borderRadius: RADII.field, backgroundColor: palette.tones.neutral.tint },
   segment: { flex: 1, minHeight: MIN_TOUCH_SIZE, padding: 3 },
   label: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: SPACE.xs, borderRadius: RADII.field - 3 },
-  selectedLabel: { backgroundColor: palette.surface, boxShadow: `0 1px 3px ${FIXED_COLORS.shadow}` },
+  selectedLabel: { backgroundColor: palette.selectedSegment, boxShadow: `0 1px 3px ${FIXED_COLORS.shadow}` },
 }));

@@ -2,7 +2,7 @@ import { useEffect, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
-import { RADII, SPACE } from '../constants/layout';
+import { CONTROL_HEIGHT, RADII, SPACE } from '../constants/layout';
 import { createThemedStyles } from '../providers/PaletteContext';
 import { ListCard } from './Card';
 
@@ -51,6 +51,16 @@ export function ListSkeleton({ rowCount = 4, hasPictures }: { rowCount?: number;
   );
 }
 
+export function FormSkeleton({ fieldCount }: { fieldCount: number }) {
+  const styles = useStyles();
+  return Array.from({ length: fieldCount }, (_, index) => (
+    <View key={index} style={styles.field}>
+      <SkeletonBlock width="30%" height={16} />
+      <SkeletonBlock height={CONTROL_HEIGHT} />
+    </View>
+  ));
+}
+
 const useStyles = createThemedStyles(palette => ({
   group: { gap: SPACE.md },
   block: { borderRadius: RADII.field, backgroundColor: palette.tones.neutral.tint },
@@ -61,5 +71,6 @@ const useStyles = createThemedStyles(palette => ({
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.md,
   },
+  field: { gap: SPACE.sm },
   lines: { flex: 1, gap: SPACE.sm },
 }));

@@ -23,17 +23,17 @@ const TOAST_CONFIG: ToastConfig = { card: ({ props, isVisible }) => (isVisible ?
 export function ToastHost() {
   // A toast shown as a sheet closes would disappear with that sheet's host.
   useEffect(() => redrawToast, []);
-  return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + SPACE.xs} />;
+  return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top} />;
 }
 
 const useStyles = createThemedStyles(palette => ({
   card: {
     alignSelf: 'stretch',
-    marginHorizontal: SPACE.lg,
+    marginHorizontal: SPACE.sm,
     borderWidth: 1,
     borderColor: palette.border,
     borderRadius: RADII.card,
     backgroundColor: palette.surface,
-    boxShadow: `0 8px 24px ${FIXED_COLORS.shadow}`,
+    boxShadow: `0 8px 24px ${FIXED_COLORS.toastShadow}`,
   },
 }));

@@ -9,6 +9,8 @@ export interface Palette {
   /** The fill under white text. */
   primaryFill: string;
   chartFill: string;
+  /** Lighter than the control's track in both themes. */
+  selectedSegment: string;
   tones: Record<Tone, { text: string; tint: string }>;
 }
 
@@ -20,6 +22,7 @@ export const LIGHT_PALETTE: Palette = {
   secondaryText: '#56657A',
   primaryFill: '#1E40AF',
   chartFill: '#BFD3FB',
+  selectedSegment: '#FFFFFF',
   tones: {
     primary: { text: '#1E40AF', tint: '#E8EFFD' },
     success: { text: '#047857', tint: '#D9F7E8' },
@@ -38,6 +41,7 @@ export const DARK_PALETTE: Palette = {
   secondaryText: '#A3B1C5',
   primaryFill: '#2563EB',
   chartFill: '#2F5597',
+  selectedSegment: '#56657A',
   tones: {
     primary: { text: '#93B8FD', tint: '#1E3A5F' },
     success: { text: '#6EE7B7', tint: '#064E3B' },
@@ -53,8 +57,10 @@ export const FIXED_COLORS = {
   white: '#FFFFFF',
   videoBackground: '#0B1120',
   videoScrim: 'rgba(11, 17, 32, 0.66)',
+  videoMessageScrim: 'rgba(11, 17, 32, 0.82)',
   sheetBackdrop: 'rgba(11, 17, 32, 0.55)',
   shadow: 'rgba(15, 23, 42, 0.07)',
+  toastShadow: 'rgba(2, 6, 23, 0.24)',
   successFill: '#047857',
   answerFill: '#059669',
   dangerFill: '#DC2626',

@@ -63,7 +63,7 @@ export function VideoMessage({ icon, title, message, children }: PropsWithChildr
           {message}
         </AppText>
       ) : null}
-      {children}
+      {children && <View style={styles.messageAction}>{children}</View>}
     </View>
   );
 }
@@ -91,5 +91,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.full,
     backgroundColor: FIXED_COLORS.videoScrim,
   },
-  message: { gap: 6, padding: SPACE.lg, backgroundColor: FIXED_COLORS.videoScrim },
+  message: { gap: 6, padding: SPACE.lg, backgroundColor: FIXED_COLORS.videoMessageScrim },
+  messageAction: { marginTop: 6 },
 });

@@ -87,7 +87,7 @@ export const commonErrorTexts = defineTexts(
   {
     network_error: 'No connection. Check your internet and try again.',
     request_timeout: 'The server is taking too long. Try again.',
-    internal_error: 'Something went wrong on our side. Try again.',
+    internal_error: 'Something went wrong on our side.',
     unauthenticated: 'Your session has ended. Sign in again.',
     forbidden: 'You no longer have access to this.',
     not_found: 'This is no longer available.',
@@ -104,7 +104,7 @@ export const commonErrorTexts = defineTexts(
   {
     network_error: 'Нет связи. Проверьте интернет и повторите.',
     request_timeout: 'Сервер долго не отвечает. Повторите попытку.',
-    internal_error: 'У нас произошёл сбой. Повторите попытку.',
+    internal_error: 'У нас произошёл сбой.',
     unauthenticated: 'Сеанс завершён. Войдите снова.',
     forbidden: 'У вас больше нет доступа.',
     not_found: 'Это больше недоступно.',

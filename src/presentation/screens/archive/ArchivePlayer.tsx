@@ -39,7 +39,7 @@ export function ArchivePlayer({ playback, transport, archiveDay, intercom, ...fu
     <VideoPlayer
       {...fullScreenProps}
       uri={playlistUrl}
-      posterUrl={archiveDay && getThumbnailUrl(archiveDay, posterTimeMs)}
+      posterUrl={archiveDay ? getThumbnailUrl(archiveDay, posterTimeMs) : intercom.snapshotUrl}
       isMuted={isMuted}
       onMutedChange={setIsMuted}
       onReconnect={playback.renewPlaylistToken}

@@ -38,7 +38,7 @@ export function CallControls({ call }: { call: CurrentCall }) {
           onOpened={() => callEngine.finishCall(details.id, 'doorOpened')}
         />
       )}
-      <View style={[styles.row, isDisabled && styles.disabled]}>
+      <View style={styles.row}>
         {call.answeredAtMs ? (
           <>
             <RoundButton
@@ -104,15 +104,9 @@ function RoundButton({ icon, label, fill = DARK_PALETTE.surface, isChecked, isDi
       aria-checked={isChecked}
       disabled={isDisabled}
       onPress={onPress}
-      style={styles.button}
+      style={[styles.button, isDisabled && styles.disabled]}
     >
-      <View
-        style={[
-          styles.circle,
-          { backgroundColor: isChecked ? FIXED_COLORS.white : fill },
-          isDisabled && styles.disabled,
-        ]}
-      >
+      <View style={[styles.circle, { backgroundColor: isChecked ? FIXED_COLORS.white : fill }]}>
         <PaletteContext value={isChecked ? LIGHT_PALETTE : DARK_PALETTE}>
           <Icon name={icon} size={30} />
         </PaletteContext>
@@ -128,6 +122,6 @@ const styles = StyleSheet.create({
   controls: { gap: 20, paddingHorizontal: SPACE.lg },
   row: { flexDirection: 'row', justifyContent: 'space-around' },
   disabled: { opacity: 0.55 },
-  button: { minWidth: 88, alignItems: 'center', gap: SPACE.sm },
+  button: { width: '33%', alignItems: 'center', gap: SPACE.sm },
   circle: { width: 68, height: 68, alignItems: 'center', justifyContent: 'center', borderRadius: RADII.full },
 });

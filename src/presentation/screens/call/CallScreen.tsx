@@ -109,5 +109,5 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: FIXED_COLORS.videoBackground },
   content: { flex: 1, gap: SPACE.lg, paddingTop: SPACE.lg, paddingBottom: SPACE.md },
   heading: { gap: 2, paddingHorizontal: SPACE.lg },
-  stage: { flex: 1, gap: SPACE.md, paddingHorizontal: SPACE.sm },
+  stage: { flex: 1, gap: SPACE.md, paddingHorizontal: SPACE.lg },
 });

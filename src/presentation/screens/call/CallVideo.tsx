@@ -69,7 +69,7 @@ function CountdownBar({ deadlineMs }: { deadlineMs: number }) {
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, maxHeight: 374, borderRadius: RADII.sheet },
+  frame: { flex: 1, maxHeight: 374, marginHorizontal: -SPACE.sm, borderRadius: RADII.sheet },
   opaque: { backgroundColor: DARK_PALETTE.surface },
   fitButton: { position: 'absolute', right: SPACE.md, bottom: SPACE.lg },
   countdownTrack: { position: 'absolute', left: 0, right: 0, bottom: 0, backgroundColor: FIXED_COLORS.videoScrim },

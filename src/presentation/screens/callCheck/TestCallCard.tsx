@@ -93,7 +93,7 @@ function TestCallButtons({ intercomId }: { intercomId?: string }) {
 function CountdownBanner({ ringAtMs }: { ringAtMs: number }) {
   const { t } = useTranslation();
   const seconds = useSecondsLeft(ringAtMs);
-  return <Banner icon="timer-outline" tone="primary" message={t('callCheck.countdown', { seconds })} />;
+  return <Banner icon="timer-outline" tone="success" message={t('callCheck.countdown', { seconds })} />;
 }
 
 const styles = StyleSheet.create({

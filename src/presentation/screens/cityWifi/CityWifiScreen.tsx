@@ -65,7 +65,11 @@ function CityWifiContent() {
           ListHeaderComponent={
             <View style={styles.header}>
               <WifiConnection networkQuery={networkQuery} location={location} />
-              <HotspotsHeading location={location} />
+              {hotspots.length > 0 ? (
+                <HotspotsHeading location={location} />
+              ) : (
+                <SectionHeading title={t('cityWifi.hotspots')} />
+              )}
             </View>
           }
           ListEmptyComponent={<EmptyListCard message={t('cityWifi.noHotspots')} />}

@@ -61,9 +61,11 @@ function EntrancePicture({ intercom, updatedAtMs }: { intercom: IntercomResponse
           </Defs>
           <Rect width="100%" height="100%" fill="url(#captionScrim)" />
         </Svg>
-        <VideoLabel text={t(intercom.cameraOnline ? 'intercom.liveView' : 'intercom.cameraOffline')}>
-          <Icon name={intercom.cameraOnline ? 'play' : 'cctv-off'} size={14} color="white" />
-        </VideoLabel>
+        {isOnline && (
+          <VideoLabel text={t(intercom.cameraOnline ? 'intercom.liveView' : 'intercom.cameraOffline')}>
+            <Icon name={intercom.cameraOnline ? 'play' : 'cctv-off'} size={14} color="white" />
+          </VideoLabel>
+        )}
         <View style={styles.caption}>
           <AppText variant="subheading" color="white" numberOfLines={2} style={styles.grow}>
             {intercom.panelName}

@@ -7,14 +7,13 @@ import { NoContractState } from '../../components/NoContractState';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { ScreenScroll } from '../../components/ScreenScroll';
-import { ListSkeleton } from '../../components/Skeleton';
 import { useSnapshotRefetchInterval } from '../../hooks/useIntercoms';
 import type { TabScreenProps } from '../../navigation/routes';
 import { useRuntime } from '../../providers/RuntimeContext';
-import { DoorCardSkeleton } from '../intercom/DoorCard';
 import { AddressSwitcher } from './AddressSwitcher';
 import { BalanceCard } from './BalanceCard';
 import { EntranceCard } from './EntranceCard';
+import { HomeSkeleton } from './HomeSkeleton';
 import { RecentVisitors } from './RecentVisitors';
 import { CallReadinessBanner } from '../callCheck/CallReadinessBanner';
 import { CityQuickLinks } from '../city/CityQuickLinks';
@@ -62,15 +61,5 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
         )}
       </QueryBoundary>
     </ScreenLayout>
-  );
-}
-
-function HomeSkeleton() {
-  return (
-    <>
-      <DoorCardSkeleton />
-      <ListSkeleton rowCount={1} />
-      <ListSkeleton rowCount={2} hasPictures />
-    </>
   );
 }

@@ -8,7 +8,7 @@ import { MessageState } from '../../components/MessageState';
 import { OfflineNote } from '../../components/QueryBoundary';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { ScreenScroll } from '../../components/ScreenScroll';
-import { ListSkeleton } from '../../components/Skeleton';
+import { FormSkeleton } from '../../components/Skeleton';
 import { UnsavedChangesSheet } from '../../components/UnsavedChangesSheet';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -30,7 +30,7 @@ export function NewOrderScreen() {
   }
   return (
     <ScreenLayout title={t('newOrder.title')}>
-      <ContractBoundary query={typesQuery} skeleton={<ListSkeleton />}>
+      <ContractBoundary query={typesQuery} skeleton={<FormSkeleton fieldCount={4} />}>
         {() => (
           <ScreenScroll onRefresh={typesQuery.refetch}>
             <MessageState icon="tools" title={t('newOrder.noTypesTitle')} message={t('newOrder.noTypesMessage')}>

@@ -4,6 +4,7 @@ import { Image, View } from 'react-native';
 import { BottomSheet } from '../../components/BottomSheet';
 import { IconButton } from '../../components/IconButton';
 import { Touchable } from '../../components/Touchable';
+import { FIXED_COLORS } from '../../constants/colors';
 import { RADII, SPACE } from '../../constants/layout';
 import { createThemedStyles } from '../../providers/PaletteContext';
 
@@ -43,7 +44,7 @@ function PhotoThumbnail({ uri, label }: { uri: string; label: string }) {
         <Image source={{ uri }} resizeMethod="resize" style={styles.grow} />
       </Touchable>
       <BottomSheet contentHeight="full" title={label} isOpen={isOpen} onClose={() => setIsOpen(false)}>
-        <Image source={{ uri }} resizeMode="contain" style={styles.grow} />
+        <Image source={{ uri }} resizeMode="contain" style={styles.fullPhoto} />
       </BottomSheet>
     </>
   );
@@ -60,5 +61,6 @@ const useStyles = createThemedStyles(palette => ({
     backgroundColor: palette.tones.neutral.tint,
   },
   grow: { flex: 1 },
+  fullPhoto: { flex: 1, backgroundColor: FIXED_COLORS.videoBackground },
   removeButton: { position: 'absolute', top: 0, right: 0, borderRadius: 0, borderBottomLeftRadius: RADII.field },
 }));

@@ -14,5 +14,5 @@ export function ButtonPair({ secondary, primary }: { secondary: ButtonProps; pri
 const styles = StyleSheet.create({
   // With large text, the buttons wrap onto a line each.
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
-  button: { flexGrow: 1, minWidth: '44%' },
+  button: { flexGrow: 1, minWidth: '48%', paddingHorizontal: SPACE.sm },
 });

@@ -70,17 +70,18 @@ function PaymentRow({ payment, timeZone }: { payment: PaymentResponse; timeZone:
   const { formatAmount, formatInstant } = useFormatters();
   const { describePurpose, describeStatus } = usePaymentTexts();
   const navigation = useNavigation();
+  const statusTone = payment.failureReason === 'cancelled' ? 'neutral' : STATUS_ICONS[payment.status].tone;
   return (
     <ListRow
       title={describePurpose(payment)}
-      subtitle={[formatInstant(payment.createdAt, timeZone, 'D MMM'), payment.cardMask].filter(Boolean).join(' · ')}
+      subtitle={formatInstant(payment.createdAt, timeZone, 'D MMM, HH:mm')}
       leading={<IconDisc {...getPaymentIcon(payment)} />}
       trailing={
         <View style={styles.trailing}>
           <AppText variant="bodyStrong" color={payment.status === 'succeeded' ? 'text' : 'secondary'}>
             {formatAmount(payment.amount)}
           </AppText>
-          <Badge label={describeStatus(payment)} tone={STATUS_ICONS[payment.status].tone} />
+          <Badge label={describeStatus(payment)} tone={statusTone} />
         </View>
       }
       onPress={() => navigation.navigate('Receipt', { paymentId: payment.id })}

@@ -13,7 +13,7 @@ import { ListRow } from '../../components/ListRow';
 import { OfflineNote, QueryBoundary } from '../../components/QueryBoundary';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { ScreenScroll } from '../../components/ScreenScroll';
-import { ListSkeleton } from '../../components/Skeleton';
+import { FormSkeleton } from '../../components/Skeleton';
 import { TextField } from '../../components/TextField';
 import { showErrorToast, showToast } from '../../components/toasts';
 import { UnsavedChangesSheet } from '../../components/UnsavedChangesSheet';
@@ -77,7 +77,7 @@ export function PersonalDetailsScreen() {
         </>
       }
     >
-      <QueryBoundary query={userQuery} skeleton={<ListSkeleton rowCount={3} />}>
+      <QueryBoundary query={userQuery} skeleton={<FormSkeleton fieldCount={2} />}>
         {user => (
           <ScreenScroll>
             <TextField

@@ -92,7 +92,13 @@ const useStyles = createThemedStyles(palette => ({
   track: { flex: 1, justifyContent: 'center', height: 14, borderRadius: SPACE.xs, backgroundColor: palette.background },
   overlay: { position: 'absolute' },
   block: { width: 14, minWidth: 2, height: 14, borderRadius: SPACE.xs, backgroundColor: palette.primaryFill },
-  nowMarker: { width: 2, height: 20, borderRadius: RADII.full, backgroundColor: palette.tones.error.text },
+  nowMarker: {
+    width: 2,
+    height: 20,
+    borderRadius: RADII.full,
+    backgroundColor: palette.tones.error.text,
+    boxShadow: `0 0 0 1.5px ${palette.surface}`,
+  },
   axis: {
     flexDirection: 'row',
     justifyContent: 'space-between',

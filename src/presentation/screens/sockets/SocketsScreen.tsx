@@ -19,6 +19,7 @@ import { useSocketCommand } from './useSocketCommand';
 
 export function SocketsScreen({ navigation }: ScreenProps<'Sockets'>) {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const socketsQuery = useQuery(createSocketsQuery(useRuntime().api));
 
   if (hasErrorCode(socketsQuery.error, 'service_required')) {
@@ -55,11 +56,12 @@ export function SocketsScreen({ navigation }: ScreenProps<'Sockets'>) {
             {sockets.map(socket => (
               <SocketCard key={socket.id} socket={socket} />
             ))}
-            {hasSockets ? (
+            {hasSockets && isOnline && (
               <AppText variant="caption" color="secondary" isCentered>
                 {t('sockets.renameHint')}
               </AppText>
-            ) : (
+            )}
+            {!hasSockets && (
               <MessageState
                 icon="power-socket-eu"
                 tone="warning"
