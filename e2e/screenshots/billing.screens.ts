@@ -1,10 +1,10 @@
 import { buildService, buildStatement } from '../../dev/fixtures/billing';
 import { getSheetButton, openServices, openStatement } from '../support/billing';
 import { getButton, getText } from '../support/fixtures';
-import { failRequests, stallRequests, test } from '../support/screenshots';
+import { test } from '../support/screenshots';
 import { API_URL } from '../support/stack';
 
-test('Statement', async ({ page, context, t, flat, signIn, captureScreen }) => {
+test('Statement', async ({ page, t, flat, signIn, captureScreen }) => {
   await signIn(flat.holderPhone);
   await openStatement(page, t);
   await page.getByRole('radio', { name: /₽/ }).nth(4).click();
@@ -22,26 +22,24 @@ test('Statement', async ({ page, context, t, flat, signIn, captureScreen }) => {
   await page.getByRole('radio', { name: t('statement.filters.tv'), exact: true }).click();
   await page.getByRole('radio', { name: /₽/ }).last().click();
   await getButton(page, t('statement.earlierMonths')).scrollIntoViewIfNeeded();
-  await context.setOffline(true);
-  await captureScreen('statement-filtered-offline');
+  await captureScreen('statement-filtered');
 });
 
-test('Services', async ({ page, context, t, flat, signIn, captureScreen }) => {
+test('Services', async ({ page, t, flat, signIn, captureScreen, captureToast }) => {
   await signIn(flat.holderPhone);
   await openServices(page, t);
   await getButton(page, t('services.connect')).waitFor();
   await captureScreen('services');
-  await context.setOffline(true);
-  await captureScreen('services-offline');
-  await context.setOffline(false);
   await page.getByRole('button', { name: /140/ }).click();
   await captureScreen('services-disconnect');
   await getSheetButton(page, t('services.keep')).click();
   await getButton(page, t('services.connect')).click();
   await captureScreen('services-connect');
   await getSheetButton(page, t('services.connect')).click();
-  await getText(page, t('services.connected')).waitFor();
-  await captureScreen('services-connected');
+  await captureToast('services-connected', t('services.connected'));
+  await page.getByRole('button', { name: /140/ }).click();
+  await getSheetButton(page, t('services.disconnect')).click();
+  await captureToast('services-disconnected', t('services.disconnected'));
 });
 
 test('Services of a restricted member, with pending changes', async ({ page, t, flat, signIn, captureScreen }) => {
@@ -63,17 +61,9 @@ for (const [name, openScreen, emptyResponse] of [
   ['services', openServices, []],
 ] as const) {
   test(`${name} without data`, async ({ page, t, flat, signIn, captureScreen }) => {
-    await stallRequests(page, `/${name}`);
+    await page.route(`${API_URL}/${name}*`, route => route.fulfill({ json: emptyResponse }));
     await signIn(flat.holderPhone);
     await openScreen(page, t);
-    await captureScreen(`${name}-loading`);
-    await failRequests(page, `/${name}`);
-    await page.reload();
-    await openScreen(page, t);
-    await getButton(page, t('common.retry')).waitFor();
-    await captureScreen(`${name}-error`);
-    await page.route(`${API_URL}/${name}*`, route => route.fulfill({ json: emptyResponse }));
-    await getButton(page, t('common.retry')).click();
     await getText(page, t(`${name}.emptyTitle`)).waitFor();
     await captureScreen(`${name}-empty`);
   });

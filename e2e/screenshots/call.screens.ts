@@ -15,6 +15,15 @@ test('call', async ({ page, context, t, flat, signIn, captureScreen }) => {
   await captureScreen('call-door-opened');
 });
 
+test('answered call', async ({ page, t, flat, signIn, captureScreen }) => {
+  await signIn(flat.holderPhone);
+  await ringFlat(flat.flatNumber);
+  await getButton(page, t('call.answer')).click();
+  await getButton(page, t('call.end')).waitFor();
+  await expectVideoToAdvance(page);
+  await captureScreen('call-answered');
+});
+
 test('call with the camera offline', async ({ page, t, flat, signIn, captureScreen }) => {
   await signIn(flat.holderPhone);
   await setFault('camera_offline');

@@ -1,4 +1,5 @@
 import logins from '../../dev/logins.json';
+import { getSheetButton } from '../support/billing';
 import { setFault } from '../support/devServer';
 import { expect, getButton, getText } from '../support/fixtures';
 import { createPassUrl, openGuestPasses } from '../support/profile';
@@ -7,7 +8,7 @@ import { test } from '../support/screenshots';
 const OPEN_LIMIT_PER_MINUTE = 6;
 const EXPIRY_TIMEOUT_MS = 90_000;
 
-test('a new pass', async ({ page, t, flat, signIn, captureScreen }) => {
+test('a new pass', async ({ page, context, t, flat, signIn, captureScreen, captureToast }) => {
   await signIn(flat.holderPhone);
   await openGuestPasses(page, t);
   await getText(page, t('guestPasses.emptyTitle')).waitFor();
@@ -17,16 +18,20 @@ test('a new pass', async ({ page, t, flat, signIn, captureScreen }) => {
   await getButton(page, t('guestPasses.create')).click();
   await getButton(page, t('guestPasses.share')).waitFor();
   await captureScreen('guest-passes-created');
+  await context.grantPermissions(['clipboard-write']);
+  await getButton(page, t('guestPasses.copyLink')).click();
+  await captureToast('guest-passes-link-copied', t('guestPasses.linkCopied'));
+  await getButton(page, t('common.back')).click();
+  await getButton(page, t('guestPasses.revoke')).click();
+  await getSheetButton(page, t('guestPasses.revokeConfirm')).click();
+  await captureToast('guest-passes-revoked', t('guestPasses.revoked'));
 });
 
-test('the list of passes', async ({ page, context, t, signIn, captureScreen }) => {
+test('the list of passes', async ({ page, t, signIn, captureScreen }) => {
   await signIn(logins.holderPhone);
   await openGuestPasses(page, t);
   await getText(page, t('guestPasses.earlier')).waitFor();
   await captureScreen('guest-passes');
-  await context.setOffline(true);
-  await captureScreen('guest-passes-offline');
-  await context.setOffline(false);
   await getButton(page, t('guestPasses.revoke')).click();
   await captureScreen('guest-passes-revoke');
 });

@@ -1,8 +1,8 @@
 import logins from '../../dev/logins.json';
 import { getButton, getText } from '../support/fixtures';
-import { failRequests, stallRequests, test } from '../support/screenshots';
+import { test } from '../support/screenshots';
 
-test('Home', async ({ page, context, t, signIn, captureScreen }) => {
+test('Home', async ({ page, t, signIn, captureScreen }) => {
   await signIn(logins.holderPhone);
   await getButton(page, t('door.open')).waitFor();
   await captureScreen('home');
@@ -12,20 +12,13 @@ test('Home', async ({ page, context, t, signIn, captureScreen }) => {
   await getText(page, t('events.answeredByYou')).scrollIntoViewIfNeeded();
   await captureScreen('home-scrolled');
   await getButton(page, t('intercom.liveView')).scrollIntoViewIfNeeded();
-  await context.setOffline(true);
-  await captureScreen('home-offline');
-  await context.setOffline(false);
   await getButton(page, t('door.open')).click();
   await getButton(page, t('door.opened')).waitFor();
   await captureScreen('home-door-opened');
 });
 
-test('Home before its data', async ({ page, t, signIn, captureScreen }) => {
-  await stallRequests(page, '/home');
-  await signIn(logins.holderPhone);
-  await captureScreen('home-loading');
-  await failRequests(page, '/home');
-  await page.reload();
-  await getButton(page, t('common.retry')).waitFor();
-  await captureScreen('home-error');
+test('Home of a restricted member without visitors', async ({ page, t, flat, signIn, captureScreen }) => {
+  await signIn(flat.restrictedMemberPhone);
+  await getText(page, t('home.noVisitors')).scrollIntoViewIfNeeded();
+  await captureScreen('home-restricted');
 });

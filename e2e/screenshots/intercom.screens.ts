@@ -1,16 +1,14 @@
 import logins from '../../dev/logins.json';
+import { replaceResponse } from '../support/city';
 import { setFault } from '../support/devServer';
 import { expectVideoToAdvance, getButton, getTab, getText } from '../support/fixtures';
-import { stallRequests, test } from '../support/screenshots';
+import { test } from '../support/screenshots';
 
-test('doors, events and the archive', async ({ page, context, t, signIn, captureScreen }) => {
+test('doors, events and the archive', async ({ page, t, viewport, signIn, captureScreen }) => {
   await signIn(logins.holderPhone);
   await getTab(page, t('tabs.Intercom')).click();
   await getButton(page, t('intercom.archive')).waitFor();
   await captureScreen('intercom-doors');
-  await context.setOffline(true);
-  await captureScreen('intercom-offline');
-  await context.setOffline(false);
   await getTab(page, t('intercom.events')).click();
   const missedCall = page.getByRole('button', { name: t('events.outcomes.missed') }).first();
   await missedCall.waitFor();
@@ -23,16 +21,28 @@ test('doors, events and the archive', async ({ page, context, t, signIn, capture
   await getButton(page, t('common.close')).click();
   await getButton(page, t('archive.chooseDay')).click();
   await captureScreen('archive-date');
+  await getButton(page, t('common.close')).click();
+  await getButton(page, t('player.enterFullScreen')).click();
+  await page.setViewportSize({ width: viewport!.height, height: viewport!.width });
+  await captureScreen('archive-full-screen');
 });
 
 test('Intercom without data', async ({ page, t, flat, signIn, captureScreen }) => {
-  await stallRequests(page, '/intercoms');
+  await replaceResponse(page, '/intercoms', []);
   await signIn(flat.holderPhone);
   await getTab(page, t('tabs.Intercom')).click();
-  await captureScreen('intercom-loading');
+  await getText(page, t('intercom.noDoorsTitle')).waitFor();
+  await captureScreen('intercom-empty');
   await getTab(page, t('intercom.events')).click();
   await getText(page, t('events.emptyTitle')).waitFor();
   await captureScreen('intercom-events-empty');
+  await page.getByRole('radio', { name: t('events.filters.missed') }).click();
+  await getText(page, t('events.emptyFilterTitle')).waitFor();
+  await captureScreen('intercom-events-no-match');
+  await getTab(page, t('tabs.Home')).click();
+  await getButton(page, t('intercom.liveView')).click();
+  await getText(page, t('intercom.missingDoorTitle')).waitFor();
+  await captureScreen('live-door-unavailable');
 });
 
 test('live view', async ({ page, t, viewport, signIn, captureScreen }) => {
