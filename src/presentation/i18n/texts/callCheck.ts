@@ -105,7 +105,7 @@ export const callCheckTexts = defineTexts(
   },
   {
     callCheck: {
-      title: 'Проверка звонков',
+      title: 'Проверка звонка',
       readiness: {
         ready: { badge: 'Готово', title: 'Телефон зазвонит', message: 'Звонки приходят и при заблокированном экране.' },
         foregroundOnly: {

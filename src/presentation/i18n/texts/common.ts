@@ -61,7 +61,7 @@ export const commonTexts = defineTexts(
     states: {
       offlineBanner: 'Нет связи. Обновлено {{time}}',
       staleBanner: 'Не удалось обновить. Данные получены {{time}}.',
-      updatedToday: 'в {{time}}',
+      updatedToday: 'в\u00A0{{time}}',
       updatedEarlier: '{{day}} в {{time}}',
       offlineTitle: 'Нет связи',
       offlineMessage: 'Всё загрузится, как только появится интернет.',

@@ -79,7 +79,7 @@ export const profileTexts = defineTexts(
         SavedCards: 'Сохранённые карты',
         Services: 'Услуги',
         NotificationSettings: 'Уведомления',
-        CallCheck: 'Проверка звонков',
+        CallCheck: 'Проверка звонка',
         Appearance: 'Язык и тема',
         Devices: 'Устройства',
       },
