@@ -90,11 +90,15 @@ export function ScreenLayout({
         <View style={[styles.grow, isFullScreen && { marginTop: insets.top }]}>
           <HasBottomSpacerContext value={hasBottomSpacer}>{children}</HasBottomSpacerContext>
         </View>
-        {hasFooter && <View style={styles.footer}>{footer}</View>}
+        {hasFooter && <ScreenFooter>{footer}</ScreenFooter>}
       </KeyboardAvoidingView>
       {hasBottomSpacer && <View style={[hasFooter && styles.plain, { height: insets.bottom }]} />}
     </View>
   );
+}
+
+export function ScreenFooter({ children }: PropsWithChildren) {
+  return <View style={useStyles().footer}>{children}</View>;
 }
 
 const useStyles = createThemedStyles(palette => ({

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { SectionList, StyleSheet, View } from 'react-native';
+import { SectionList, StyleSheet } from 'react-native';
 import type { OrderResponse } from '../../../domain/api';
 import { isOrderOpen } from '../../../domain/orders';
 import { createOrdersQuery } from '../../../infrastructure/services/order.service';
@@ -9,6 +9,7 @@ import { Button } from '../../components/Button';
 import { ContractBoundary } from '../../components/ContractBoundary';
 import { MessageState } from '../../components/MessageState';
 import { OfflineNote } from '../../components/QueryBoundary';
+import { ScreenFooter } from '../../components/ScreenLayout';
 import { useScreenListProps } from '../../components/ScreenScroll';
 import { SectionHeading } from '../../components/SectionHeading';
 import { ListSkeleton } from '../../components/Skeleton';
@@ -52,7 +53,7 @@ export function OrderList() {
               <MessageState icon="tools" title={t('orders.emptyTitle')} message={t('orders.emptyMessage')} />
             }
           />
-          <View style={styles.footer}>
+          <ScreenFooter>
             <Button
               label={t('newOrder.title')}
               icon="plus"
@@ -60,7 +61,7 @@ export function OrderList() {
               onPress={() => navigation.navigate('NewOrder')}
             />
             <OfflineNote />
-          </View>
+          </ScreenFooter>
         </>
       )}
     </ContractBoundary>
@@ -81,7 +82,4 @@ function OrderListItem({ order }: { order: OrderResponse }) {
   );
 }
 
-const styles = StyleSheet.create({
-  item: { marginBottom: SPACE.md },
-  footer: { gap: SPACE.sm, padding: SPACE.lg, paddingTop: SPACE.sm },
-});
+const styles = StyleSheet.create({ item: { marginBottom: SPACE.md } });
