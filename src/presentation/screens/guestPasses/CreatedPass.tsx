@@ -45,7 +45,7 @@ export function CreatedPass({ guestPass, url, intercom }: CreateGuestPassRespons
           message={t('guestPasses.readyMessage')}
         />
         <Card hasPadding={false} style={styles.linkCard}>
-          <AppText selectable variant="label" color="primary" style={styles.link}>
+          <AppText variant="label" color="primary" numberOfLines={1} style={styles.link}>
             {url}
           </AppText>
           <IconButton icon="content-copy" color="primary" label={t('guestPasses.copyLink')} onPress={copyLink} />
