@@ -46,7 +46,6 @@ async def seed_orders(session: AsyncSession, context: DevContext, flat: Flat) ->
         visit_at = context.app.clock.now() + timedelta(days=day_offset)
         order = ServiceOrder(
             account_id=flat.account.id,
-            address_id=flat.address.id,
             user_id=flat.holder.id,
             type_code=type_code,
             preferred_date=visit_at.date(),
@@ -56,6 +55,7 @@ async def seed_orders(session: AsyncSession, context: DevContext, flat: Flat) ->
             language=Language.ENGLISH,
             created_at=visit_at - SAMPLE_LEAD_TIME,
         )
+        order.copy_address(flat.address)
         session.add(order)
 
 

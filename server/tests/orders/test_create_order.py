@@ -92,3 +92,16 @@ async def test_inactive_type_accepts_no_orders(post_order, operator_client):
     await operator_client.put("/operator/order-types/plumber", json={"nameEn": "A", "nameRu": "А", "isActive": False})
 
     assert (await post_order()).json()["code"] == "unknown_order_type"
+
+
+async def test_order_keeps_its_address_after_the_contract_loses_it(post_order, client, operator_client, flat):
+    order = (await post_order()).json()
+    other_address = {"city": "Northport", "street": "Orchard Lane", "building": "4"}
+
+    response = await operator_client.put(
+        f"/operator/accounts/{flat.logins.contract_no}",
+        json={"holderPhone": flat.holder.phone, "addresses": [other_address], "services": []},
+    )
+
+    assert response.is_success
+    assert [listed["address"] for listed in await list_orders(client)] == [order["address"]]

@@ -27,10 +27,9 @@ class AccountAddress:
 @dataclass
 class AddressChanges:
     added: list[AccountAddress] = field(default_factory=list)
+    # The same flats in another spelling.
     updated: list[AccountAddress] = field(default_factory=list)
     removed: list[AccountAddress] = field(default_factory=list)
-    # Addresses that are removed or now name another flat.
-    vacated_ids: list[UUID] = field(default_factory=list)
     # Every flat that the accounts occupied before the change or occupy after it.
     flat_keys: set[str] = field(default_factory=set)
 
@@ -43,16 +42,13 @@ class AddressChanges:
     ) -> None:
         stored = {address.location.key: address for address in stored_addresses}
         expected = {location.key: location for location in locations}
-        obsolete = [address for key, address in stored.items() if key not in expected]
-        self.vacated_ids += [address.id for address in obsolete]
         for key, location in expected.items():
-            # A corrected address reuses the obsolete row, so that the service orders that refer to it remain.
-            address = stored.get(key) or (obsolete.pop() if obsolete else None)
+            address = stored.get(key)
             if address is None:
                 self.added.append(AccountAddress(uuid4(), account_id, location))
             elif address.location != location:
                 self.updated.append(AccountAddress(address.id, account_id, location))
-        self.removed += obsolete
+        self.removed += [address for key, address in stored.items() if key not in expected]
         self.flat_keys.update(stored, expected)
 
 
@@ -65,8 +61,8 @@ async def replace_addresses(
     for account_id, locations in locations_by_account.items():
         changes.add_account(account_id, stored_addresses[account_id], locations)
 
-    is_vacated = matches_any(Intercom.address_id, changes.vacated_ids)
-    vacated_doors = await delete_intercoms(session, is_vacated) if changes.vacated_ids else []
+    is_vacated = matches_any(Intercom.address_id, [address.id for address in changes.removed])
+    vacated_doors = await delete_intercoms(session, is_vacated) if changes.removed else []
     await write_address_changes(session, changes)
     doors = await sync_intercoms(session, changes.flat_keys)
     return changes.account_ids, DoorChanges(doors.linked_count, vacated_doors + doors.unlinked)

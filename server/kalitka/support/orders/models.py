@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, Identity, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from kalitka.accounts.models import Account, Address, User
+from kalitka.accounts.models import Account, Address, City, User
 from kalitka.database import Base, UuidPrimaryKey
 from kalitka.localization import Language
 
@@ -57,7 +57,12 @@ class ServiceOrder(Base):
     # What the resident and the agent call the order.
     number: Mapped[int] = mapped_column(Identity(start=1001))
     account_id: Mapped[UUID] = mapped_column(ForeignKey("accounts.id", ondelete="CASCADE"))
-    address_id: Mapped[UUID] = mapped_column(ForeignKey("addresses.id", ondelete="CASCADE"), index=True)
+    # A copy of the address, which the contract may later lose.
+    address_id: Mapped[UUID]
+    city_id: Mapped[UUID] = mapped_column(ForeignKey("cities.id"))
+    street: Mapped[str]
+    building: Mapped[str]
+    flat: Mapped[str]
     user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
     type_code: Mapped[str] = mapped_column(ForeignKey("order_types.code"))
     preferred_date: Mapped[date]
@@ -70,10 +75,14 @@ class ServiceOrder(Base):
     idempotency_key: Mapped[str | None]
 
     account: Mapped[Account] = relationship(lazy="raise")
-    address: Mapped[Address] = relationship(lazy="raise")
+    city: Mapped[City] = relationship(lazy="raise")
     user: Mapped[User | None] = relationship(lazy="raise")
     type: Mapped[OrderType] = relationship(lazy="raise")
     photos: Mapped[list["OrderPhoto"]] = relationship(lazy="raise", order_by="OrderPhoto.uploaded_at")
+
+    def copy_address(self, address: Address) -> None:
+        self.address_id, self.city_id = address.id, address.city_id
+        self.street, self.building, self.flat = address.street, address.building, address.flat
 
 
 class OrderPhoto(Base):

@@ -5,7 +5,6 @@ from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload, selectinload
 
-from kalitka.accounts.models import Address
 from kalitka.errors import NotFoundError
 from kalitka.pagination import PageRequest
 from kalitka.support.orders.models import OrderStatus, OrderType, ServiceOrder
@@ -15,7 +14,7 @@ MAX_SUMMARIZED_ORDER_COUNT = 10
 
 ORDERS_QUERY = select(ServiceOrder).options(
     joinedload(ServiceOrder.account, innerjoin=True),
-    joinedload(ServiceOrder.address, innerjoin=True).joinedload(Address.city, innerjoin=True),
+    joinedload(ServiceOrder.city, innerjoin=True),
     joinedload(ServiceOrder.type, innerjoin=True),
     joinedload(ServiceOrder.user),
     selectinload(ServiceOrder.photos),

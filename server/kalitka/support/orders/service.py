@@ -7,7 +7,7 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from kalitka.accounts.models import Account, Address, User
+from kalitka.accounts.models import Account, Address, City, User
 from kalitka.accounts.service import list_addresses
 from kalitka.database import acquire_transaction_lock
 from kalitka.errors import AppError, NotFoundError
@@ -71,10 +71,10 @@ async def create_order(
     if order_type is None or not order_type.is_active:
         raise UnknownOrderTypeError(f"type={request.type!r} is not in the catalogue")
     address = await get_account_address(session, account.id, request.address_id)
-    check_visit_date(request.preferred_date, address, now)
+    check_visit_date(request.preferred_date, address.city, now)
     order = ServiceOrder(
         account=account,
-        address=address,
+        city=address.city,
         user=user,
         type=order_type,
         photos=await lock_unattached_photos(session, account.id, request.photo_ids),
@@ -85,6 +85,7 @@ async def create_order(
         created_at=now,
         idempotency_key=idempotency_key,
     )
+    order.copy_address(address)
     session.add(order)
     await session.flush()
     await publish_order(session, order)
@@ -119,8 +120,8 @@ async def get_account_address(session: AsyncSession, account_id: UUID, address_i
     raise NotFoundError(f"address_id={address_id} not found")
 
 
-def check_visit_date(visit_date: date, address: Address, now: datetime) -> None:
-    today = now.astimezone(ZoneInfo(address.city.time_zone)).date()
+def check_visit_date(visit_date: date, city: City, now: datetime) -> None:
+    today = now.astimezone(ZoneInfo(city.time_zone)).date()
     if not today <= visit_date <= today + MAX_BOOKING_PERIOD:
         raise InvalidVisitDateError(f"date={visit_date} is not between {today} and {today + MAX_BOOKING_PERIOD}")
 
@@ -159,7 +160,7 @@ async def change_order_status(
     if request.status not in NEXT_STATUSES[order.status]:
         raise IllegalOrderStatusError(f"status={request.status} cannot follow status={order.status}")
     if scheduled_date and scheduled_date != order.scheduled_date:
-        check_visit_date(scheduled_date, order.address, now)
+        check_visit_date(scheduled_date, order.city, now)
     order.status, order.scheduled_date = request.status, scheduled_date
     await publish_order(session, order)
     message = PushMessage(
