@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { StatusBar } from 'react-native';
-import { buildCall, buildIntercom } from '../../dev/fixtures/intercom';
+import { buildCall, buildEvent, buildIntercom } from '../../dev/fixtures/intercom';
 import {
   changeAppState,
   getNavigation,
@@ -18,6 +18,19 @@ async function renderLiveView() {
 
 test('starts muted', async () => {
   expect(await renderLiveView()).toHaveProp('isMuted', true);
+});
+
+test('shows a failed opening until the next attempt', async () => {
+  server.setRefusal('post', '/intercoms/{intercom_id}/open', 504, 'panel_timeout');
+  await renderLiveView();
+  await pressControl('Open');
+  await screen.findByText('Panel not responding, try again');
+  server.setResponse('post', '/intercoms/{intercom_id}/open', buildEvent());
+
+  await pressControl('Open');
+
+  await screen.findByRole('button', { name: 'Opened' });
+  expect(screen.queryByText('Panel not responding, try again')).toBeNull();
 });
 
 test('says Live once frames arrive', async () => {

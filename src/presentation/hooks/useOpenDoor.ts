@@ -12,10 +12,16 @@ export interface Door {
   panelName: string;
 }
 
-export function useOpenDoor(door: Door, onOpened?: () => void) {
+export interface OpenDoorOptions {
+  onOpened?(): void;
+  /** The caller shows the returned error, in place of a toast. */
+  hasErrorBanner?: boolean;
+}
+
+export function useOpenDoor(door: Door, { onOpened, hasErrorBanner }: OpenDoorOptions) {
   const { t } = useTranslation();
   const { api, clock, adapters } = useRuntime();
-  const { mutate, reset, isPending, isSuccess } = useExclusiveMutation({
+  const { mutate, reset, error, isPending, isSuccess } = useExclusiveMutation({
     mutationKey: ['open-door', door.id],
     mutationFn: () => openDoor(api, clock, door.id),
     onSuccess() {
@@ -23,9 +29,11 @@ export function useOpenDoor(door: Door, onOpened?: () => void) {
       showToast({ title: t('door.openedToast'), message: door.panelName, icon: 'door-open' });
       onOpened?.();
     },
-    onError(error) {
+    onError(cause) {
       adapters.playHaptic('error');
-      showErrorToast(error);
+      if (!hasErrorBanner) {
+        showErrorToast(cause);
+      }
     },
   });
 
@@ -42,5 +50,5 @@ export function useOpenDoor(door: Door, onOpened?: () => void) {
     }
   }
 
-  return { requestOpening, isOpening: isPending, isOpened: isSuccess };
+  return { requestOpening, error, isOpening: isPending, isOpened: isSuccess };
 }

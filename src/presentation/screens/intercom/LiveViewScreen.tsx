@@ -63,7 +63,7 @@ function LiveView({ intercom, refetchIntercom }: { intercom: IntercomResponse; r
       appearance={isFullScreen ? 'fullScreen' : 'standard'}
       footer={
         <>
-          <OpenDoorButton door={intercom} />
+          <OpenDoorButton door={intercom} hasErrorBanner />
           <OfflineNote message={t('door.offlineNote')} />
         </>
       }
