@@ -7,8 +7,10 @@ import { getClipUrl } from '../../../infrastructure/services/archive.service';
 import { AppText } from '../../components/AppText';
 import { BottomSheet, type SheetProps } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
+import { OfflineNote } from '../../components/QueryBoundary';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useRuntime } from '../../providers/RuntimeContext';
 import type { ArchivePlayback } from './archivePlayback';
 
@@ -33,6 +35,7 @@ function ClipForm({ playback, archiveDay, onClose }: ClipFormProps) {
   const { t } = useTranslation();
   const { share } = useRuntime().adapters;
   const { formatInstant } = useFormatters();
+  const isOnline = useIsOnline();
   const [startMs] = useState(playback.store.getState().timeMs);
   const [durationSeconds, setDurationSeconds] = useState(CLIP_DURATIONS_SECONDS[0]);
   const shareMutation = useMutation({
@@ -58,9 +61,11 @@ function ClipForm({ playback, archiveDay, onClose }: ClipFormProps) {
       <Button
         label={t('archive.share')}
         icon="share-variant-outline"
+        isDisabled={!isOnline}
         isPending={shareMutation.isPending}
         onPress={shareMutation.mutate}
       />
+      <OfflineNote />
     </>
   );
 }

@@ -5,7 +5,9 @@ import type { SocketResponse } from '../../../domain/api';
 import { renameSocket } from '../../../infrastructure/services/sockets.service';
 import { BottomSheet, type SheetProps } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
+import { OfflineNote } from '../../components/QueryBoundary';
 import { TextField } from '../../components/TextField';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { describeError } from '../../i18n';
 import { useRuntime } from '../../providers/RuntimeContext';
 
@@ -23,6 +25,7 @@ export function RenameSocketSheet({ socket, ...sheetProps }: SheetProps & { sock
 function SocketNameForm({ socket, onSaved }: { socket: SocketResponse; onSaved(): void }) {
   const { t } = useTranslation();
   const { api, queryClient } = useRuntime();
+  const isOnline = useIsOnline();
   const [name, setName] = useState(socket.name);
   const [error, setError] = useState<string>();
   const renameMutation = useMutation({
@@ -57,7 +60,13 @@ function SocketNameForm({ socket, onSaved }: { socket: SocketResponse; onSaved()
         onChangeText={changeName}
         onSubmitEditing={submitName}
       />
-      <Button label={t('common.save')} isPending={renameMutation.isPending} onPress={submitName} />
+      <Button
+        label={t('common.save')}
+        isDisabled={!isOnline}
+        isPending={renameMutation.isPending}
+        onPress={submitName}
+      />
+      <OfflineNote />
     </>
   );
 }
