@@ -25,7 +25,10 @@ class CardBrand(StrEnum):
     MIR = "mir"
 
 
-CARD_BRAND_NAMES = {CardBrand.VISA: "Visa", CardBrand.MASTERCARD: "Mastercard", CardBrand.MIR: "MIR"}
+CARD_BRAND_NAMES = {
+    Language.ENGLISH: {CardBrand.VISA: "Visa", CardBrand.MASTERCARD: "Mastercard", CardBrand.MIR: "MIR"},
+    Language.RUSSIAN: {CardBrand.VISA: "Visa", CardBrand.MASTERCARD: "Mastercard", CardBrand.MIR: "МИР"},
+}
 
 
 class FailureReason(StrEnum):
@@ -97,7 +100,7 @@ class Payment(Base):
     @property
     def card_label(self) -> str:
         """Such as "MIR •••• 0004"; empty until a card has been entered."""
-        brand_name = CARD_BRAND_NAMES[self.card_brand] if self.card_brand else ""
+        brand_name = CARD_BRAND_NAMES[self.language][self.card_brand] if self.card_brand else ""
         return f"{brand_name} {self.card_mask or ''}".strip()
 
     @property

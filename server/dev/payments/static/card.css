@@ -6,34 +6,6 @@ form {
   gap: 12px;
   padding: 8px 16px 16px;
 }
-figure {
-  display: grid;
-  align-content: space-between;
-  width: 286px;
-  height: 180px;
-  margin: 16px auto 20px;
-  padding: 28px 24px;
-  border-radius: 16px;
-  background:
-    radial-gradient(circle at 100% 0, #ffffff1f 110px, transparent 111px),
-    radial-gradient(circle at 10% 130%, #ffffff14 120px, transparent 121px), linear-gradient(135deg, #2563eb, #1e3a8a);
-  box-shadow: 0 10px 24px #1e40af40;
-  color: #fff;
-  font-size: 20px;
-  font-weight: 600;
-  letter-spacing: 2px;
-}
-.chip {
-  width: 40px;
-  height: 30px;
-  border-radius: 6px;
-  background: linear-gradient(135deg, #fde68a, #f59e0b);
-}
-@media (max-height: 600px) {
-  figure {
-    display: none;
-  }
-}
 small {
   display: block;
   font-size: 13px;

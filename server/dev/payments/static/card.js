@@ -38,7 +38,6 @@ for (const input of inputs) {
     showValidity(input, true);
     if (input.id === 'number') {
       document.getElementById('brand').textContent = findBrand(digits) ?? '';
-      document.getElementById('last-digits').textContent = digits.length >= 16 ? digits.slice(-4) : '••••';
     }
   });
 }

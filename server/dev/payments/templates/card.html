@@ -16,12 +16,6 @@
 {% endblock %}
 
 {% block body %}
-{% if order.is_awaiting_payer %}
-<figure aria-hidden="true">
-  <i class="chip"></i>
-  <span>•••• •••• •••• <span id="last-digits">{{ order.card.masked_pan[-4:] if order.card else "••••" }}</span></span>
-</figure>
-{% endif %}
 {% if not order.is_awaiting_payer %}
 <a id="return-link" href="{{ order.return_url }}?orderId={{ order.id }}" hidden></a>
 {% elif is_awaiting_code %}
