@@ -114,3 +114,13 @@ describe('when TanStack Query considers the phone offline', () => {
     expect(await screen.findByRole('button', { name: 'Opened' })).toBeOnTheScreen();
   });
 });
+
+test('does not list an unconfirmed opening as opened', async () => {
+  server.setResponse('get', '/events', { items: [buildEvent({ type: 'unconfirmed' })], nextCursor: null });
+  await renderSignedInApp();
+  await pressControl(/^Intercom/);
+
+  await pressControl('Events', 'tab');
+
+  expect(await screen.findByText('May have opened')).toBeOnTheScreen();
+});

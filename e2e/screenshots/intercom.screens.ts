@@ -1,3 +1,4 @@
+import { buildEvent } from '../../dev/fixtures/intercom';
 import logins from '../../dev/logins.json';
 import { replaceResponse } from '../support/city';
 import { setFault } from '../support/devServer';
@@ -25,6 +26,16 @@ test('doors, events and the archive', async ({ page, t, viewport, signIn, captur
   await getButton(page, t('player.enterFullScreen')).click();
   await page.setViewportSize({ width: viewport!.height, height: viewport!.width });
   await captureScreen('archive-full-screen');
+});
+
+test('an unconfirmed opening', async ({ page, t, signIn, captureScreen }) => {
+  const event = buildEvent({ type: 'unconfirmed', snapshotUrl: null });
+  await replaceResponse(page, '/events', { items: [event], nextCursor: null });
+  await signIn(logins.holderPhone);
+  await getTab(page, t('tabs.Intercom')).click();
+  await getTab(page, t('intercom.events')).click();
+  await getText(page, t('events.outcomes.unconfirmed')).waitFor();
+  await captureScreen('intercom-events-unconfirmed');
 });
 
 test('Intercom without data', async ({ page, t, flat, signIn, captureScreen }) => {

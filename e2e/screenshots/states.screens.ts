@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import logins from '../../dev/logins.json';
 import { openServices, openStatement } from '../support/billing';
+import { replaceResponse } from '../support/city';
 import { expect, getButton, getTab, getText } from '../support/fixtures';
 import { openOrderForm } from '../support/helpdesk';
 import { getLabelledButton } from '../support/homeNetwork';
@@ -109,6 +110,18 @@ test('offline before the first load', async ({ page, context, t, signIn, capture
   await openStatement(page, t);
   await getText(page, t('states.offlineMessage')).waitFor();
   await captureScreen('statement-offline-uncached');
+});
+
+test.describe('with a malformed response', () => {
+  test.use({ expectsPageErrors: true });
+
+  test('a crash', async ({ page, t, signIn, captureScreen }) => {
+    await replaceResponse(page, '/intercoms', [{}]);
+    await signIn(logins.holderPhone);
+    await openTabs(page, t('tabs.Intercom'));
+    await getText(page, t('states.crashTitle')).waitFor();
+    await captureScreen('crash');
+  });
 });
 
 test('a failed refresh', async ({ page, context, t, signIn, captureScreen }) => {

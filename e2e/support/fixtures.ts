@@ -4,6 +4,7 @@ import { i18n } from '../../src/presentation/i18n';
 import { createFlat, createSessionToken, resetSimulators, type TestFlat } from './devServer';
 
 interface Fixtures {
+  expectsPageErrors: boolean;
   /** A new flat with no history. */
   flat: TestFlat;
   /** Opens the app with a session for `phone`. */
@@ -38,8 +39,9 @@ function collectPageErrors(page: Page): string[] {
 }
 
 export const test = base.extend<Fixtures>({
-  page: async ({ page }, use) => {
-    const pageErrors = collectPageErrors(page);
+  expectsPageErrors: [false, { option: true }],
+  page: async ({ page, expectsPageErrors }, use) => {
+    const pageErrors = expectsPageErrors ? [] : collectPageErrors(page);
     await use(page);
     await resetSimulators();
     expect(pageErrors).toEqual([]);
