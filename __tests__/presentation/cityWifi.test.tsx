@@ -98,7 +98,7 @@ test('Copy password copies it while masked', async () => {
 
   await pressControl('Copy password');
 
-  expect(adapters.city.copyText).toHaveBeenCalledWith(NETWORK.password);
+  expect(adapters.share.copyText).toHaveBeenCalledWith(NETWORK.password);
 });
 
 test.each([

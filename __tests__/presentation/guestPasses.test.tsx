@@ -40,6 +40,16 @@ test('shares the link with the building and the door', async () => {
   );
 });
 
+test('copies the link of a new pass', async () => {
+  await openPasses();
+  await pressControl('New pass');
+  await pressControl('Create link');
+
+  await pressControl('Copy link');
+
+  expect(adapters.share.copyText).toHaveBeenCalledWith(PASS_URL);
+});
+
 test('shows a pass as expired by the server clock', async () => {
   server.clockOffsetMs = 2 * HOUR_MS;
 

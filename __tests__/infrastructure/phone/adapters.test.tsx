@@ -1,4 +1,5 @@
 import '../../support/phone/nativeModules';
+import Clipboard from '@react-native-clipboard/clipboard';
 import NetInfo from '@react-native-community/netinfo';
 import { render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
@@ -73,6 +74,12 @@ describe.each([
     NetInfo.addEventListener.mock.lastCall[0](state);
 
     expect(listener).toHaveBeenCalledWith(expected);
+  });
+
+  test('copies text to the clipboard', () => {
+    adapters.share.copyText('linden-4810');
+
+    expect(Clipboard.setString).toHaveBeenCalledWith('linden-4810');
   });
 
   test('shares a downloaded file from the cache', async () => {

@@ -1,10 +1,8 @@
-import Clipboard from '@react-native-clipboard/clipboard';
 import Geolocation from '@react-native-community/geolocation';
 import { Platform } from 'react-native';
 import WifiManager from 'react-native-wifi-reborn';
 import { phoneCityAdapters } from '../../../src/infrastructure/adapters/phone/city';
 
-jest.mock('@react-native-clipboard/clipboard', () => ({ setString: jest.fn() }));
 jest.mock('@react-native-community/geolocation', () => ({
   setRNConfiguration: jest.fn(),
   getCurrentPosition: jest.fn(),
@@ -12,7 +10,7 @@ jest.mock('@react-native-community/geolocation', () => ({
 jest.mock('react-native-wifi-reborn', () => ({}));
 
 const NETWORK = { ssid: 'City_Free', password: 'linden-4810' };
-const { connectToWifi, getCurrentPosition, copyText } = phoneCityAdapters;
+const { connectToWifi, getCurrentPosition } = phoneCityAdapters;
 
 function setPlatform(os: 'android' | 'ios', version: number | string) {
   jest.replaceProperty(Platform, 'OS', os);
@@ -80,10 +78,4 @@ test('returns the position as lat and lon', async () => {
   Geolocation.getCurrentPosition.mockImplementation(resolve => resolve({ coords: { latitude: 60, longitude: 24 } }));
 
   expect(await getCurrentPosition()).toEqual({ lat: 60, lon: 24 });
-});
-
-test('copies text to the clipboard', () => {
-  copyText('linden-4810');
-
-  expect(Clipboard.setString).toHaveBeenCalledWith('linden-4810');
 });

@@ -4,6 +4,5 @@ export function createFakeCityAdapters() {
   return {
     connectToWifi: jest.fn(async () => 'connected'),
     getCurrentPosition: jest.fn(async () => PHONE_POSITION),
-    copyText: jest.fn(),
   };
 }

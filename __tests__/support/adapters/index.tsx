@@ -37,7 +37,7 @@ export function createFakeAdapters(apiUrl: string) {
       requestPermission: jest.fn(async () => 'granted'),
       openAppSettings: jest.fn(),
     },
-    share: { shareFile: jest.fn(async () => {}), shareText: jest.fn(async () => {}) },
+    share: { shareFile: jest.fn(async () => {}), shareText: jest.fn(async () => {}), copyText: jest.fn() },
     webSocketServer,
     createWebSocket: webSocketServer.createWebSocket,
     playHaptic: jest.fn(),

@@ -12,7 +12,4 @@ export const previewCityAdapters: CityAdapters = {
         reject,
       ),
     ),
-  copyText(text) {
-    navigator.clipboard.writeText(text).catch(console.warn);
-  },
 };

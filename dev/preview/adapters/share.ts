@@ -16,4 +16,7 @@ export const previewShare: ShareAdapter = {
     link.click();
   },
   shareText: text => navigator.clipboard.writeText(text),
+  copyText(text) {
+    navigator.clipboard.writeText(text).catch(console.warn);
+  },
 };

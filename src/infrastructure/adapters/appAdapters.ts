@@ -40,6 +40,7 @@ export interface ShareAdapter {
   /** Downloads the file and opens the share sheet. Dismissing the sheet is not an error. */
   shareFile(file: SharedFile): Promise<void>;
   shareText(text: string): Promise<void>;
+  copyText(text: string): void;
 }
 
 /** Only the dates' local calendar and clock fields are meaningful. */

@@ -9,5 +9,4 @@ export interface CityAdapters {
   connectToWifi(network: WifiNetworkResponse): Promise<WifiOutcome>;
   /** Needs the location permission. Rejects if the phone cannot determine its position. */
   getCurrentPosition(): Promise<GeoPoint>;
-  copyText(text: string): void;
 }

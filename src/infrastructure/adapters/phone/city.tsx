@@ -1,4 +1,3 @@
-import Clipboard from '@react-native-clipboard/clipboard';
 import Geolocation from '@react-native-community/geolocation';
 import { Platform } from 'react-native';
 import WifiManager, { type CONNECT_ERRORS } from 'react-native-wifi-reborn';
@@ -57,5 +56,4 @@ function getCurrentPosition(): Promise<GeoPoint> {
 export const phoneCityAdapters: CityAdapters = {
   connectToWifi,
   getCurrentPosition,
-  copyText: text => Clipboard.setString(text),
 };

@@ -1,3 +1,4 @@
+import Clipboard from '@react-native-clipboard/clipboard';
 import BlobUtil from 'react-native-blob-util';
 import Share from 'react-native-share';
 import { RequestError } from '../../../data/requestError';
@@ -35,4 +36,5 @@ export const phoneShare: ShareAdapter = {
   async shareText(message) {
     await Share.open({ message, failOnCancel: false });
   },
+  copyText: text => Clipboard.setString(text),
 };

@@ -49,11 +49,11 @@ export function WifiNetworkCard({ network, isConnecting, onConnect }: WifiNetwor
 function PasswordRow({ password }: { password: string }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { city } = useRuntime().adapters;
+  const { share } = useRuntime().adapters;
   const [isRevealed, setIsRevealed] = useState(false);
 
   function copyPassword() {
-    city.copyText(password);
+    share.copyText(password);
     showToast({ title: t('cityWifi.passwordCopied'), icon: 'content-copy' });
   }
 

@@ -18,7 +18,7 @@ import { usePassDescription } from './usePassDescription';
 
 export function CreatedPass({ guestPass, url, intercom }: CreateGuestPassResponse & { intercom: IntercomResponse }) {
   const { t } = useTranslation();
-  const { share, city } = useRuntime().adapters;
+  const { share } = useRuntime().adapters;
   const { panelName, address } = intercom;
   const building = useFormatters().formatBuilding(address);
   const { name, kind, validity } = usePassDescription(guestPass, address.timeZone);
@@ -27,7 +27,7 @@ export function CreatedPass({ guestPass, url, intercom }: CreateGuestPassRespons
   });
 
   function copyLink() {
-    city.copyText(url);
+    share.copyText(url);
     showToast({ title: t('guestPasses.linkCopied'), icon: 'content-copy' });
   }
 
