@@ -1,6 +1,6 @@
 import type { Page, ViewportSize } from '@playwright/test';
 import { test as base } from './fixtures';
-import { API_URL } from './stack';
+import { API_URL, PREVIEW_URL } from './stack';
 
 // Enough for a 200 ms transition to finish.
 const SETTLE_FRAME_COUNT = 24;
@@ -42,7 +42,8 @@ export const test = base.extend<ScreenshotFixtures>({
       }, SETTLE_FRAME_COUNT);
       await page.screenshot({
         path: `screenshots/${testInfo.project.name}/${name}.png`,
-        style: '.sms-banner { display: none }',
+        // The Content Security Policy of the server's own pages refuses an injected style.
+        style: page.url().startsWith(PREVIEW_URL) ? '.sms-banner { display: none }' : undefined,
       });
     });
   },
