@@ -30,7 +30,7 @@ test('doors, events and the archive', async ({ page, t, viewport, signIn, captur
 
 test('an unconfirmed opening', async ({ page, t, signIn, captureScreen }) => {
   const event = buildEvent({ type: 'unconfirmed', snapshotUrl: null });
-  await replaceResponse(page, '/events', { items: [event], nextCursor: null });
+  await replaceResponse(page, '/events*', { items: [event], nextCursor: null });
   await signIn(logins.holderPhone);
   await getTab(page, t('tabs.Intercom')).click();
   await getTab(page, t('intercom.events')).click();
