@@ -53,7 +53,7 @@ export function VisitRow({ visit, context, trailing, onPress }: VisitRowProps) {
     formatInstant(visit.startMs, timeZone),
     call?.talkSeconds && t('events.seconds', { seconds: call.talkSeconds }),
     visit.outcome === 'answered' && visit.wasDoorOpened && t('events.letIn'),
-    visit.outcome === 'unconfirmed' && (guestName ?? userName),
+    visit.outcome === 'unconfirmed' && (guestName ?? getGivenName(userName ?? '')),
   ];
 
   return (
