@@ -3,6 +3,15 @@ import { delimiter, join } from 'node:path';
 
 export const MICROPHONE_TONE_HZ = 1000;
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+const DISABLED_FEATURES = [
+  // These send multicast announcements. The first also prevents WebRTC on loopback.
+  'WebRtcHideLocalIpsWithMdns',
+  'MediaRouter',
+  'DialMediaRouteProvider',
+  // These start a renderer for the address bar of each window, even a headless one.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+];
 
 function findChromium(): string {
   const pathDirectories = (process.env.PATH ?? '').split(delimiter);
@@ -22,9 +31,8 @@ export function getChromiumOptions() {
     executablePath: findChromium(),
     args: [
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
-      // Loopback WebRTC needs both flags, and the second also stops multicast name announcements.
       '--allow-loopback-in-peer-connection',
-      '--disable-features=WebRtcHideLocalIpsWithMdns,MediaRouter,DialMediaRouteProvider',
+      `--disable-features=${DISABLED_FEATURES.join(',')}`,
       '--use-fake-device-for-media-stream',
       `--use-file-for-fake-audio-capture=${join(__dirname, `tone-${MICROPHONE_TONE_HZ}hz.wav`)}`,
       '--deny-permission-prompts',
