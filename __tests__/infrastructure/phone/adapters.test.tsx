@@ -4,7 +4,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
-import { setGenericPassword } from 'react-native-keychain';
+import { resetGenericPassword, setGenericPassword } from 'react-native-keychain';
 import { checkMultiple, requestMultiple } from 'react-native-permissions';
 import Share from 'react-native-share';
 import { MediaStream } from 'react-native-webrtc';
@@ -55,6 +55,21 @@ describe.each([
       accessible: 'AccessibleAfterFirstUnlockThisDeviceOnly',
       storage: 'KeystoreAESGCM_NoAuth',
     });
+  });
+
+  test('loads the token that this installation saved', async () => {
+    adapters.storage.items.clear();
+
+    await adapters.tokenStorage.saveToken('session-token');
+
+    expect(await adapters.tokenStorage.loadToken()).toBe('session-token');
+  });
+
+  test('discards the token of a previous installation', async () => {
+    adapters.storage.items.clear();
+
+    expect(await adapters.tokenStorage.loadToken()).toBeNull();
+    expect(resetGenericPassword).toHaveBeenCalledTimes(1);
   });
 
   test('probes our own server for reachability', () => {

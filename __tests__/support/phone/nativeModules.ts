@@ -51,8 +51,16 @@ beforeEach(() => {
   shownNotifications.clear();
 });
 
+// With the keychain's mock below, this is the storage of a phone that is signed in.
 jest.mock('@react-native-async-storage/async-storage', () => ({
-  createAsyncStorage: require('../adapters').createFakeStorage,
+  createAsyncStorage() {
+    const storage = require('../adapters').createFakeStorage();
+    storage.items.set(
+      require('../../../src/infrastructure/adapters/phone/tokenStorage').TOKEN_MARKER_STORAGE_KEY,
+      'true',
+    );
+    return storage;
+  },
 }));
 jest.mock('@react-native-clipboard/clipboard', () => require('@react-native-clipboard/clipboard/jest/clipboard-mock'));
 jest.mock('@react-native-community/geolocation', () => ({ setRNConfiguration: jest.fn() }));

@@ -6,24 +6,25 @@ import { findBestLanguageTag } from 'react-native-localize';
 import { LANGUAGES } from '../../../domain/language';
 import type { AppAdapters } from '../appAdapters';
 import { phoneCallAdapters } from './call';
+import { phoneCityAdapters } from './city';
 import { createNetworkMonitor } from './network';
+import { phonePaymentAdapters } from './payment';
 import { phonePermissions } from './permissions';
 import { PhoneDateWheel } from './PhoneDateWheel';
 import { PhoneVideoSurface } from './PhoneVideoSurface';
 import { createPhonePushAdapters } from './push';
 import { phoneShare } from './share';
-import { keychainTokenStorage } from './tokenStorage';
-import { phonePaymentAdapters } from './payment';
-import { phoneCityAdapters } from './city';
 import { phoneSupportAdapters } from './support';
+import { createKeychainTokenStorage } from './tokenStorage';
 
 export function createPhoneAdapters(apiUrl: string): AppAdapters {
+  const storage = createAsyncStorage('kalitka');
   return {
     apiUrl,
     deviceName: Platform.OS === 'android' ? Platform.constants.Model : 'iPhone',
     deviceLanguage: findBestLanguageTag(LANGUAGES)?.languageTag ?? 'en',
-    storage: createAsyncStorage('kalitka'),
-    tokenStorage: keychainTokenStorage,
+    storage,
+    tokenStorage: createKeychainTokenStorage(storage),
     network: createNetworkMonitor(apiUrl),
     permissions: phonePermissions,
     share: phoneShare,
