@@ -9,9 +9,7 @@ export function updateProfile(api: ApiClient, changes: UpdateProfileRequest) {
 
 export async function deleteProfile(api: ApiClient, session: SessionService): Promise<void> {
   await api.request('delete', '/me');
-  await session.handleRevocation();
-  // The user asked for this, so the sign-in screen has no revocation to explain.
-  session.store.setState({ wasRevoked: false });
+  await session.endSession({ wasRevoked: false });
 }
 
 export function createNotificationSettingsQuery(api: ApiClient) {

@@ -38,10 +38,13 @@ export class SessionService {
     await this.clearSession({ wasRevoked: false });
   }
 
-  handleRevocation = async (): Promise<void> => {
+  /** Forgets a session that the server no longer accepts. */
+  async endSession({ wasRevoked }: { wasRevoked: boolean }): Promise<void> {
     await this.push.unregister();
-    await this.clearSession({ wasRevoked: true });
-  };
+    await this.clearSession({ wasRevoked });
+  }
+
+  handleRevocation = (): Promise<void> => this.endSession({ wasRevoked: true });
 
   private async startSession(token: string | null): Promise<void> {
     this.store.setState({ isRestored: true, token, wasRevoked: false });
