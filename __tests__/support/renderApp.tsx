@@ -9,6 +9,7 @@ import type { RealtimeEvent } from '../../src/domain/api';
 import { getAppRuntime } from '../../src/presentation/providers/appRuntime';
 import { createFakeAdapters } from './adapters';
 import { setAppState } from './appState';
+import './queryTimers';
 
 /** Both are replaced before each test. Arrange them, then render. */
 export let server: FixtureServer;

@@ -7,6 +7,7 @@ import { createPhoneAdapters } from '../../../src/infrastructure/adapters/phone'
 import { getAppRuntime, type AppRuntime } from '../../../src/presentation/providers/appRuntime';
 import { setAppState } from '../appState';
 import { FakeWebSocketServer } from '../fakeWebSocketServer';
+import '../queryTimers';
 
 export let server: FixtureServer;
 export let runtime: AppRuntime;
