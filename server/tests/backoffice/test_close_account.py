@@ -1,7 +1,6 @@
 import pytest
 from sqlalchemy import select
 
-from kalitka.calls.lifecycle import start_call
 from kalitka.internet.models import BlockReason, InternetControl
 
 NEXT_TENANT_PHONE = "+79125550999"
@@ -42,9 +41,8 @@ async def test_connection_is_closed(close_account, member_client, connect_events
     assert await connection.wait_for_close_code() == 4403
 
 
-async def test_ringing_call_ends_on_phone(close_account, context, intercom, client, connect_events):
-    async with context.create_session.begin() as session:
-        await start_call(session, context.settings, intercom, context.clock.now())
+async def test_ringing_call_ends_on_phone(close_account, ring_flat, client, connect_events):
+    await ring_flat()
     connection = await connect_events(client)
 
     await close_account()

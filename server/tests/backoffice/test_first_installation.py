@@ -10,8 +10,6 @@ import httpx
 import pytest
 from fastapi import FastAPI, Request, Response
 
-from dev.databases import create_database_if_missing, drop_database, replace_database_name
-from dev.environment import DevSettings
 from dev.ports import find_free_port
 from dev.video.camera_simulator import CameraSimulator
 from kalitka.tasks import TaskSet
@@ -43,10 +41,9 @@ async def simulator():
 
 
 @pytest.fixture
-async def start_kalitka(simulator, tmp_path):
-    database_url = replace_database_name(DevSettings().database_url, f"kalitka_test_{os.getpid()}_empty")
+def start_kalitka(empty_database_url, simulator, tmp_path):
     variables = {
-        "DATABASE_URL": database_url,
+        "DATABASE_URL": empty_database_url,
         "KALITKA_SECRET_KEY": "first-installation-test-secret-key",
         "KALITKA_PUBLIC_URL": "http://127.0.0.1",
         "KALITKA_UPLOAD_DIRECTORY": str(tmp_path / "uploads"),
@@ -64,9 +61,7 @@ async def start_kalitka(simulator, tmp_path):
         log_path = tmp_path / f"{arguments[0]}.log"
         return run_program(sys.executable, "-m", "kalitka", *arguments, log_path=log_path, env=environment)
 
-    await create_database_if_missing(database_url)
-    yield start_kalitka
-    await drop_database(database_url)
+    return start_kalitka
 
 
 @asynccontextmanager

@@ -117,7 +117,8 @@ async def test_internet_off_by_schedule_names_the_local_end_time(ask_bot, execut
 
     text, link = await ask_bot("no internet")
 
-    assert (text.endswith("17:00."), link) == (True, "internet_schedule")
+    assert text.endswith("17:00.")
+    assert link == "internet_schedule"
 
 
 async def test_internet_off_in_an_outage(ask_bot, operator_client):
@@ -170,7 +171,7 @@ async def test_unconfigured_feature_gets_no_link(ask_bot, app, context, text):
         (delete(Intercom), None),
     ],
 )
-async def test_silent_intercom_links_to_its_cause(ask_bot, execute_statement, statement, expected_link):
+async def test_intercom_that_does_not_ring_links_to_its_cause(ask_bot, execute_statement, statement, expected_link):
     await execute_statement(statement)
 
     _, link = await ask_bot("the intercom doesn't ring")
@@ -185,7 +186,9 @@ async def test_names_the_city_network_without_its_password(ask_bot, execute_stat
 
     text, link = await ask_bot("wifi password")
 
-    assert ("City_Free" in text, "s3cret" in text, link) == (True, False, "city_wifi")
+    assert "City_Free" in text
+    assert "s3cret" not in text
+    assert link == "city_wifi"
 
 
 async def test_archive_link_names_the_door(send_text, intercom):

@@ -9,7 +9,7 @@ from kalitka.support.bot.classifier import Intent, classify_text
 
 
 @pytest.mark.parametrize("set_name", ["tuning", "held_out"])
-def test_at_least_90_percent_of_phrases_are_right(set_name):
+def test_at_least_90_percent_of_phrases_are_classified_correctly(set_name):
     predictions = classify_phrases(set_name)
 
     assert sum(prediction.is_right for prediction in predictions) / len(predictions) >= 0.9
@@ -27,7 +27,7 @@ def test_recognizes_typos_and_word_forms(text):
     assert classify_text(text) is Intent.BALANCE
 
 
-def test_question_after_a_greeting_wins():
+def test_question_takes_precedence_over_a_greeting():
     assert classify_text("hi, no internet") is Intent.INTERNET_DOWN
 
 

@@ -73,7 +73,7 @@ async def test_repeated_handover_adds_one_notice(client):
     assert [message["kind"] for message in await list_messages(client)] == ["handed_over"]
 
 
-async def test_bot_is_silent_after_the_handover(chat_path, send_text):
+async def test_bot_does_not_answer_after_the_handover(chat_path, send_text):
     assert (await send_text("balance"))["from"] == "user"
 
 

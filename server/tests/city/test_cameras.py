@@ -170,7 +170,7 @@ async def test_rtsp_camera_is_offline_until_its_node_receives_video(rtsp_camera,
     assert (await get_preview(rtsp_camera))["online"] is False
 
 
-async def test_stream_address_stops_working_at_sign_out(rtsp_camera, anonymous_client, execute_statement):
+async def test_stream_url_stops_working_at_sign_out(rtsp_camera, anonymous_client, execute_statement):
     await execute_statement(delete(DeviceSession))
 
     assert (await anonymous_client.get(rtsp_camera["streamUrl"])).status_code == 403

@@ -69,7 +69,7 @@ async def test_older_reading_does_not_replace_a_newer_one(post_reading, client):
     assert await get_free_count(client) == 5
 
 
-async def test_newest_of_concurrent_readings_wins(post_reading, client):
+async def test_newest_of_concurrent_readings_is_stored(post_reading, client):
     await asyncio.gather(*(post_reading(free=index, age_seconds=index) for index in range(8)))
 
     assert await get_free_count(client) == 0

@@ -1,6 +1,6 @@
 from sqlalchemy import select, update
 
-from kalitka.calls.lifecycle import finish_calls, start_call
+from kalitka.calls.lifecycle import finish_calls
 from kalitka.calls.models import Call
 from kalitka.calls.service import expire_calls
 from kalitka.intercoms.models import Intercom, Panel
@@ -111,11 +111,8 @@ async def test_bye_from_the_visitor_ends_an_answered_call(sip_call, sip_panel, c
     assert await wait_for_final_state(execute_statement) == "ended"
 
 
-async def test_starting_node_finishes_the_calls_of_its_previous_process(
-    context, intercom, media_settings, clock, client
-):
-    async with context.create_session.begin() as session:
-        await start_call(session, context.settings, intercom, clock.now())
+async def test_starting_node_finishes_the_calls_of_its_previous_process(ring_flat, media_settings, clock, client):
+    await ring_flat()
     app = create_media_app(media_settings, clock)
 
     async with app.router.lifespan_context(app):

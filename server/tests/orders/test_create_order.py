@@ -49,7 +49,7 @@ async def test_address_of_another_account_is_not_found(post_order, create_flat):
     assert (await post_order(addressId=str((await create_flat()).address.id))).status_code == 404
 
 
-async def test_double_tap_makes_one_order(post_order):
+async def test_concurrent_requests_with_one_key_create_one_order(post_order):
     responses = await asyncio.gather(post_order(KEY_HEADER), post_order(KEY_HEADER))
 
     assert responses[0].json()["id"] == responses[1].json()["id"]

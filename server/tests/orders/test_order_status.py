@@ -67,7 +67,7 @@ async def test_resident_cancels_until_work_begins(set_status, cancel_order, stat
     assert (await cancel_order()).status_code == expected_status_code
 
 
-async def test_one_of_a_simultaneous_start_and_cancel_wins(set_status, cancel_order):
+async def test_one_of_a_simultaneous_start_and_cancel_succeeds(set_status, cancel_order):
     await set_status("scheduled")
 
     responses = await asyncio.gather(set_status("in_progress"), cancel_order())
@@ -75,7 +75,7 @@ async def test_one_of_a_simultaneous_start_and_cancel_wins(set_status, cancel_or
     assert sorted(response.status_code for response in responses) == [200, 409]
 
 
-async def test_change_reaches_the_household_over_the_socket(set_status, order_id, member_client, connect_events):
+async def test_change_reaches_the_household_over_the_websocket(set_status, order_id, member_client, connect_events):
     connection = await connect_events(member_client)
 
     await set_status("scheduled")

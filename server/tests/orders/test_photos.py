@@ -17,7 +17,7 @@ def encode_with_exif(tag, value):
 
 @pytest.fixture
 def attach_photo(client, post_order):
-    """Upload a photo, order with it and return its address."""
+    """Upload a photo, order with it and return its URL."""
 
     async def attach_photo(content=None):
         photo_id = (await upload_photo(client, content)).json()["id"]
@@ -68,7 +68,7 @@ async def test_metadata_is_dropped(client, attach_photo):
     [b"", b"<svg/>", encode_image("GIF"), encode_image(size=(900, 900))[:2000], encode_image("PNG", (9000, 9000), "1")],
     ids=["empty", "svg", "gif", "truncated", "too many pixels"],
 )
-async def test_content_is_checked_whatever_the_name_says(client, content):
+async def test_content_is_validated_regardless_of_the_file_name(client, content):
     assert (await upload_photo(client, content)).json()["code"] == "invalid_photo"
 
 
@@ -110,7 +110,7 @@ async def test_photo_id_alone_gives_no_access(client, neighbour_client):
     assert (await neighbour_client.get(f"/order-photos/{photo_id}")).status_code == 401
 
 
-async def test_address_stops_working_for_a_removed_member(client, attach_photo, execute_statement):
+async def test_photo_url_stops_working_for_a_removed_member(client, attach_photo, execute_statement):
     url = await attach_photo()
 
     await execute_statement(delete(Membership))
@@ -118,7 +118,7 @@ async def test_address_stops_working_for_a_removed_member(client, attach_photo, 
     assert (await client.get(url)).status_code == 404
 
 
-async def test_address_expires(client, attach_photo, clock):
+async def test_photo_url_expires(client, attach_photo, clock):
     url = await attach_photo()
 
     clock.advance(hours=2)

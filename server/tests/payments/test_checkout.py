@@ -137,10 +137,10 @@ async def test_failed_registration_leaves_the_invoice_payable(driver, transport)
 
 
 async def test_crash_before_registration_fails_the_payment(driver, gateways, monkeypatch):
-    async def crash(_request):
+    async def raise_error(_request):
         raise RuntimeError("process killed")
 
-    monkeypatch.setattr(gateways.payments.bank, "register_order", crash)
+    monkeypatch.setattr(gateways.payments.bank, "register_order", raise_error)
     with pytest.raises(RuntimeError):
         await driver.request_payment()
 

@@ -87,7 +87,7 @@ async def test_return_url_confirms_the_payment(driver, anonymous_client, payment
     assert await get_status() == "succeeded"
 
 
-async def test_scheduled_check_confirms_without_any_prompt(driver, payment, get_status):
+async def test_scheduled_check_confirms_without_a_callback(driver, payment, get_status):
     await driver.enter_card(payment)
 
     await driver.run_jobs(seconds=5)
@@ -168,7 +168,7 @@ async def test_second_attempt_after_a_decline_is_credited(driver):
     assert (await driver.get_invoice())["status"] == "paid"
 
 
-async def test_cancelled_payment_no_longer_takes_a_card(driver, client, payment):
+async def test_cancelled_payment_no_longer_accepts_a_card(driver, client, payment):
     await client.post(f"/payments/{payment['id']}/cancel")
 
     await driver.enter_card(payment)
@@ -185,7 +185,7 @@ async def test_cancelling_a_charged_payment_confirms_it(driver, client, payment)
     assert response.json()["status"] == "succeeded"
 
 
-async def test_cancellation_that_misses_the_bank_is_an_error(client, payment, transport):
+async def test_cancellation_that_does_not_reach_the_bank_is_an_error(client, payment, transport):
     transport.lost_requests.add("decline.do")
 
     assert (await client.post(f"/payments/{payment['id']}/cancel")).json()["code"] == "bank_unavailable"
@@ -223,7 +223,7 @@ async def test_equal_partial_refunds_each_debit_the_balance(driver):
     assert await driver.get_balance() == "100.00"
 
 
-async def test_partial_refund_takes_money_that_was_not_passed_on_first(driver):
+async def test_partial_refund_applies_to_unposted_items_first(driver):
     payment = await driver.complete_payment({HEATING: "100", TOP_UP: "50"})
     await driver.run_jobs()
 

@@ -143,7 +143,7 @@ async def test_concurrent_workers_refund_once(driver):
 
 
 @pytest.mark.parametrize(("refunded_kopecks", "expected_credit"), [(120000, "0"), (20000, "1000")])
-async def test_money_refunded_before_posting_is_not_passed_on(
+async def test_amount_refunded_before_posting_is_not_posted(
     driver, get_credited_amount, refunded_kopecks, expected_credit
 ):
     await driver.refund_at_bank(await driver.complete_payment(), refunded_kopecks)

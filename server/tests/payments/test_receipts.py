@@ -1,3 +1,5 @@
+from unittest.mock import patch
+
 import pytest
 from sqlalchemy import delete, update
 
@@ -8,10 +10,6 @@ from tests.payments.driver import HEATING, TOP_UP
 EMAIL = "anna@example.com"
 
 
-async def fail_delivery(_mail):
-    raise MailUnavailableError("relay is down")
-
-
 @pytest.fixture
 def sent_mail(gateways):
     return gateways.mail.messages
@@ -20,6 +18,14 @@ def sent_mail(gateways):
 @pytest.fixture
 async def payer_email(execute_statement, flat):
     await execute_statement(update(User).where(User.id == flat.holder.id).values(email=EMAIL))
+
+
+@pytest.fixture
+async def failed_receipt_email(payer_email, driver, gateways):
+    """A payment whose first receipt email failed. The relay works again afterwards."""
+    await driver.complete_payment()
+    with patch.object(gateways.mail, "send_mail", side_effect=MailUnavailableError("relay is down")):
+        await driver.run_jobs()
 
 
 async def test_receipt_url_serves_a_pdf_without_a_session(driver, anonymous_client):
@@ -82,25 +88,15 @@ async def test_receipt_is_emailed_to_the_payer_once(driver, sent_mail):
     ]
 
 
-@pytest.mark.usefixtures("payer_email")
-async def test_receipt_email_is_retried_after_a_relay_failure(driver, gateways, sent_mail, monkeypatch):
-    await driver.complete_payment()
-    with monkeypatch.context() as patch:
-        patch.setattr(gateways.mail, "send_mail", fail_delivery)
-        await driver.run_jobs()
-
+@pytest.mark.usefixtures("failed_receipt_email")
+async def test_receipt_email_is_retried_after_a_relay_failure(driver, sent_mail):
     await driver.run_jobs(minutes=5)
 
     assert len(sent_mail) == 1
 
 
-@pytest.mark.usefixtures("payer_email")
-async def test_receipt_email_is_not_retried_after_three_days(driver, gateways, sent_mail, monkeypatch):
-    await driver.complete_payment()
-    with monkeypatch.context() as patch:
-        patch.setattr(gateways.mail, "send_mail", fail_delivery)
-        await driver.run_jobs()
-
+@pytest.mark.usefixtures("failed_receipt_email")
+async def test_receipt_email_is_not_retried_after_three_days(driver, sent_mail):
     await driver.run_jobs(days=3)
 
     assert sent_mail == []

@@ -177,7 +177,7 @@ async def test_account_of_a_closed_contract_moves_to_the_new_one(
     assert await list_unpaid_amounts("Горгаз") == ["20.00"]
 
 
-async def test_operator_links_an_account_by_hand(upload_registry, operator_client, flat, list_unpaid_amounts):
+async def test_operator_links_an_account_manually(upload_registry, operator_client, flat, list_unpaid_amounts):
     await operator_client.put("/operator/suppliers/1001/accounts/77/1", json={"contractNo": flat.account.contract_no})
 
     await upload_registry("Соколова;;77/1;10")

@@ -36,7 +36,8 @@ async def test_created_login_can_sign_in(run_command, browser):
 async def test_invalid_login_names_the_cause(run_command, login, password, expected_message):
     result = await run_command("create-staff", login, "Ivan", password=password)
 
-    assert (result.exit_code, expected_message in result.stderr) == (1, True)
+    assert result.exit_code == 1
+    assert expected_message in result.stderr
 
 
 @pytest.mark.parametrize("command", ["reset-staff-password", "delete-staff"])

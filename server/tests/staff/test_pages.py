@@ -88,7 +88,7 @@ async def test_closed_chat_leaves_the_queue(agent, chat_path):
     assert "Nobody is waiting" in await agent.get_html("/chats")
 
 
-async def test_close_points_out_an_unseen_message(agent, chat_path, client):
+async def test_close_reports_an_unseen_message(agent, chat_path, client):
     await client.post("/chat/messages", json={"text": "One more thing"})
 
     assert "just written again" in (await agent.submit_form(f"{chat_path}/close", sequence=3)).text
@@ -143,7 +143,8 @@ async def test_outage_eta_is_in_the_citys_time_zone(agent, get_outage):
 async def test_refused_outage_names_the_cause_and_keeps_the_text(agent, flat, fields, expected_message):
     html = (await agent.submit_form("/outages", **OUTAGE_FIELDS | fields)).text
 
-    assert (expected_message in html, "Cable repair</textarea>" in html) == (True, True)
+    assert expected_message in html
+    assert "Cable repair</textarea>" in html
 
 
 async def test_agent_edits_an_outage(agent, get_outage):
@@ -166,7 +167,8 @@ async def test_resolved_outage_leaves_the_page(agent, get_outage):
 async def test_error_is_a_page(agent, path, expected_status):
     response = await agent.client.get(f"/staff{path}")
 
-    assert (response.status_code, "Back to chats" in response.text) == (expected_status, True)
+    assert response.status_code == expected_status
+    assert "Back to chats" in response.text
 
 
 async def test_pages_follow_the_browsers_language(agent):
