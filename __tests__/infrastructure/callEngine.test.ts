@@ -94,7 +94,7 @@ test('keeps a call that began while a poll was in progress', async () => {
   expect(getCall().phase).toBe('ringing');
 });
 
-test('keeps the microphone off when another phone wins the answer', async () => {
+test('keeps the microphone off when another phone answers first', async () => {
   routes['/calls/{call_id}/answer'].mockRejectedValue(new RequestError('call_already_answered', ''));
 
   await answerRingingCall();

@@ -16,7 +16,7 @@ async function restartWithDraft(userId: string) {
   return store.getState();
 }
 
-test('holds a message back while the previous one is in flight', () => {
+test('queues a message while the previous one is in flight', () => {
   const { outbox, request } = createOutbox();
   request.mockReturnValue(new Promise(() => {}));
 

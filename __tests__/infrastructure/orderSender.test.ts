@@ -40,7 +40,7 @@ test('uploads an expired photo again', async () => {
   expect((await sendTwice('photo_unavailable'))['/order-photos']).toHaveLength(2);
 });
 
-test('takes a new key once the resident knows that the first order arrived', async () => {
+test('uses a new idempotency key after order_already_sent', async () => {
   const [firstRequest, secondRequest] = (await sendTwice('order_already_sent'))['/orders'];
 
   expect(secondRequest.idempotencyKey).not.toBe(firstRequest.idempotencyKey);

@@ -119,7 +119,7 @@ describe('the end of a call', () => {
     expect(getCallNotification()).toBeUndefined();
   });
 
-  test('takes the app off the lock screen', async () => {
+  test('hides the app from the lock screen', async () => {
     await startRingingApp();
 
     await runtime.callEngine.leaveCall();
@@ -220,7 +220,7 @@ describe('a notification action', () => {
     expect(getCallNotification()).toBeUndefined();
   });
 
-  test('of an earlier call leaves the current call alone', async () => {
+  test('of an earlier call does not affect the current call', async () => {
     await startRingingApp();
 
     await pressNotification({ data: { callId: 'earlier-call' } }, 'decline');

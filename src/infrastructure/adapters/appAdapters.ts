@@ -3,11 +3,11 @@ import type { KeyValueStorage } from '../../data/storage';
 import type { Language } from '../../domain/language';
 import type { Unsubscribe } from '../../domain/listeners';
 import type { CallAdapters } from './callAdapters';
-import type { PushAdapters } from './pushAdapters';
-import type { VideoSurfaceProps } from './videoSurface';
-import type { PaymentAdapters } from './paymentAdapters';
 import type { CityAdapters } from './cityAdapters';
+import type { PaymentAdapters } from './paymentAdapters';
+import type { PushAdapters } from './pushAdapters';
 import type { SupportAdapters } from './supportAdapters';
+import type { VideoSurfaceProps } from './videoSurface';
 
 export interface TokenStorage {
   loadToken(): Promise<string | null>;

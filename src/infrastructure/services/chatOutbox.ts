@@ -18,7 +18,7 @@ interface OutboxOptions {
   api: ApiClient;
   storage: KeyValueStorage;
   userId: string;
-  /** The message stays in the outbox until this resolves, so that it never vanishes from the screen. */
+  /** The message stays in the outbox until this resolves, so that the screen shows it without a gap. */
   onDelivered(): Promise<void>;
   onFailed(error: unknown): void;
 }
@@ -36,7 +36,7 @@ function createOutboxStore({ storage, userId }: OutboxOptions) {
   );
 }
 
-/** Keeps the draft and unsent messages across restarts. It sends one at a time, so that none overtakes another. */
+/** Keeps the draft and unsent messages across restarts. It sends one at a time, which preserves their order. */
 export class ChatOutbox {
   readonly store: ReturnType<typeof createOutboxStore>;
 

@@ -58,7 +58,7 @@ export class OrderSender {
       return await this.api.request('post', '/orders', { body: { ...fields, photoIds }, idempotencyKey });
     } catch (error) {
       if (hasErrorCode(error, 'order_already_sent', 'photo_unavailable')) {
-        // The error's text tells the resident that sending again starts afresh.
+        // The error's text tells the resident that the next submit is a new request.
         this.idempotencyKey = createIdempotencyKey();
         this.uploadedIds.clear();
       }

@@ -5,7 +5,7 @@ import { isAppInBackground } from '../../infrastructure/services/appState.servic
 import { i18n } from '../i18n';
 import type { RootRoutes, TabRoutes } from '../navigation/routes';
 
-/** The screens that show such a message's news by themselves. */
+/** A message of this kind needs no notification while this screen, which shows the same change, is visible. */
 const ROUTE_NAME_BY_KIND: Partial<Record<PushKind, keyof RootRoutes | keyof TabRoutes>> = {
   agent_reply: 'Support',
   order_updated: 'Order',

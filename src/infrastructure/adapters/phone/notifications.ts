@@ -44,7 +44,7 @@ export class NotifeeNotifications implements NotificationAdapter {
     this.shownCall = call;
     // The notification rings from here on.
     phoneCallAudio.stopRingtone();
-    // Notifee would hold the notification back for as long as its picture takes to download.
+    // Notifee would delay the notification until its picture has downloaded.
     this.enqueueOperation(() => notifee.displayNotification(buildCallNotification({ ...call, snapshotUrl: null })));
     this.addSnapshot(call);
   }
@@ -84,7 +84,7 @@ export class NotifeeNotifications implements NotificationAdapter {
     return this.presses.subscribe(listener);
   }
 
-  /** Notifee runs operations on a thread pool, where a cancel could overtake the display before it. */
+  /** Notifee runs operations on a thread pool, where a cancel could run before the display that preceded it. */
   private enqueueOperation(operation: () => Promise<unknown>): void {
     this.lastOperation = this.lastOperation
       .then(operation)
