@@ -169,6 +169,12 @@ async def restricted_client(sign_in, flat):
 
 
 @pytest.fixture
+async def neighbour_client(sign_in, create_flat):
+    """The holder of another flat in the same building."""
+    return await sign_in((await create_flat()).holder)
+
+
+@pytest.fixture
 async def operator_client(context, create_client):
     key = secrets.token_urlsafe()
     async with context.create_session.begin() as session:

@@ -66,9 +66,7 @@ async def test_balance_carries_over_from_earlier_pages(client):
     assert months[-1] == {"month": "2027-02", "openingBalance": "-980.00", "closingBalance": "-980.00"}
 
 
-async def test_another_account_sees_none_of_the_lines(create_flat, sign_in):
-    neighbour_client = await sign_in((await create_flat()).holder)
-
+async def test_another_account_sees_none_of_the_lines(neighbour_client):
     assert (await neighbour_client.get("/statement")).json()["items"] == []
 
 

@@ -165,9 +165,7 @@ async def test_phone_with_calls_muted_has_no_current_call(client, ring_flat, exe
     assert (await client.get("/calls/current")).json() is None
 
 
-async def test_neighbour_cannot_answer(call, create_flat, sign_in):
-    neighbour_client = await sign_in((await create_flat()).holder)
-
+async def test_neighbour_cannot_answer(call, neighbour_client):
     assert (await neighbour_client.post(f"/calls/{call.id}/answer")).status_code == 404
 
 

@@ -26,9 +26,7 @@ async def test_duration_is_at_most_24_hours(create_pass, duration_minutes, expec
     assert (await create_pass(durationMinutes=duration_minutes)).status_code == expected_status_code
 
 
-async def test_door_of_another_account_returns_404(create_pass, create_flat, sign_in):
-    neighbour_client = await sign_in((await create_flat()).holder)
-
+async def test_door_of_another_account_returns_404(create_pass, neighbour_client):
     assert (await create_pass(neighbour_client)).status_code == 404
 
 
@@ -72,9 +70,7 @@ async def test_member_cannot_revoke_another_members_pass(member_pass, restricted
     assert (await restricted_client.delete(f"/guest-passes/{member_pass['guestPass']['id']}")).status_code == 404
 
 
-async def test_another_holder_cannot_revoke_a_pass(member_pass, create_flat, sign_in):
-    neighbour_client = await sign_in((await create_flat()).holder)
-
+async def test_another_holder_cannot_revoke_a_pass(member_pass, neighbour_client):
     assert (await neighbour_client.delete(f"/guest-passes/{member_pass['guestPass']['id']}")).status_code == 404
 
 

@@ -97,15 +97,11 @@ async def test_call_rings_from_the_address_that_is_not_selected(invite_phone, cr
     assert (await own_client.get("/calls/current")).json()["id"] == str(call.id)
 
 
-async def test_another_user_cannot_accept(invitation_id, create_flat, sign_in):
-    neighbour_client = await sign_in((await create_flat()).holder)
-
+async def test_another_user_cannot_accept(invitation_id, neighbour_client):
     assert (await neighbour_client.post(f"/invitations/{invitation_id}/accept")).status_code == 404
 
 
-async def test_another_holder_cannot_cancel(invitation_id, create_flat, sign_in):
-    neighbour_client = await sign_in((await create_flat()).holder)
-
+async def test_another_holder_cannot_cancel(invitation_id, neighbour_client):
     assert (await neighbour_client.delete(f"/household/invitations/{invitation_id}")).status_code == 404
 
 

@@ -43,9 +43,7 @@ async def test_holder_cannot_be_restricted_or_removed(client, flat, method):
 
 
 @pytest.mark.parametrize("method", ["PATCH", "DELETE"])
-async def test_member_of_another_account_returns_404(member_path, create_flat, sign_in, method):
-    neighbour_client = await sign_in((await create_flat()).holder)
-
+async def test_member_of_another_account_returns_404(member_path, method, neighbour_client):
     response = await neighbour_client.request(method, member_path, json={"restrictedBilling": True})
 
     assert response.status_code == 404

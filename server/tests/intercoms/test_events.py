@@ -1,5 +1,4 @@
-async def test_neighbour_does_not_see_the_flats_events(client, intercom, create_flat, sign_in):
-    neighbour_client = await sign_in((await create_flat()).holder)
+async def test_neighbour_does_not_see_the_flats_events(client, intercom, neighbour_client):
     await client.post(f"/intercoms/{intercom.id}/open")
 
     response = await neighbour_client.get("/events", params={"intercomId": str(intercom.id)})

@@ -37,11 +37,11 @@ def mark_blocked_minutes(rules):
     blocked_minutes = set()
     for rule in rules:
         for day in rule.days if rule.enabled else []:
-            minute = (day - 1) * MINUTES_PER_DAY + rule.start.hour * 60 + rule.start.minute
-            while divmod(minute % MINUTES_PER_DAY, 60) != (rule.end.hour, rule.end.minute):
-                blocked_minutes.add(minute % MINUTES_PER_WEEK)
-                minute += 1
-    return blocked_minutes
+            start_minute = (day - 1) * MINUTES_PER_DAY + rule.start.hour * 60 + rule.start.minute
+            end_day = day if rule.end > rule.start else day + 1
+            end_minute = (end_day - 1) * MINUTES_PER_DAY + rule.end.hour * 60 + rule.end.minute
+            blocked_minutes.update(range(start_minute, end_minute))
+    return {minute % MINUTES_PER_WEEK for minute in blocked_minutes}
 
 
 def find_next_change(blocked_minutes, minute):

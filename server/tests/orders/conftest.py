@@ -7,8 +7,3 @@ from tests.support.helpdesk import add_plumber_type, build_order_body
 async def post_order(context, client, flat):
     await add_plumber_type(context)
     return lambda headers=None, **fields: client.post("/orders", json=build_order_body(flat, **fields), headers=headers)
-
-
-@pytest.fixture
-async def neighbour_client(create_flat, sign_in):
-    return await sign_in((await create_flat()).holder)

@@ -63,10 +63,8 @@ async def test_misspelt_invoice_id_is_not_a_top_up(client, invoice):
     assert response.status_code == 422
 
 
-async def test_invoice_of_another_account_is_not_found(invoice, create_flat, sign_in):
-    neighbour = await sign_in((await create_flat()).holder)
-
-    response = await neighbour.post("/payments", json={"items": [{"invoiceId": invoice["id"], "amount": "1"}]})
+async def test_invoice_of_another_account_is_not_found(invoice, neighbour_client):
+    response = await neighbour_client.post("/payments", json={"items": [{"invoiceId": invoice["id"], "amount": "1"}]})
 
     assert response.status_code == 404
 
@@ -169,8 +167,7 @@ async def test_status_filter_finds_the_payment_to_resume(driver):
     assert (await driver.get_json("/payments?status=pending"))["items"] == [payment]
 
 
-async def test_payment_of_another_account_is_not_found(driver, create_flat, sign_in):
+async def test_payment_of_another_account_is_not_found(driver, neighbour_client):
     payment = await driver.start_payment()
-    neighbour = await sign_in((await create_flat()).holder)
 
-    assert (await neighbour.get(f"/payments/{payment['id']}")).status_code == 404
+    assert (await neighbour_client.get(f"/payments/{payment['id']}")).status_code == 404

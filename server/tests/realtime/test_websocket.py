@@ -37,8 +37,7 @@ async def test_sign_out_closes_the_connection(client, connect_events):
     assert await connection.wait_for_close_code() == 4401
 
 
-async def test_neighbour_receives_none_of_the_flats_events(client, intercom, create_flat, sign_in, connect_events):
-    neighbour_client = await sign_in((await create_flat()).holder)
+async def test_neighbour_receives_none_of_the_flats_events(client, intercom, connect_events, neighbour_client):
     connection = await connect_events(neighbour_client)
 
     await client.post(f"/intercoms/{intercom.id}/open")

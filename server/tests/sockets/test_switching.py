@@ -128,9 +128,7 @@ async def test_invalid_name_is_refused(client, iron, name):
 
 
 @pytest.mark.parametrize("method", ["POST", "PATCH"])
-async def test_socket_of_another_account_is_not_found(create_flat, sign_in, iron, method):
-    neighbour_client = await sign_in((await create_flat()).holder)
-
+async def test_socket_of_another_account_is_not_found(iron, method, neighbour_client):
     response = await neighbour_client.request(method, f"/sockets/{iron.id}", json={"powered": True, "name": "Mine"})
 
     assert response.status_code == 404
