@@ -20,8 +20,8 @@ test('a guest without JavaScript opens the door and appears in Events', async ({
   await expect(getText(page, 'Guest: Courier')).toBeVisible();
 });
 
-test('a revoked pass fails on a page that is already loaded', async ({ page, context, t, flat, signIn }) => {
-  const guestPage = await context.newPage();
+test('a revoked pass fails on a page that is already loaded', async ({ page, browser, t, flat, signIn }) => {
+  const guestPage = await browser.newPage();
   await guestPage.goto(await createPassUrl(flat, false));
   await signIn(flat.holderPhone);
   await openGuestPasses(page, t);
@@ -32,4 +32,5 @@ test('a revoked pass fails on a page that is already loaded', async ({ page, con
   await getButton(guestPage, 'Open').click();
 
   await expect(guestPage.getByRole('heading', { name: 'This link doesn’t work' })).toBeVisible();
+  await guestPage.close();
 });
