@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { RADII, SPACE } from '../../constants/layout';
-import { createThemedStyles } from '../../providers/PaletteContext';
+import { createThemedStyles, useIsDark } from '../../providers/PaletteContext';
 
 export const SMS_CODE_LENGTH = 6;
 
@@ -43,7 +43,10 @@ export function CodeField({ value, hasError, onChange }: CodeFieldProps) {
         caretHidden
         aria-label={t('code.field')}
         value={value}
+        // A tap would otherwise move the hidden caret into the middle of the code.
+        selection={{ start: value.length, end: value.length }}
         onChangeText={changeText}
+        keyboardAppearance={useIsDark() ? 'dark' : 'light'}
         keyboardType="number-pad"
         autoComplete="one-time-code"
         style={styles.input}

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { toRequestError } from '../../../data/requestError';
+import { hasErrorCode, toRequestError } from '../../../data/requestError';
 import { formatMinutesAndSeconds, MINUTE_MS } from '../../../domain/time';
 import { Button } from '../../components/Button';
 import { MessageState } from '../../components/MessageState';
@@ -66,6 +66,12 @@ export function CodePage({ subtitle, initialLockedUntilMs, verifyCode, resendCod
     }
   }
 
+  // The field submits only when it changes, so a code that the server did not check needs a button.
+  const canRetry =
+    Boolean(errorMessage) &&
+    code.length === SMS_CODE_LENGTH &&
+    verifyMutation.isError &&
+    !hasErrorCode(verifyMutation.error, 'wrong_code', 'code_expired', 'verification_locked');
   const resendProps = {
     isDisabled: secondsLeft > 0,
     isPending: resendMutation.isPending,
@@ -91,6 +97,7 @@ export function CodePage({ subtitle, initialLockedUntilMs, verifyCode, resendCod
     <AuthPage title={t('code.title')} subtitle={subtitle}>
       <CodeField value={code} hasError={Boolean(errorMessage)} onChange={changeCode} />
       <View style={styles.errorRow}>{errorMessage ? <FieldError message={errorMessage} /> : null}</View>
+      {canRetry && <Button label={t('common.retry')} icon="refresh" onPress={() => changeCode(code)} />}
       {verifyMutation.isPending ? (
         <Button {...resendProps} label={t('code.checking')} isDisabled isPending />
       ) : (

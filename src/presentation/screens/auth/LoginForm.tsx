@@ -1,10 +1,10 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LoginType } from '../../../domain/api';
 import { formatPhone, isPhoneComplete, parsePhoneInput } from '../../../domain/phone';
 import { Button } from '../../components/Button';
 import { TextField } from '../../components/TextField';
+import { useExclusiveMutation } from '../../hooks/useExclusiveMutation';
 import { describeError } from '../../i18n';
 import { getLockDeadline } from './codeLock';
 
@@ -24,7 +24,9 @@ export function LoginForm({ loginType, sendCode, onContinue }: LoginFormProps) {
   const [errors, setErrors] = useState<Partial<Record<LoginType, string>>>({});
   const isPhone = loginType === 'phone';
 
-  const sendMutation = useMutation({
+  const sendMutation = useExclusiveMutation({
+    // With the type in the key, a pending request keeps its own callbacks when the type changes.
+    mutationKey: ['send-code', loginType],
     mutationFn: (login: string) => sendCode(login),
     onSuccess: (_, login) => onContinue(login),
     onError(error, login) {
