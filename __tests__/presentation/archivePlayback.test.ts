@@ -14,10 +14,11 @@ function buildPlaylist(timeMs: number, token = 'token') {
 
 async function startPlayback(startMs: number) {
   const fetchPlaylist = jest.fn(async timeMs => buildPlaylist(timeMs));
-  const playback = new ArchivePlayback(startMs, fetchPlaylist, () => NOW_MS);
+  const onGapSkipped = jest.fn();
+  const playback = new ArchivePlayback(startMs, fetchPlaylist, () => NOW_MS, onGapSkipped);
   playback.surfaceRef.current = { seekTo: jest.fn() };
   await playback.loadPlaylist();
-  return { playback, fetchPlaylist };
+  return { playback, fetchPlaylist, onGapSkipped };
 }
 
 test('seeks inside the loaded playlist', async () => {
@@ -52,4 +53,16 @@ test('resumes from the same time with a renewed token', async () => {
   await playback.renewPlaylistToken();
 
   expect(playback.store.getState().playlist).toEqual(buildPlaylist(NOW_MS - 5 * HOUR_MS + MINUTE_MS, 'new-token'));
+});
+
+test.each([
+  [MINUTE_MS, 1],
+  [MINUTE_MS - 1, 0],
+])('a playlist that starts %d ms after the requested time reports %d gaps', async (gapMs, expectedCount) => {
+  const { playback, fetchPlaylist, onGapSkipped } = await startPlayback(NOW_MS - 5 * HOUR_MS);
+  fetchPlaylist.mockImplementation(async timeMs => buildPlaylist(timeMs + gapMs));
+
+  await playback.loadPlaylist();
+
+  expect(onGapSkipped).toHaveBeenCalledTimes(expectedCount);
 });

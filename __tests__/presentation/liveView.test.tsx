@@ -108,3 +108,24 @@ test('a call shows the status bar that full screen has hidden', async () => {
   const statusBarProps = Object.assign({}, ...screen.UNSAFE_getAllByType(StatusBar).map(({ props }) => props));
   expect(statusBarProps.hidden).toBe(false);
 });
+
+test('the door opens from full screen', async () => {
+  server.setResponse('post', '/intercoms/{intercom_id}/open', buildEvent());
+  await renderLiveView();
+  await pressControl('Full screen');
+
+  await pressControl('Open');
+
+  expect(await screen.findByRole('button', { name: 'Opened' })).toBeOnTheScreen();
+});
+
+test('the screen returns to portrait when access to the door ends in full screen', async () => {
+  await renderLiveView();
+  await pressControl('Full screen');
+  server.setResponse('get', '/intercoms', []);
+
+  await sendServerEvent({ type: 'access_changed' });
+
+  await screen.findByText('This door isn’t available');
+  expect(getNavigation().getCurrentOptions().orientation).toBe('portrait_up');
+});

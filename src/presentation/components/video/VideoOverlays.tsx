@@ -28,6 +28,11 @@ export function LiveLabel() {
   );
 }
 
+/** A row of a screen's own buttons in the bottom left corner of a full-screen picture. */
+export function VideoActions({ children }: PropsWithChildren) {
+  return <View style={styles.actions}>{children}</View>;
+}
+
 export function VideoSpinner({ text }: { text?: string }) {
   const { t } = useTranslation();
   return (
@@ -82,6 +87,7 @@ const styles = StyleSheet.create({
     backgroundColor: FIXED_COLORS.videoScrim,
   },
   liveDot: { width: 7, height: 7, borderRadius: RADII.full, backgroundColor: FIXED_COLORS.liveDot },
+  actions: { position: 'absolute', left: SPACE.md, bottom: SPACE.md, flexDirection: 'row', gap: SPACE.sm },
   centered: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
   spinner: {
     flexDirection: 'row',

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
@@ -27,7 +27,15 @@ interface ArchivePlayerProps {
   onFullScreenChange(isFullScreen: boolean): void;
 }
 
-export function ArchivePlayer({ playback, transport, archiveDay, intercom, ...fullScreenProps }: ArchivePlayerProps) {
+/** The children are drawn over the video. */
+export function ArchivePlayer({
+  playback,
+  transport,
+  archiveDay,
+  intercom,
+  children,
+  ...fullScreenProps
+}: PropsWithChildren<ArchivePlayerProps>) {
   const isOnline = useIsOnline();
   const [isMuted, setIsMuted] = useState(true);
   const playlistUrl = useStore(playback.store, state => state.playlist?.playlistUrl ?? null);
@@ -57,6 +65,7 @@ export function ArchivePlayer({ playback, transport, archiveDay, intercom, ...fu
         (error ? <PlaylistError error={error} playback={playback} intercomId={intercom.id} /> : <VideoSpinner />)}
       {isScrubbing && archiveDay && <ScrubThumbnail playback={playback} archiveDay={archiveDay} />}
       <ClockLabel playback={playback} timeZone={intercom.address.timeZone} />
+      {children}
     </VideoPlayer>
   );
 }

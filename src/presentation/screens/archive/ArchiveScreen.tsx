@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import type { IntercomResponse } from '../../../domain/api';
 import { listArchiveDays } from '../../../domain/archive';
 import { getDay, getDayRange, MINUTE_MS } from '../../../domain/time';
-import { EVENT_PREROLL_MS } from '../../../domain/visits';
+import { EVENT_PREROLL_MS, type DoorVisit } from '../../../domain/visits';
 import { createArchiveDayQuery, fetchPlayback } from '../../../infrastructure/services/archive.service';
 import { Card } from '../../components/Card';
 import { DateTimeSheet } from '../../components/DateTimeSheet';
@@ -15,7 +15,9 @@ import { IconButton } from '../../components/IconButton';
 import { RetryBanner } from '../../components/QueryBoundary';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { ScreenScroll } from '../../components/ScreenScroll';
+import { showToast } from '../../components/toasts';
 import { useFullScreen } from '../../components/video/useFullScreen';
+import { VideoActions } from '../../components/video/VideoOverlays';
 import { useDayVisitsQuery } from '../../hooks/useIntercoms';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { ScreenProps } from '../../navigation/routes';
@@ -24,7 +26,7 @@ import { ArchivePlayback } from './archivePlayback';
 import { ArchivePlayer } from './ArchivePlayer';
 import { ClipSheet } from './ClipSheet';
 import { DayStrip } from './DayStrip';
-import { PlaybackControls, type TransportState } from './PlaybackControls';
+import { PlaybackControls, TransportButtons, type TransportState } from './PlaybackControls';
 import { PlayingIndicator } from './PlayingIndicator';
 import { Timeline } from './Timeline';
 
@@ -53,6 +55,13 @@ function Archive({ intercom, startMs }: { intercom: IntercomResponse; startMs?: 
         startMs ?? clock.now() - DEFAULT_LOOKBACK_MS,
         timeMs => fetchPlayback(api, intercom.id, timeMs),
         () => clock.now(),
+        () =>
+          showToast({
+            title: t('archive.gapSkippedTitle'),
+            message: t('archive.gapSkippedMessage'),
+            icon: 'skip-next',
+            tone: 'neutral',
+          }),
       ),
   );
   useEffect(() => {
@@ -71,6 +80,12 @@ function Archive({ intercom, startMs }: { intercom: IntercomResponse; startMs?: 
   const refetchDay = () => Promise.all([dayQuery.refetch(), visitsQuery.refetch()]);
   const selectDay = (selectedDay: string) =>
     playback.seekBy(getDayRange(selectedDay, timeZone).startMs - dayRange.startMs);
+  const transportProps = { transport, isDisabled: !isOnline, onTransportChange: setTransport, onSkip: playback.seekBy };
+
+  function playVisit(visit: DoorVisit) {
+    playback.seekTo(visit.startMs - EVENT_PREROLL_MS);
+    setTransport({ ...transport, isPaused: false });
+  }
 
   return (
     <ScreenLayout
@@ -93,7 +108,13 @@ function Archive({ intercom, startMs }: { intercom: IntercomResponse; startMs?: 
         intercom={intercom}
         isFullScreen={isFullScreen}
         onFullScreenChange={setIsFullScreen}
-      />
+      >
+        {isFullScreen && (
+          <VideoActions>
+            <TransportButtons {...transportProps} isOverVideo />
+          </VideoActions>
+        )}
+      </ArchivePlayer>
       {!isFullScreen && (
         <ScreenScroll onRefresh={refetchDay}>
           <DayStrip days={days} selectedDay={day} onSelect={selectDay} />
@@ -109,11 +130,8 @@ function Archive({ intercom, startMs }: { intercom: IntercomResponse; startMs?: 
               visits={visitsQuery.data ?? []}
             />
             <PlaybackControls
-              transport={transport}
-              isDisabled={!isOnline}
+              {...transportProps}
               canShare={dayQuery.data !== undefined}
-              onTransportChange={setTransport}
-              onSkip={playback.seekBy}
               onShare={() => setOpenSheet('clip')}
             />
           </Card>
@@ -123,7 +141,7 @@ function Archive({ intercom, startMs }: { intercom: IntercomResponse; startMs?: 
             <DayVisitList
               query={visitsQuery}
               renderTrailing={visit => <PlayingIndicator playback={playback} visit={visit} />}
-              onVisitPress={visit => playback.seekTo(visit.startMs - EVENT_PREROLL_MS)}
+              onVisitPress={playVisit}
             />
           )}
         </ScreenScroll>

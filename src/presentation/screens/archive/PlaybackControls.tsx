@@ -14,24 +14,59 @@ export interface TransportState {
   rate: number;
 }
 
-interface PlaybackControlsProps {
+interface TransportProps {
   transport: TransportState;
   isDisabled: boolean;
-  canShare: boolean;
   onTransportChange(transport: TransportState): void;
   onSkip(offsetMs: number): void;
+}
+
+export function TransportButtons({
+  transport: { isPaused, rate },
+  isDisabled,
+  isOverVideo,
+  onTransportChange,
+  onSkip,
+}: TransportProps & { isOverVideo?: boolean }) {
+  const { t } = useTranslation();
+  const sharedProps = { isDisabled, size: isOverVideo ? MIN_TOUCH_SIZE : CONTROL_HEIGHT };
+  const skipAppearance = isOverVideo ? 'overlay' : 'plain';
+  return (
+    <>
+      <IconButton
+        {...sharedProps}
+        icon="rewind-10"
+        appearance={skipAppearance}
+        label={t('archive.rewind')}
+        onPress={() => onSkip(-SKIP_DURATION_MS)}
+      />
+      <IconButton
+        {...sharedProps}
+        icon={isPaused ? 'play' : 'pause'}
+        appearance="filled"
+        label={t(isPaused ? 'archive.play' : 'archive.pause')}
+        onPress={() => onTransportChange({ isPaused: !isPaused, rate })}
+      />
+      <IconButton
+        {...sharedProps}
+        icon="fast-forward-10"
+        appearance={skipAppearance}
+        label={t('archive.forward')}
+        onPress={() => onSkip(SKIP_DURATION_MS)}
+      />
+    </>
+  );
+}
+
+interface PlaybackControlsProps extends TransportProps {
+  canShare: boolean;
   onShare(): void;
 }
 
-export function PlaybackControls({
-  transport: { isPaused, rate },
-  isDisabled,
-  canShare,
-  onTransportChange,
-  onSkip,
-  onShare,
-}: PlaybackControlsProps) {
+export function PlaybackControls({ canShare, onShare, ...transportProps }: PlaybackControlsProps) {
   const { t } = useTranslation();
+  const { transport, isDisabled, onTransportChange } = transportProps;
+  const { isPaused, rate } = transport;
   return (
     <View style={styles.row}>
       <Touchable
@@ -44,28 +79,7 @@ export function PlaybackControls({
           {rate}×
         </AppText>
       </Touchable>
-      <IconButton
-        icon="rewind-10"
-        size={CONTROL_HEIGHT}
-        label={t('archive.rewind')}
-        isDisabled={isDisabled}
-        onPress={() => onSkip(-SKIP_DURATION_MS)}
-      />
-      <IconButton
-        icon={isPaused ? 'play' : 'pause'}
-        appearance="filled"
-        size={CONTROL_HEIGHT}
-        label={t(isPaused ? 'archive.play' : 'archive.pause')}
-        isDisabled={isDisabled}
-        onPress={() => onTransportChange({ isPaused: !isPaused, rate })}
-      />
-      <IconButton
-        icon="fast-forward-10"
-        size={CONTROL_HEIGHT}
-        label={t('archive.forward')}
-        isDisabled={isDisabled}
-        onPress={() => onSkip(SKIP_DURATION_MS)}
-      />
+      <TransportButtons {...transportProps} />
       <IconButton
         icon="share-variant-outline"
         label={t('archive.shareClip')}

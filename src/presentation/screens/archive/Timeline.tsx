@@ -138,7 +138,8 @@ function Playhead({ playback, timeZone, stepMs }: { playback: ArchivePlayback; t
   return (
     <View
       accessible
-      role="slider"
+      // iOS has no trait for `role="slider"`, so VoiceOver would not send the actions.
+      accessibilityRole="adjustable"
       aria-label={t('archive.timeline')}
       aria-valuetext={label}
       accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}

@@ -3,11 +3,12 @@ import { createStore } from 'zustand';
 import { RequestError } from '../../../data/requestError';
 import type { PlaybackResponse } from '../../../domain/api';
 import { getPlaylistRange, getPositionAtTime, getTimeAtPosition } from '../../../domain/archive';
-import { SECOND_MS } from '../../../domain/time';
+import { MINUTE_MS, SECOND_MS } from '../../../domain/time';
 import type { VideoSurfaceHandle } from '../../../infrastructure/adapters/videoSurface';
 
 /** Closer to the present than this, there is too little recorded video to continue with. */
 const LIVE_EDGE_MARGIN_MS = 15 * SECOND_MS;
+const MIN_REPORTED_GAP_MS = MINUTE_MS;
 
 interface PlaybackSnapshot {
   /** The wall-clock time of the picture. It changes several times a second, so select it only in leaves. */
@@ -30,6 +31,7 @@ export class ArchivePlayback {
     startMs: number,
     private readonly fetchPlaylist: (timeMs: number) => Promise<PlaybackResponse>,
     private readonly getServerTime: () => number,
+    private readonly onGapSkipped: () => void,
   ) {
     this.store = createStore<PlaybackSnapshot>(() => ({
       timeMs: startMs,
@@ -65,8 +67,12 @@ export class ArchivePlayback {
       playlist => ({ playlist, timeMs: Date.parse(playlist.startsAt) }),
       (error: unknown) => ({ error }),
     );
-    if (requestId === this.latestRequestId) {
-      this.store.setState(result);
+    if (requestId !== this.latestRequestId) {
+      return;
+    }
+    this.store.setState(result);
+    if ('timeMs' in result && result.timeMs - timeMs >= MIN_REPORTED_GAP_MS) {
+      this.onGapSkipped();
     }
   };
 

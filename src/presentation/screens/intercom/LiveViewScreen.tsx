@@ -15,6 +15,7 @@ import { ScreenScroll } from '../../components/ScreenScroll';
 import { SectionHeading } from '../../components/SectionHeading';
 import { ShortcutButton } from '../../components/ShortcutButton';
 import { useFullScreen } from '../../components/video/useFullScreen';
+import { VideoActions } from '../../components/video/VideoOverlays';
 import { VideoPlayer } from '../../components/video/VideoPlayer';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useDayVisitsQuery } from '../../hooks/useIntercoms';
@@ -77,7 +78,13 @@ function LiveView({ intercom, refetchIntercom }: { intercom: IntercomResponse; r
         onFullScreenChange={setIsFullScreen}
         onMutedChange={isFullScreen ? setIsMuted : undefined}
         onReconnect={refetchIntercom}
-      />
+      >
+        {isFullScreen && (
+          <VideoActions>
+            <OpenDoorButton door={intercom} size="compact" />
+          </VideoActions>
+        )}
+      </VideoPlayer>
       {!isFullScreen && (
         <ScreenScroll onRefresh={visitsQuery.refetch}>
           <Card hasPadding={false} style={styles.shortcuts}>
