@@ -26,6 +26,14 @@ test('announces which door opened to the screen reader', async () => {
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Door open. Entrance 2');
 });
 
+test('a tap dismisses the toast', async () => {
+  await openDoorFromHome();
+
+  fireEvent.press(screen.getByText('Door open'));
+
+  expect(screen.queryByText('Door open')).not.toBeOnTheScreen();
+});
+
 test.each(['Live view', 'Archive'])('tells the screen reader which door %s is for', async name => {
   await renderSignedInApp();
 

@@ -40,7 +40,7 @@ describe('a call', () => {
     expect(server.getRequests('get', '/home')).toEqual([]);
   });
 
-  test('that opened the app gives way to Home when it ends', async () => {
+  test('that opened the app is replaced by Home when it ends', async () => {
     await renderAppOpenedByCall();
 
     await pressControl('Decline');

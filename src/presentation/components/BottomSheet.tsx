@@ -41,7 +41,7 @@ interface BottomSheetProps extends SheetProps {
 /** Its children are mounted only while it is open, so their state resets each time. */
 export function BottomSheet(props: PropsWithChildren<BottomSheetProps>) {
   const [isMounted, setIsMounted] = useState(false);
-  // A modal covers every screen, so it must give way when a call opens over its own.
+  // A modal covers every screen, so it is hidden when a call opens over its own.
   const isShown = useModalQueue(useIsFocused() && (props.isOpen || isMounted));
 
   useEffect(() => {

@@ -66,7 +66,6 @@ export function TextField({
         aria-label={label}
         // iOS scrolls a multiline field above the keyboard only if the field itself does not scroll.
         scrollEnabled={!props.multiline}
-
         {...inputProps}
         {...props}
         style={[inputProps.style, props.multiline && styles.multiline]}

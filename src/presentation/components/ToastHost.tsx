@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { FIXED_COLORS } from '../constants/colors';
@@ -7,12 +7,17 @@ import { RADII, SPACE } from '../constants/layout';
 import { createThemedStyles } from '../providers/PaletteContext';
 import { IconDisc } from './Icon';
 import { ListRow } from './ListRow';
-import { redrawToast, type ToastContent } from './toasts';
+import { hideToast, redrawToast, type ToastContent } from './toasts';
 
+/** It covers the header and its Back button, so a tap dismisses it. */
 function ToastCard({ title, message, icon = 'check', tone = 'success' }: ToastContent) {
+  const insets = useSafeAreaInsets();
+  const margins = { marginLeft: insets.left + SPACE.sm, marginRight: insets.right + SPACE.sm };
   return (
-    <View role="alert" style={useStyles().card}>
-      <ListRow title={title} subtitle={message} leading={<IconDisc name={icon} tone={tone} />} />
+    <View role="alert" style={[useStyles().card, margins]}>
+      <Pressable accessible={false} onPress={hideToast}>
+        <ListRow title={title} subtitle={message} leading={<IconDisc name={icon} tone={tone} />} />
+      </Pressable>
     </View>
   );
 }
@@ -23,13 +28,12 @@ const TOAST_CONFIG: ToastConfig = { card: ({ props, isVisible }) => (isVisible ?
 export function ToastHost() {
   // A toast shown as a sheet closes would disappear with that sheet's host.
   useEffect(() => redrawToast, []);
-  return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top} />;
+  return <Toast config={TOAST_CONFIG} topOffset={Math.max(useSafeAreaInsets().top, SPACE.sm)} />;
 }
 
 const useStyles = createThemedStyles(palette => ({
   card: {
     alignSelf: 'stretch',
-    marginHorizontal: SPACE.sm,
     borderWidth: 1,
     borderColor: palette.border,
     borderRadius: RADII.card,

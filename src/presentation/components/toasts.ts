@@ -25,6 +25,11 @@ export function showErrorToast(error: unknown): void {
   showToast({ title: describeError(error), icon: 'alert-circle-outline', tone: 'error' });
 }
 
+export function hideToast(): void {
+  latestToast = null;
+  Toast.hide();
+}
+
 /** Draws the latest toast in the topmost host, for what remains of its duration. */
 export function redrawToast(): void {
   const remainingMs = latestToast ? latestToast.hideAtMs - Date.now() : 0;
