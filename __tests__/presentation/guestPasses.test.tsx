@@ -1,6 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildGuestPass } from '../../dev/fixtures/household';
-import { HOUR_MS } from '../../src/domain/time';
+import { DAY_MS, HOUR_MS } from '../../src/domain/time';
 import { adapters, pressControl, renderSignedInApp, server } from '../support/renderApp';
 
 const PASSES_ROUTE = '/intercoms/{intercom_id}/guest-passes';
@@ -56,4 +56,34 @@ test('shows a pass as expired by the server clock', async () => {
   await openPasses([buildGuestPass()]);
 
   expect(await screen.findByText('Expired')).toBeOnTheScreen();
+});
+
+test('names the day of an opening before midnight', async () => {
+  const lastUsedAt = new Date(Date.now() - DAY_MS).toISOString();
+
+  await openPasses([buildGuestPass({ isSingleUse: false, lastUsedAt })]);
+
+  expect(await screen.findByText(/Last opened yesterday at/)).toBeOnTheScreen();
+});
+
+test('asks before a typed name is discarded', async () => {
+  await openPasses();
+  await pressControl('New pass');
+  fireEvent.changeText(screen.getByLabelText(/Who is it for/), 'Courier');
+
+  await pressControl('Back');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('does not ask once the named pass is created', async () => {
+  await openPasses();
+  await pressControl('New pass');
+  fireEvent.changeText(screen.getByLabelText(/Who is it for/), 'Courier');
+  await pressControl('Create link');
+  await screen.findByText(PASS_URL);
+
+  await pressControl('Back');
+
+  expect(await screen.findByRole('button', { name: 'New pass' })).toBeOnTheScreen();
 });

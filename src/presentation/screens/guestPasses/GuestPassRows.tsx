@@ -28,14 +28,10 @@ interface GuestPassProps {
 export function ActivePassCard({ guestPass, intercom }: GuestPassProps) {
   const { t } = useTranslation();
   const { api, queryClient } = useRuntime();
-  const { formatInstant } = useFormatters();
   const { timeZone } = intercom.address;
-  const { name, kind, validity } = usePassDescription(guestPass, timeZone);
+  const { name, kind, validity, usage } = usePassDescription(guestPass, timeZone);
   const isOwnPass = useUserQuery().data?.id === guestPass.creatorId;
   const creatorName = getGivenName(guestPass.creatorName) || formatPhone(guestPass.creatorPhone);
-  const usage = guestPass.lastUsedAt
-    ? t('guestPasses.lastUsed', { time: formatInstant(guestPass.lastUsedAt, timeZone) })
-    : t('guestPasses.unused');
   const revocation = useConfirmedAction({
     runAction: () => revokeGuestPass(api, guestPass.id),
     refreshData: () => queryClient.invalidateQueries(createGuestPassesQuery(api, intercom.id)),

@@ -16,6 +16,7 @@ import { ScreenScroll } from '../../components/ScreenScroll';
 import { SectionHeading } from '../../components/SectionHeading';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { TextField } from '../../components/TextField';
+import { UnsavedChangesSheet } from '../../components/UnsavedChangesSheet';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRuntime } from '../../providers/RuntimeContext';
@@ -102,6 +103,7 @@ function NewPassForm({ intercom }: { intercom: IntercomResponse }) {
           />
         </View>
       </ScreenScroll>
+      <UnsavedChangesSheet hasChanges={guestName.trim() !== ''} />
     </ScreenLayout>
   );
 }

@@ -4,14 +4,26 @@ import { getDay } from '../../../domain/time';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useRuntime } from '../../providers/RuntimeContext';
 
-/** `validity` applies to an active pass, which ends today or tomorrow. */
-export function usePassDescription({ guestName, isSingleUse, expiresAt }: GuestPassResponse, timeZone: string) {
+/** `validity` and `usage` apply to an active pass, which lasts at most 24 hours. */
+export function usePassDescription(
+  { guestName, isSingleUse, expiresAt, lastUsedAt }: GuestPassResponse,
+  timeZone: string,
+) {
   const { t } = useTranslation();
-  const time = useFormatters().formatInstant(expiresAt, timeZone);
-  const endsToday = getDay(expiresAt, timeZone) === getDay(useRuntime().clock.now(), timeZone);
+  const { formatInstant } = useFormatters();
+  const today = getDay(useRuntime().clock.now(), timeZone);
+  const isToday = (instant: string) => getDay(instant, timeZone) === today;
+
   return {
     name: guestName || t('guestPasses.unnamed'),
     kind: t(isSingleUse ? 'guestPasses.singleUse' : 'guestPasses.reusable'),
-    validity: t(endsToday ? 'guestPasses.untilToday' : 'guestPasses.untilTomorrow', { time }),
+    validity: t(isToday(expiresAt) ? 'guestPasses.untilToday' : 'guestPasses.untilTomorrow', {
+      time: formatInstant(expiresAt, timeZone),
+    }),
+    usage: lastUsedAt
+      ? t(isToday(lastUsedAt) ? 'guestPasses.lastUsedToday' : 'guestPasses.lastUsedYesterday', {
+          time: formatInstant(lastUsedAt, timeZone),
+        })
+      : t('guestPasses.unused'),
   };
 }
