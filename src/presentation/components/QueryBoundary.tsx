@@ -26,13 +26,15 @@ interface QueryBoundaryProps<Data> {
   query: QueryState<Data>;
   /** Cards shaped like the content. */
   skeleton: ReactNode;
+  /** The data is read from the phone, so it has no offline state. */
+  isLocal?: boolean;
   children(data: Data): ReactNode;
 }
 
 /** The loading, error and offline states of a screen. Its children scroll by themselves. */
-export function QueryBoundary<Data>({ query, skeleton, children }: QueryBoundaryProps<Data>) {
+export function QueryBoundary<Data>({ query, skeleton, isLocal = false, children }: QueryBoundaryProps<Data>) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
+  const isOnline = useIsOnline() || isLocal;
 
   if (query.data !== undefined) {
     const isOutdated = !isOnline || (Boolean(query.error) && !query.isFetching);

@@ -11,18 +11,13 @@ import { IconDisc, type IconName } from '../../components/Icon';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { ScreenScroll } from '../../components/ScreenScroll';
-import { ListSkeleton } from '../../components/Skeleton';
-import { SPACE } from '../../constants/layout';
+import { ListSkeleton, SkeletonBlock } from '../../components/Skeleton';
+import { RADII, SPACE } from '../../constants/layout';
 import { useRuntime } from '../../providers/RuntimeContext';
 import { CheckRow } from './CheckRow';
+import { ConnectionRow } from './ConnectionRow';
 import { TestCallCard } from './TestCallCard';
-import {
-  READINESS_TONES,
-  useCallReadiness,
-  useCallSettingsQuery,
-  useIsPushConnected,
-  type CallReadiness,
-} from './useCallReadiness';
+import { READINESS_TONES, useCallReadiness, useCallSettingsQuery, type CallReadiness } from './useCallReadiness';
 
 const READINESS_ICONS: Record<CallReadiness, IconName> = {
   muted: 'phone-off-outline',
@@ -35,18 +30,17 @@ const READINESS_ICONS: Record<CallReadiness, IconName> = {
 
 export function CallCheckScreen() {
   const { t } = useTranslation();
-  const { adapters, realtime } = useRuntime();
+  const { adapters } = useRuntime();
   const settingsQuery = useCallSettingsQuery();
   const readiness = useCallReadiness();
-  const isConnected = useIsPushConnected();
-  const request = useMutation({
+  const requestMutation = useMutation({
     mutationFn: (name: CallSettingName) => requestCallSetting(adapters, name),
     onSettled: () => settingsQuery.refetch(),
   });
 
   return (
     <ScreenLayout title={t('callCheck.title')}>
-      <QueryBoundary query={settingsQuery} skeleton={<ListSkeleton rowCount={5} />}>
+      <QueryBoundary query={settingsQuery} skeleton={<CallCheckSkeleton />} isLocal>
         {settings => (
           <ScreenScroll onRefresh={settingsQuery.refetch}>
             {readiness && <ReadinessCard readiness={readiness} />}
@@ -55,9 +49,9 @@ export function CallCheckScreen() {
             )}
             <ListCard>
               {settings.map(({ name, isEnabled }) => (
-                <CheckRow key={name} name={name} isPassed={isEnabled} onFix={() => request.mutate(name)} />
+                <CheckRow key={name} name={name} isPassed={isEnabled} onFix={() => requestMutation.mutate(name)} />
               ))}
-              <CheckRow name="connection" isPassed={isConnected} onFix={() => realtime.checkConnection()} />
+              <ConnectionRow />
             </ListCard>
             <TestCallCard />
           </ScreenScroll>
@@ -92,6 +86,21 @@ function ReadinessCard({ readiness }: { readiness: CallReadiness }) {
         />
       )}
     </Card>
+  );
+}
+
+function CallCheckSkeleton() {
+  return (
+    <>
+      <Card style={styles.summary}>
+        <SkeletonBlock width={56} height={56} borderRadius={RADII.full} />
+        <View style={[styles.summaryText, styles.card]}>
+          <SkeletonBlock width="70%" height={20} />
+          <SkeletonBlock height={12} />
+        </View>
+      </Card>
+      <ListSkeleton rowCount={5} />
+    </>
   );
 }
 

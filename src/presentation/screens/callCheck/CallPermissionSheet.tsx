@@ -32,7 +32,10 @@ export function CallPermissionSheet() {
     }
   }, [adapters, isNeeded]);
 
-  const request = useMutation({ mutationFn: () => requestInitialCallSettings(adapters), onSettled: () => refetch() });
+  const requestMutation = useMutation({
+    mutationFn: () => requestInitialCallSettings(adapters),
+    onSettled: () => refetch(),
+  });
 
   function closeSheet() {
     setIsAnswered(true);
@@ -41,7 +44,7 @@ export function CallPermissionSheet() {
 
   function showSystemDialogs() {
     closeSheet();
-    request.mutate();
+    requestMutation.mutate();
   }
 
   return (

@@ -19,10 +19,11 @@ export const CHECK_ICONS: Record<CheckName, IconName> = {
 interface CheckRowProps {
   name: CheckName;
   isPassed: boolean;
+  isPending?: boolean;
   onFix(): void;
 }
 
-export function CheckRow({ name, isPassed, onFix }: CheckRowProps) {
+export function CheckRow({ name, isPassed, isPending, onFix }: CheckRowProps) {
   const { t } = useTranslation();
   return (
     <View>
@@ -37,6 +38,7 @@ export function CheckRow({ name, isPassed, onFix }: CheckRowProps) {
           label={t(`callCheck.checks.${name}.fix`)}
           appearance="tinted"
           size="compact"
+          isPending={isPending}
           onPress={onFix}
           style={styles.fixButton}
         />
