@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MAX_FONT_SCALE } from '../../src/presentation/constants/typography';
+import { COMPACT_FONT_SCALE, MAX_FONT_SCALE } from '../../src/presentation/constants/typography';
 import { pressControl, renderSignedInApp, renderSignedOutApp } from '../support/renderApp';
 
 const INSETS = { top: 59, bottom: 34, left: 0, right: 0 };
@@ -37,4 +37,16 @@ test('large text grows equally in a field and in its label', async () => {
     'maxFontSizeMultiplier',
     MAX_FONT_SCALE,
   );
+});
+
+test('large text does not split the balance across lines', async () => {
+  await renderSignedInApp();
+
+  expect((await screen.findByText('−890.00 ₽')).props).toMatchObject({ numberOfLines: 1, adjustsFontSizeToFit: true });
+});
+
+test('large text grows less in a row of shortcuts', async () => {
+  await renderSignedInApp();
+
+  expect(await screen.findByText('TV')).toHaveProp('maxFontSizeMultiplier', COMPACT_FONT_SCALE);
 });

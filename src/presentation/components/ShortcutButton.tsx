@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import type { Tone } from '../constants/colors';
 import { SPACE } from '../constants/layout';
+import { COMPACT_FONT_SCALE } from '../constants/typography';
 import { AppText } from './AppText';
 import { IconDisc, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -27,7 +28,12 @@ export function ShortcutButton({ icon, label, onPress, tone, isDisabled, isCheck
       style={styles.button}
     >
       <IconDisc name={icon} tone={isDisabled ? 'neutral' : tone} size={44} />
-      <AppText variant="small" color={isDisabled ? 'secondary' : 'text'} isCentered>
+      <AppText
+        variant="small"
+        color={isDisabled ? 'secondary' : 'text'}
+        isCentered
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+      >
         {label}
       </AppText>
     </Touchable>

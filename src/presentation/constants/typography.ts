@@ -7,6 +7,8 @@ export const FONTS = {
 };
 
 export const MAX_FONT_SCALE = 1.6;
+/** For text that has no room to wrap, such as a badge or one of four labels in a row. */
+export const COMPACT_FONT_SCALE = 1.25;
 
 export const TEXT_VARIANTS = {
   display: { fontFamily: FONTS.bold, fontSize: 30, lineHeight: 36, letterSpacing: -0.5 },

@@ -11,6 +11,7 @@ import type { DoorVisit } from '../../../domain/visits';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { RADII, SPACE } from '../../constants/layout';
+import { COMPACT_FONT_SCALE } from '../../constants/typography';
 import { createThemedStyles } from '../../providers/PaletteContext';
 import type { ArchivePlayback } from './archivePlayback';
 import { TimelineTrack, TRACK_HEIGHT } from './TimelineTrack';
@@ -147,7 +148,7 @@ function Playhead({ playback, timeZone, stepMs }: { playback: ArchivePlayback; t
       style={styles.playhead}
     >
       <View style={styles.timePill}>
-        <AppText variant="labelStrong" isTabular maxFontSizeMultiplier={1.2} style={styles.timeText}>
+        <AppText variant="labelStrong" isTabular maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={styles.timeText}>
           {label}
         </AppText>
       </View>

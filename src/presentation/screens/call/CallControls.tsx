@@ -9,6 +9,7 @@ import { showErrorToast } from '../../components/toasts';
 import { Touchable } from '../../components/Touchable';
 import { DARK_PALETTE, FIXED_COLORS, LIGHT_PALETTE } from '../../constants/colors';
 import { RADII, SPACE } from '../../constants/layout';
+import { COMPACT_FONT_SCALE } from '../../constants/typography';
 import { PaletteContext } from '../../providers/PaletteContext';
 import { useRuntime } from '../../providers/RuntimeContext';
 
@@ -111,7 +112,7 @@ function RoundButton({ icon, label, fill = DARK_PALETTE.surface, isChecked, isDi
           <Icon name={icon} size={30} />
         </PaletteContext>
       </View>
-      <AppText variant="label" isCentered>
+      <AppText variant="label" isCentered maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
         {label}
       </AppText>
     </Touchable>

@@ -26,7 +26,9 @@ export function BalanceCard({ account, isPaymentEnabled }: { account: AccountRes
         <AppText variant="caption" color="secondary">
           {t('home.balance')}
         </AppText>
-        <AppText variant="title">{formatAmount(account.balance)}</AppText>
+        <AppText variant="title" numberOfLines={1} adjustsFontSizeToFit>
+          {formatAmount(account.balance)}
+        </AppText>
         <AppText variant="caption" color={dueNote.isOverdue ? 'error' : 'secondary'}>
           {dueNote.text}
         </AppText>
