@@ -11,6 +11,7 @@ import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { DARK_PALETTE, FIXED_COLORS } from '../../constants/colors';
 import { SPACE } from '../../constants/layout';
+import { COMPACT_FONT_SCALE } from '../../constants/typography';
 import { usePhoneTime } from '../../hooks/useCurrentTime';
 import { useFormatters } from '../../hooks/useFormatters';
 import { PaletteContext } from '../../providers/PaletteContext';
@@ -34,7 +35,13 @@ export function CallScreen() {
               <AppText color="secondary" isTabular isCentered>
                 <CallStatusText call={call} />
               </AppText>
-              <AppText role="heading" variant="display" isCentered numberOfLines={2}>
+              <AppText
+                role="heading"
+                variant="display"
+                isCentered
+                numberOfLines={2}
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              >
                 {call.details.panelName}
               </AppText>
               <AppText color="secondary" isCentered numberOfLines={1}>
@@ -107,7 +114,8 @@ function CallNotice({ call }: { call: CurrentCall }) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: FIXED_COLORS.videoBackground },
-  content: { flex: 1, gap: SPACE.lg, paddingTop: SPACE.lg, paddingBottom: SPACE.md },
+  // With more padding at the top, a toast would cover only half of the door's name.
+  content: { flex: 1, gap: SPACE.lg, paddingTop: SPACE.xs, paddingBottom: SPACE.md },
   heading: { gap: 2, paddingHorizontal: SPACE.lg },
   stage: { flex: 1, gap: SPACE.md, paddingHorizontal: SPACE.lg },
 });
