@@ -10,6 +10,7 @@ import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { OptionSheet } from '../../components/OptionSheet';
 import { OfflineNote } from '../../components/QueryBoundary';
+import { Spinner } from '../../components/Spinner';
 import { Touchable } from '../../components/Touchable';
 import { SPACE } from '../../constants/layout';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -55,7 +56,11 @@ export function AddressSwitcher({ address }: { address: AddressResponse }) {
           <AppText variant="heading" numberOfLines={1} ellipsizeMode="middle" style={styles.address}>
             {formatFlat(address)}
           </AppText>
-          <Icon name="chevron-down" size={22} color="secondary" />
+          {selectMutation.isPending ? (
+            <Spinner label={t('common.loading')} />
+          ) : (
+            <Icon name="chevron-down" size={22} color="secondary" />
+          )}
         </View>
       </Touchable>
       <OptionSheet

@@ -10,15 +10,15 @@ import { ScreenScroll } from '../../components/ScreenScroll';
 import { useSnapshotRefetchInterval } from '../../hooks/useIntercoms';
 import type { TabScreenProps } from '../../navigation/routes';
 import { useRuntime } from '../../providers/RuntimeContext';
+import { CallReadinessBanner } from '../callCheck/CallReadinessBanner';
+import { CityQuickLinks } from '../city/CityQuickLinks';
+import { HomeNetworkCards } from '../homeNetwork/HomeNetworkCards';
+import { ReceivedInvitationCard } from '../household/ReceivedInvitationCard';
 import { AddressSwitcher } from './AddressSwitcher';
 import { BalanceCard } from './BalanceCard';
 import { EntranceCard } from './EntranceCard';
 import { HomeSkeleton } from './HomeSkeleton';
 import { RecentVisitors } from './RecentVisitors';
-import { CallReadinessBanner } from '../callCheck/CallReadinessBanner';
-import { CityQuickLinks } from '../city/CityQuickLinks';
-import { HomeNetworkCards } from '../homeNetwork/HomeNetworkCards';
-import { ReceivedInvitationCard } from '../household/ReceivedInvitationCard';
 
 export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
   const { t } = useTranslation();
