@@ -1,8 +1,9 @@
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { FIXED_COLORS } from '../../constants/colors';
+import { FIXED_COLORS, LIGHT_PALETTE } from '../../constants/colors';
 import { RADII, SPACE } from '../../constants/layout';
+import { PaletteContext } from '../../providers/PaletteContext';
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
 import { Spinner } from '../Spinner';
@@ -55,7 +56,7 @@ interface VideoMessageProps {
   message?: string;
 }
 
-/** Covers the picture. The children are its buttons. */
+/** Covers the picture. The children are its buttons, which are light in both themes because it is dark in both. */
 export function VideoMessage({ icon, title, message, children }: PropsWithChildren<VideoMessageProps>) {
   return (
     <View style={[styles.centered, styles.message]}>
@@ -68,7 +69,11 @@ export function VideoMessage({ icon, title, message, children }: PropsWithChildr
           {message}
         </AppText>
       ) : null}
-      {children && <View style={styles.messageAction}>{children}</View>}
+      {children && (
+        <View style={styles.messageAction}>
+          <PaletteContext value={LIGHT_PALETTE}>{children}</PaletteContext>
+        </View>
+      )}
     </View>
   );
 }

@@ -65,7 +65,7 @@ function ClipForm({ playback, archiveDay, onClose }: ClipFormProps) {
         isPending={shareMutation.isPending}
         onPress={shareMutation.mutate}
       />
-      <OfflineNote />
+      <OfflineNote message={t('archive.clipOffline')} />
     </>
   );
 }
