@@ -56,7 +56,17 @@ h1 {
   width: 88px;
   height: 88px;
   margin: 18px auto 26px;
-  box-shadow: 0 0 0 18px color-mix(in srgb, currentColor 7%, transparent);
+  position: relative;
+  isolation: isolate;
+}
+.illustration::before {
+  content: '';
+  position: absolute;
+  inset: -18px;
+  z-index: -1;
+  border-radius: inherit;
+  background: inherit;
+  opacity: 0.5;
 }
 .illustration .icon {
   width: 46px;
