@@ -1,4 +1,4 @@
-import { ringFlat, setFault } from '../support/devServer';
+import { cancelCall, ringFlat, setFault } from '../support/devServer';
 import { expectVideoToAdvance, getButton, getText } from '../support/fixtures';
 import { test } from '../support/screenshots';
 
@@ -35,4 +35,19 @@ test('call with the camera offline', async ({ page, t, flat, signIn, captureScre
   await getButton(page, t('call.end')).click();
   await setFault('camera_offline', false);
   await getText(page, t('common.justNow')).waitFor();
+});
+
+test('missed call without WebRTC', async ({ page, t, flat, signIn, captureScreen, captureToast }) => {
+  await page.route('**/rooms/join', route => route.abort());
+  await signIn(flat.holderPhone);
+  await ringFlat(flat.flatNumber);
+  await getText(page, t('call.soundUnavailable')).waitFor();
+  await expectVideoToAdvance(page);
+  await captureScreen('call-without-sound');
+  await setFault('panel_timeout');
+  await getButton(page, t('call.openDoor')).click();
+  await captureToast('call-panel-error', t('errors.panel_timeout'));
+  await cancelCall();
+  await getText(page, t('call.outcomes.missed')).waitFor();
+  await captureScreen('call-missed');
 });

@@ -1,7 +1,8 @@
 import { getButton, getTab, getText } from '../support/fixtures';
+import { openProfileItem } from '../support/profile';
 import { failRequests, test } from '../support/screenshots';
 
-test('Call check on Android', async ({ page, context, t, flat, signIn, captureScreen }) => {
+test('Call check on Android', async ({ page, context, t, flat, signIn, captureScreen, captureToast }) => {
   await signIn(flat.holderPhone);
   await page.goto('/?disabled=notifications,fullScreen,battery');
   await getButton(page, t('callCheck.permissionDismiss')).waitFor();
@@ -23,6 +24,8 @@ test('Call check on Android', async ({ page, context, t, flat, signIn, captureSc
   await context.setOffline(true);
   await getText(page, t('callCheck.readiness.disconnected.message')).scrollIntoViewIfNeeded();
   await captureScreen('call-check-offline');
+  await getButton(page, t('callCheck.checks.connection.fix')).click();
+  await captureToast('call-check-reconnect-failed', t('errors.network_error'));
 });
 
 test('Call check on iOS', async ({ page, t, flat, signIn, captureScreen }) => {
@@ -49,4 +52,12 @@ test('Call check with calls turned off', async ({ page, t, flat, signIn, capture
   await captureScreen('call-check-muted-home');
   await getText(page, t('callCheck.homeAction')).click();
   await captureScreen('call-check-muted');
+});
+
+test('Call check while loading', async ({ page, t, flat, signIn, captureScreen }) => {
+  await page.addInitScript(() => (navigator.permissions.query = () => new Promise(() => {})));
+  await signIn(flat.holderPhone);
+  await openProfileItem(page, t, t('callCheck.title'));
+  await page.getByRole('progressbar').waitFor();
+  await captureScreen('call-check-loading');
 });

@@ -15,6 +15,11 @@ test('a new pass', async ({ page, context, t, flat, signIn, captureScreen, captu
   await captureScreen('guest-passes-empty');
   await getButton(page, t('guestPasses.new')).click();
   await captureScreen('guest-passes-new');
+  await page.getByLabel(t('guestPasses.guestName')).fill('Olga');
+  await getButton(page, t('common.back')).click();
+  await getButton(page, t('unsavedChanges.keep')).waitFor();
+  await captureScreen('guest-passes-discard');
+  await getButton(page, t('unsavedChanges.keep')).click();
   await getButton(page, t('guestPasses.create')).click();
   await getButton(page, t('guestPasses.share')).waitFor();
   await captureScreen('guest-passes-created');

@@ -1,7 +1,7 @@
 import { getLastSmsCode } from '../support/devServer';
 import { getButton, getTab, getText } from '../support/fixtures';
 import { getInviteePhone } from '../support/profile';
-import { test } from '../support/screenshots';
+import { failRequests, test } from '../support/screenshots';
 import { API_URL } from '../support/stack';
 
 test('sign-in', async ({ page, t, flat, captureScreen }) => {
@@ -53,4 +53,8 @@ test('a revoked session and a second code', async ({ page, t, flat, captureScree
   await page.clock.fastForward('01:00');
   await getButton(page, t('code.resend')).click();
   await captureToast('sign-in-code-resent', t('code.resent'));
+  await failRequests(page, '/auth/verify');
+  await page.getByLabel(t('code.field')).fill('482913');
+  await getButton(page, t('common.retry')).waitFor();
+  await captureScreen('sign-in-code-error');
 });
