@@ -11,12 +11,10 @@ beforeEach(() => {
   server.setResponse('get', '/parking/counts', []);
 });
 
-async function renderParkingMap() {
+async function renderParkingMap(layout = { width: 360, height: 400 }) {
   await renderSignedInApp();
   await pressControl('Parking');
-  fireEvent(await screen.findByTestId('parking-map'), 'layout', {
-    nativeEvent: { layout: { width: 360, height: 400 } },
-  });
+  fireEvent(await screen.findByTestId('parking-map'), 'layout', { nativeEvent: { layout } });
 }
 
 function findMarker(text: string) {
@@ -72,6 +70,28 @@ test('with location denied, the locate button asks for it', async () => {
   await pressControl('Show where I am');
 
   await waitFor(() => expect(adapters.permissions.requestPermission).toHaveBeenCalledWith('location'));
+});
+
+test('the first tap on the locate button explains a block that only the request reveals', async () => {
+  adapters.permissions.checkPermission.mockResolvedValue('denied');
+  adapters.permissions.requestPermission.mockResolvedValue('blocked');
+  await renderParkingMap();
+  await waitFor(() => expect(getAppRuntime(adapters).queryClient.isFetching()).toBe(0));
+
+  await pressControl('Show where I am');
+
+  expect(await screen.findByText('Location access is off')).toBeOnTheScreen();
+});
+
+test.each([
+  { width: 360, isDisabled: false },
+  { width: 1000, isDisabled: true },
+])('Zoom out has isDisabled=$isDisabled on a map of width=$width', async ({ width, isDisabled }) => {
+  adapters.permissions.checkPermission.mockResolvedValue('denied');
+
+  await renderParkingMap({ width, height: 400 });
+
+  expect(screen.getByRole('button', { name: 'Zoom out', disabled: isDisabled })).toBeOnTheScreen();
 });
 
 test('with the phone outside the map, shows only the centre of the city', async () => {

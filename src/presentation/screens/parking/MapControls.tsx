@@ -12,11 +12,13 @@ const COPYRIGHT_URL = 'https://www.openstreetmap.org/copyright';
 
 interface MapControlsProps {
   hasPosition: boolean;
+  canZoomIn: boolean;
+  canZoomOut: boolean;
   onZoom(zoomChange: number): void;
   onLocate(): void;
 }
 
-export function MapControls({ hasPosition, onZoom, onLocate }: MapControlsProps) {
+export function MapControls({ hasPosition, canZoomIn, canZoomOut, onZoom, onLocate }: MapControlsProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -30,8 +32,8 @@ export function MapControls({ hasPosition, onZoom, onLocate }: MapControlsProps)
       </Touchable>
       <View style={styles.buttons}>
         <View style={styles.buttonGroup}>
-          <IconButton icon="plus" label={t('parking.zoomIn')} onPress={() => onZoom(1)} />
-          <IconButton icon="minus" label={t('parking.zoomOut')} onPress={() => onZoom(-1)} />
+          <IconButton icon="plus" label={t('parking.zoomIn')} isDisabled={!canZoomIn} onPress={() => onZoom(1)} />
+          <IconButton icon="minus" label={t('parking.zoomOut')} isDisabled={!canZoomOut} onPress={() => onZoom(-1)} />
         </View>
         <View style={styles.buttonGroup}>
           <IconButton

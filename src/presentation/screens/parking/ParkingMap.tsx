@@ -12,7 +12,7 @@ import type { PhoneLocation } from '../../hooks/usePhoneLocation';
 import { LocationBlockedSheet } from './LocationBlockedSheet';
 import { LabelLayer } from './map/LabelLayer';
 import { MapAnchor } from './map/MapAnchor';
-import { getWorldSize, type MapSize } from './map/mapCamera';
+import { clampZoom, getWorldSize, type MapSize } from './map/mapCamera';
 import { TileLayer } from './map/TileLayer';
 import { useMapCamera } from './map/useMapCamera';
 import { MapControls } from './MapControls';
@@ -43,7 +43,7 @@ interface ParkingMapProps {
 export function ParkingMap({ ref, area, size, zones, selectedZoneId, location, onZonePress }: ParkingMapProps) {
   const { t } = useTranslation();
   const [isFollowing, setIsFollowing] = useState(true);
-  const [isBlockedSheetOpen, setIsBlockedSheetOpen] = useState(false);
+  const [isLocationRequested, setIsLocationRequested] = useState(false);
   const cityCamera = { ...getBoundsCenter(area), zoom: CITY_ZOOM };
   const { view, gesture, moveCamera } = useMapCamera(cityCamera, area, size, () => setIsFollowing(false));
   const phonePoint = useMemo(() => {
@@ -77,12 +77,11 @@ export function ParkingMap({ ref, area, size, zones, selectedZoneId, location, o
 
   function locatePhone() {
     setIsFollowing(true);
+    setIsLocationRequested(true);
     centerMap();
-    if (location.problem === 'blocked') {
-      setIsBlockedSheetOpen(true);
-      return;
+    if (location.problem !== 'blocked') {
+      location.resolveProblem();
     }
-    location.resolveProblem();
     if (location.problem === 'unavailable' || (location.position && !phonePoint)) {
       const title = t(location.position ? 'parking.outsideMap' : 'location.unavailable.message');
       showToast({ title, icon: 'map-marker-off-outline', tone: 'neutral' });
@@ -106,8 +105,18 @@ export function ParkingMap({ ref, area, size, zones, selectedZoneId, location, o
           <ZoneMarkers view={view} zones={zones} selectedZoneId={selectedZoneId} onZonePress={onZonePress} />
         </View>
       </GestureDetector>
-      <MapControls hasPosition={phonePoint !== null} onZoom={changeZoom} onLocate={locatePhone} />
-      <LocationBlockedSheet isOpen={isBlockedSheetOpen} onClose={() => setIsBlockedSheetOpen(false)} />
+      <MapControls
+        hasPosition={phonePoint !== null}
+        canZoomIn={clampZoom(view.zoom + 1, area, size) > view.zoom}
+        canZoomOut={clampZoom(view.zoom - 1, area, size) < view.zoom}
+        onZoom={changeZoom}
+        onLocate={locatePhone}
+      />
+      <LocationBlockedSheet
+        // Android shows no prompt for a blocked permission, and reports the block only after the request.
+        isOpen={isLocationRequested && location.problem === 'blocked'}
+        onClose={() => setIsLocationRequested(false)}
+      />
     </>
   );
 }

@@ -14,7 +14,7 @@ import type { MapView } from './map/useMapCamera';
 import { describeCount } from './zoneAppearance';
 
 const ANCHOR_SIZE = 120;
-const MIN_MARKER_SPACING = { x: 52, y: 34 };
+const MIN_MARKER_SPACING = { x: MIN_TOUCH_SIZE, y: 34 };
 const PRIORITY_BY_STATUS: Record<ZoneStatus, number> = { available: 3, almostFull: 2, full: 1, stale: 1, unknown: 0 };
 const SELECTED_PRIORITY = 4;
 
