@@ -29,3 +29,23 @@ test('opens an offline camera with a message instead of a stream', async () => {
 
   expect(await screen.findByText('Camera is offline')).toBeVisible();
 });
+
+test('offers other districts under the only camera of a district', async () => {
+  await renderCameraList();
+
+  await pressControl(/Market Square/);
+
+  await screen.findByTestId('video-surface');
+  expect(screen.getByRole('button', { name: /Зелёный мост/ })).toBeVisible();
+});
+
+test('leads back to the list when the operator has removed the playing camera', async () => {
+  await renderCameraList();
+  await pressControl(/Market Square/);
+  server.setResponse('get', '/cameras', []);
+  fireEvent(await screen.findByTestId('video-surface'), 'error');
+
+  await pressControl('Show all cameras');
+
+  expect(await screen.findByText('No cameras yet')).toBeVisible();
+});

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { buildHotspot, PHONE_POSITION } from '../../dev/fixtures/city';
 import { adapters, pressControl, renderSignedInApp, server } from '../support/renderApp';
 
@@ -125,6 +126,48 @@ test.each([
   await pressControl('Connect');
 
   expect(await screen.findByText(expectedText)).toBeVisible();
+});
+
+test('announces the outcome of Connect to the screen reader', async () => {
+  await renderCityWifi();
+  AccessibilityInfo.announceForAccessibility.mockClear();
+
+  await pressControl('Connect');
+
+  await screen.findByText('Connected to City_Free');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Connected to City_Free');
+});
+
+test('offers Connect when the hotspots fail to load', async () => {
+  server.setRefusal('get', '/wifi/hotspots', 500, 'internal_error');
+
+  await renderCityWifi();
+
+  await screen.findByText(/Something went wrong on our side/);
+  expect(await screen.findByRole('button', { name: 'Connect' })).toBeEnabled();
+});
+
+test('one Retry loads both the network and the hotspots', async () => {
+  server.setRefusal('get', '/wifi/network', 500, 'internal_error');
+  server.setRefusal('get', '/wifi/hotspots', 500, 'internal_error');
+  await renderCityWifi();
+  await screen.findByText('Couldn’t load this');
+  server.setResponse('get', '/wifi/network', NETWORK);
+  server.setResponse('get', '/wifi/hotspots', [buildHotspot('Library')]);
+
+  await pressControl('Retry');
+
+  await screen.findByText('Library');
+  expect(await screen.findByRole('button', { name: 'Connect' })).toBeEnabled();
+});
+
+test('shows one empty state in a city with no network and no hotspots', async () => {
+  server.setResponse('get', '/wifi/network', null);
+  server.setResponse('get', '/wifi/hotspots', []);
+
+  await renderCityWifi();
+
+  expect(await screen.findByText('No city Wi-Fi yet')).toBeVisible();
 });
 
 test('Connect asks for location and continues when the system requires it', async () => {

@@ -22,6 +22,15 @@ export function searchCameras(cameras: CityCameraResponse[], searchText: string)
   });
 }
 
+/** Returns every camera but `camera`, with those of its district first. */
+export function listOtherCameras(cameras: CityCameraResponse[], camera: CityCameraResponse): CityCameraResponse[] {
+  const otherCameras = cameras.filter(({ id }) => id !== camera.id);
+  return [
+    ...otherCameras.filter(({ district }) => district === camera.district),
+    ...otherCameras.filter(({ district }) => district !== camera.district),
+  ];
+}
+
 export function groupCamerasByDistrict(cameras: CityCameraResponse[]): DistrictSection[] {
   return [...groupBy(cameras, camera => camera.district)].map(([district, districtCameras]) => ({
     district,

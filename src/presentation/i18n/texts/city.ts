@@ -31,6 +31,7 @@ export const cityTexts = defineTexts(
       noMatchTitle: 'Nothing found',
       noMatchMessage: 'Check the spelling, or try the name of the district.',
       removedTitle: 'This camera is no longer available',
+      showAll: 'Show all cameras',
     },
     cityWifi: {
       title: 'City Wi-Fi',
@@ -55,6 +56,8 @@ export const cityTexts = defineTexts(
       hotspots: 'Hotspots',
       nearbyHotspots: 'Hotspots near you',
       noHotspots: 'No hotspots are listed in your city yet. Check back later.',
+      emptyTitle: 'No city Wi-Fi yet',
+      emptyMessage: 'The network and its hotspots will appear here. Check back later.',
       noNetwork: 'Your provider hasn’t published the network’s details yet.',
       offlineNote: 'Connect to the internet to get the network’s password.',
       serviceTitle: 'Included with home internet',
@@ -128,6 +131,7 @@ export const cityTexts = defineTexts(
       noMatchTitle: 'Ничего не нашлось',
       noMatchMessage: 'Проверьте написание или введите название района.',
       removedTitle: 'Эта камера больше недоступна',
+      showAll: 'Показать все камеры',
     },
     cityWifi: {
       title: 'Городской Wi-Fi',
@@ -152,6 +156,8 @@ export const cityTexts = defineTexts(
       hotspots: 'Точки доступа',
       nearbyHotspots: 'Точки доступа рядом',
       noHotspots: 'В вашем городе пока нет точек доступа. Загляните позже.',
+      emptyTitle: 'Городского Wi-Fi пока нет',
+      emptyMessage: 'Здесь появятся сеть и точки доступа. Загляните позже.',
       noNetwork: 'Провайдер пока не опубликовал данные сети.',
       offlineNote: 'Чтобы получить пароль от сети, нужен интернет.',
       serviceTitle: 'Входит в домашний интернет',

@@ -1,7 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import type { CityCameraResponse } from '../../../domain/api';
+import { listOtherCameras } from '../../../domain/cityCameras';
 import { createCityCamerasQuery } from '../../../infrastructure/services/city.service';
+import { Button } from '../../components/Button';
 import { MessageState } from '../../components/MessageState';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { useFullScreen } from '../../components/video/useFullScreen';
@@ -11,7 +12,7 @@ import { useRuntime } from '../../providers/RuntimeContext';
 import { CameraGrid } from './CameraGrid';
 import { useCameraPreview } from './useCameraPreview';
 
-/** Plays one camera above the other cameras of its district. */
+/** Plays one camera above the city's other cameras. */
 export function CityCameraScreen({ route, navigation }: ScreenProps<'CityCamera'>) {
   const { t } = useTranslation();
   const { data: cameras = [], refetch } = useQuery(createCityCamerasQuery(useRuntime().api));
@@ -22,11 +23,12 @@ export function CityCameraScreen({ route, navigation }: ScreenProps<'CityCamera'
   if (!camera) {
     return (
       <ScreenLayout title={t('cityCameras.title')}>
-        <MessageState icon="cctv-off" tone="neutral" title={t('cityCameras.removedTitle')} />
+        <MessageState icon="cctv-off" tone="neutral" title={t('cityCameras.removedTitle')}>
+          <Button label={t('cityCameras.showAll')} onPress={navigation.goBack} />
+        </MessageState>
       </ScreenLayout>
     );
   }
-  const isNeighbor = (other: CityCameraResponse) => other !== camera && other.district === camera.district;
   return (
     <ScreenLayout title={camera.title} subtitle={camera.district} appearance={isFullScreen ? 'fullScreen' : 'standard'}>
       <VideoPlayer
@@ -41,7 +43,9 @@ export function CityCameraScreen({ route, navigation }: ScreenProps<'CityCamera'
       />
       {!isFullScreen && (
         <CameraGrid
-          cameras={cameras.filter(isNeighbor)}
+          // Another district changes the order, so the list starts again from its top.
+          key={camera.district}
+          cameras={listOtherCameras(cameras, camera)}
           onCameraPress={cameraId => navigation.setParams({ cameraId })}
           onRefresh={refetch}
         />

@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
@@ -10,12 +10,13 @@ import { EmptyListCard, ListCardItem } from '../../components/Card';
 import { DistanceText } from '../../components/DistanceText';
 import { IconDisc } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
-import { QueryBoundary } from '../../components/QueryBoundary';
+import { MessageState } from '../../components/MessageState';
+import { QueryBoundary, RetryBanner } from '../../components/QueryBoundary';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { ScreenScroll, useScreenListProps } from '../../components/ScreenScroll';
 import { SectionHeading } from '../../components/SectionHeading';
 import { ServiceRequiredState } from '../../components/ServiceRequiredState';
-import { ListSkeleton } from '../../components/Skeleton';
+import { ListSkeleton, SkeletonGroup } from '../../components/Skeleton';
 import { LIST_WINDOW_SIZE, SPACE } from '../../constants/layout';
 import { usePhoneLocation, type PhoneLocation } from '../../hooks/usePhoneLocation';
 import { useRuntime } from '../../providers/RuntimeContext';
@@ -36,7 +37,8 @@ function CityWifiContent() {
   const networkQuery = useQuery(createWifiNetworkQuery(api));
   const hotspotsQuery = useQuery(createHotspotsQuery(api));
   const location = usePhoneLocation();
-  const listProps = useScreenListProps(() => Promise.all([networkQuery.refetch(), hotspotsQuery.refetch()]));
+  const refetchAll = () => Promise.all([networkQuery.refetch(), hotspotsQuery.refetch()]);
+  const listProps = useScreenListProps(refetchAll);
   const hotspots = useMemo(
     () => sortByDistance(hotspotsQuery.data ?? [], location.position),
     [hotspotsQuery.data, location.position],
@@ -44,11 +46,20 @@ function CityWifiContent() {
 
   if (hasErrorCode(networkQuery.error, 'service_required')) {
     return (
-      <ScreenScroll onRefresh={networkQuery.refetch}>
+      <ScreenScroll onRefresh={refetchAll}>
         <ServiceRequiredState icon="wifi" title={t('cityWifi.serviceTitle')} message={t('cityWifi.serviceMessage')} />
       </ScreenScroll>
     );
   }
+  if (networkQuery.data === null && hotspotsQuery.data?.length === 0) {
+    return (
+      <ScreenScroll onRefresh={refetchAll}>
+        <MessageState icon="wifi" title={t('cityWifi.emptyTitle')} message={t('cityWifi.emptyMessage')} />
+      </ScreenScroll>
+    );
+  }
+  // Connect needs only the network, so it does not wait for the hotspots.
+  const boundaryQuery = networkQuery.data && !hotspotsQuery.data ? networkQuery : hotspotsQuery;
   const skeleton = (
     <>
       <WifiConnectionSkeleton />
@@ -56,7 +67,7 @@ function CityWifiContent() {
     </>
   );
   return (
-    <QueryBoundary query={hotspotsQuery} skeleton={skeleton}>
+    <QueryBoundary<unknown> query={{ ...boundaryQuery, refetch: refetchAll }} skeleton={skeleton}>
       {() => (
         <FlatList
           {...listProps}
@@ -72,7 +83,7 @@ function CityWifiContent() {
               )}
             </View>
           }
-          ListEmptyComponent={<EmptyListCard message={t('cityWifi.noHotspots')} />}
+          ListEmptyComponent={<HotspotsPlaceholder query={hotspotsQuery} />}
           renderItem={({ item: hotspot, index }) => (
             <ListCardItem index={index} itemCount={hotspots.length}>
               <ListRow
@@ -103,6 +114,21 @@ function HotspotsHeading({ location: { position, problem, resolveProblem } }: { 
         />
       )}
     </View>
+  );
+}
+
+function HotspotsPlaceholder({ query: { data, error, refetch } }: { query: UseQueryResult }) {
+  const { t } = useTranslation();
+  if (data) {
+    return <EmptyListCard message={t('cityWifi.noHotspots')} />;
+  }
+  if (error) {
+    return <RetryBanner error={error} onRetry={refetch} />;
+  }
+  return (
+    <SkeletonGroup>
+      <ListSkeleton />
+    </SkeletonGroup>
   );
 }
 

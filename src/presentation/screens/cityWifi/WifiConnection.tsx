@@ -1,5 +1,6 @@
 import { useMutation, type UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import type { WifiNetworkResponse } from '../../../domain/api';
 import type { WifiOutcome } from '../../../infrastructure/adapters/cityAdapters';
 import { Banner } from '../../components/Banner';
@@ -34,12 +35,14 @@ export function WifiConnection({ networkQuery, location }: WifiConnectionProps) 
   const { t } = useTranslation();
   const { city, permissions } = useRuntime().adapters;
   const isOnline = useIsOnline();
+  const describeOutcome = (outcome: WifiOutcome, ssid: string) => t(`cityWifi.outcomes.${outcome}`, { ssid });
   const connection = useMutation({
     async mutationFn(credentials: WifiNetworkResponse) {
       const firstOutcome = await city.connectToWifi(credentials);
       const canRetry = firstOutcome === 'locationRequired' && (await location.requestPermission());
       return canRetry ? city.connectToWifi(credentials) : firstOutcome;
     },
+    onSuccess: (outcome, { ssid }) => AccessibilityInfo.announceForAccessibility(describeOutcome(outcome, ssid)),
   });
   const { data: network, error, refetch } = networkQuery;
   const outcome = connection.data;
@@ -56,7 +59,7 @@ export function WifiConnection({ networkQuery, location }: WifiConnectionProps) 
         {outcome && (
           <Banner
             {...OUTCOME_APPEARANCES[outcome]}
-            message={t(`cityWifi.outcomes.${outcome}`, { ssid: network.ssid })}
+            message={describeOutcome(outcome, network.ssid)}
             action={outcome === 'locationRequired' ? settingsAction : undefined}
           />
         )}
