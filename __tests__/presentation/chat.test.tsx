@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { buildChat, buildChatMessage } from '../../dev/fixtures/support';
 import { OUTBOX_STORAGE_KEY } from '../../src/infrastructure/services/chatOutbox';
 import {
@@ -63,6 +64,32 @@ test('shows a message once when only its response was lost', async () => {
 
   await screen.findByText('Message 2');
   expect(screen.getAllByText('Hello')).toHaveLength(1);
+});
+
+test.each([
+  { from: 'agent', kind: 'closed', expectedCount: 1 },
+  { from: 'bot', kind: 'text', expectedCount: 1 },
+  { from: 'bot', kind: 'answer', expectedCount: 0 },
+])('after kind=$kind from the $from, suggests a topic $expectedCount times', async ({ from, kind, expectedCount }) => {
+  await openChat([buildChatMessage(1, { from, kind })]);
+
+  expect(screen.queryAllByRole('button', { name: 'My balance' })).toHaveLength(expectedCount);
+});
+
+test('announces a new reply to the screen reader, but not the history', async () => {
+  AccessibilityInfo.announceForAccessibility.mockClear();
+  await openChat([buildChatMessage(1)]);
+  server.setResponse('get', '/chat/messages', { items: [buildChatMessage(2), buildChatMessage(1)], nextCursor: null });
+
+  await sendServerEvent({ type: 'chat_changed' });
+
+  await waitFor(() => expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([['Message 2']]));
+});
+
+test('tells the screen reader which messages the resident wrote', async () => {
+  await openChat([buildChatMessage(1, { from: 'user', text: 'No internet' })]);
+
+  expect(screen.getByLabelText(/^You\sNo internet/)).toBeOnTheScreen();
 });
 
 test('deletes an unsent message', async () => {

@@ -11,6 +11,7 @@ export const supportTexts = defineTexts(
     chat: {
       greeting: 'Hello. What can I help with?',
       namedGreeting: 'Hello, {{name}}. What can I help with?',
+      you: 'You',
       assistant: 'Assistant',
       agent: '{{name}} · Support',
       message: 'Message',
@@ -67,7 +68,7 @@ export const supportTexts = defineTexts(
       askSupport: 'Ask support',
       cancel: 'Cancel order',
       cancelTitle: 'Cancel this order?',
-      cancelMessage: 'Nobody will come for “{{name}}”. You can place a new order at any time.',
+      cancelMessage: 'The visit for “{{name}}” won’t take place. You can order again at any time.',
       confirmCancel: 'Yes, cancel it',
       keep: 'Keep order',
       cancelledToast: 'Order cancelled',
@@ -103,6 +104,7 @@ export const supportTexts = defineTexts(
     chat: {
       greeting: 'Здравствуйте! Чем помочь?',
       namedGreeting: 'Здравствуйте, {{name}}! Чем помочь?',
+      you: 'Вы',
       assistant: 'Помощник',
       agent: '{{name}} · Поддержка',
       message: 'Сообщение',

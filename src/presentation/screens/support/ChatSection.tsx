@@ -2,7 +2,7 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { excludeDelivered } from '../../../domain/chat';
+import { canSuggestTopics, excludeDelivered } from '../../../domain/chat';
 import { createChatMessagesQuery } from '../../../infrastructure/services/chat.service';
 import type { ChatOutbox } from '../../../infrastructure/services/chatOutbox';
 import { Card } from '../../components/Card';
@@ -17,6 +17,7 @@ import { ChatMessageRow } from './ChatMessageRow';
 import { GreetingBubble } from './GreetingBubble';
 import { UnsentMessageRow } from './UnsentMessageRow';
 import { useReadReceipt } from './useReadReceipt';
+import { useReplyAnnouncement } from './useReplyAnnouncement';
 
 export function ChatSection({ outbox }: { outbox: ChatOutbox }) {
   const listRef = useRef<FlatList>(null);
@@ -25,6 +26,7 @@ export function ChatSection({ outbox }: { outbox: ChatOutbox }) {
   const outboxMessages = useStore(outbox.store, state => state.unsentMessages);
   const unsentMessages = excludeDelivered(outboxMessages, messagesQuery.data ?? []);
   useReadReceipt(messagesQuery.data?.[0]?.sequence);
+  useReplyAnnouncement(messagesQuery.data);
 
   function sendText(text: string) {
     outbox.enqueueMessage(text);
@@ -52,7 +54,7 @@ export function ChatSection({ outbox }: { outbox: ChatOutbox }) {
                 ))}
                 <ChatActions
                   answer={unsentMessages.length === 0 && messages[0]?.kind === 'answer' ? messages[0] : undefined}
-                  hasSuggestions={messages.length + unsentMessages.length === 0}
+                  hasSuggestions={unsentMessages.length === 0 && canSuggestTopics(messages[0])}
                   onSuggestionPress={sendText}
                 />
               </View>

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ChatAuthor } from '../../../domain/api';
 import { AppText } from '../../components/AppText';
@@ -13,10 +14,13 @@ interface SpeechBubbleProps {
 }
 
 export function SpeechBubble({ from, authorName, text, caption }: SpeechBubbleProps) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const isOwn = from === 'user';
+  // Only its colour and side show that a bubble is the resident's own.
+  const label = [authorName ?? t('chat.you'), text, caption].filter(Boolean).join('\n');
   return (
-    <View accessible style={[styles.bubble, isOwn ? styles.own : styles.received]}>
+    <View accessible aria-label={label} style={[styles.bubble, isOwn ? styles.own : styles.received]}>
       {authorName ? (
         <AppText variant="labelStrong" color={from === 'agent' ? 'success' : 'primary'}>
           {authorName}
