@@ -1,7 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import { buildOrder, ORDER_TYPE } from '../../dev/fixtures/support';
 import { MAX_PHOTO_SIZE_BYTES } from '../../src/domain/orders';
-import { adapters, pressControl, renderSignedInApp, server } from '../support/renderApp';
+import { MINUTE_MS } from '../../src/domain/time';
+import { adapters, getNavigation, pressControl, renderSignedInApp, server } from '../support/renderApp';
 
 async function openOrders(items = []) {
   server.setResponse('get', '/orders', { items, nextCursor: null });
@@ -49,6 +51,29 @@ test('keeps the form after a failed send', async () => {
   expect(screen.getByDisplayValue('The tap drips')).toBeOnTheScreen();
 });
 
+test('Send order closes the keyboard, which would hide an error', async () => {
+  await fillComment('The tap drips');
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+  await pressControl('Send order');
+
+  await screen.findByText('Choose a date for the visit');
+  expect(dismissKeyboard).toHaveBeenCalled();
+});
+
+test('locks the fields while the order is being sent', async () => {
+  server.setResponse('post', '/orders', buildOrder(), MINUTE_MS);
+  await fillComment('The tap drips');
+  await pressControl(/Preferred date/);
+  await pressControl('Done');
+  await pressControl('Send order');
+  await screen.findByRole('button', { name: 'Send order', busy: true });
+
+  await pressControl('Add photo');
+
+  expect(adapters.support.selectPhotos).not.toHaveBeenCalled();
+});
+
 test('asks before discarding typed text', async () => {
   await fillComment('The tap drips');
 
@@ -92,6 +117,18 @@ test('cancels a scheduled order after confirmation', async () => {
   await pressControl('Yes, cancel it');
 
   expect(await screen.findByText('Order cancelled')).toBeOnTheScreen();
+});
+
+test('drops the cancel confirmation when another order replaces the open one', async () => {
+  const otherOrder = buildOrder({ id: 'order-2', number: 1002, typeName: 'Electrician' });
+  await openOrders([buildOrder(), otherOrder]);
+  await pressControl(/Plumber/);
+  await pressControl('Cancel order');
+
+  await act(async () => getNavigation().navigate('Order', { orderId: otherOrder.id }));
+
+  await screen.findByText('Order 1002');
+  expect(screen.queryByText('Cancel this order?')).not.toBeOnTheScreen();
 });
 
 test('offers no Cancel once work has begun', async () => {

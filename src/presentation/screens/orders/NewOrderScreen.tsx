@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { createOrderTypesQuery } from '../../../infrastructure/services/order.service';
 import { Button } from '../../components/Button';
 import { ContractBoundary } from '../../components/ContractBoundary';
@@ -10,6 +11,7 @@ import { ScreenLayout } from '../../components/ScreenLayout';
 import { ScreenScroll } from '../../components/ScreenScroll';
 import { FormSkeleton } from '../../components/Skeleton';
 import { UnsavedChangesSheet } from '../../components/UnsavedChangesSheet';
+import { SPACE } from '../../constants/layout';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
@@ -58,20 +60,34 @@ function OrderForm(choices: OrderChoices) {
     }
   }, [isSent, isVisible]);
 
+  function submitOrder() {
+    // With the keyboard open, the date and its error are scrolled out of view.
+    Keyboard.dismiss();
+    formik.submitForm();
+  }
+
   return (
     <ScreenLayout
       title={t('newOrder.title')}
       footer={
         <>
-          <Button label={t('newOrder.send')} isDisabled={!isOnline} isPending={isSending} onPress={formik.submitForm} />
+          <Button label={t('newOrder.send')} isDisabled={!isOnline} isPending={isSending} onPress={submitOrder} />
           <OfflineNote />
         </>
       }
     >
       <ScreenScroll>
-        <OrderFormFields {...choices} formik={formik} today={today} />
+        {/* Photos can take a minute to upload, and an edit made meanwhile would not be sent. */}
+        <View style={[styles.fields, isSending && styles.locked]}>
+          <OrderFormFields {...choices} formik={formik} today={today} />
+        </View>
       </ScreenScroll>
       <UnsavedChangesSheet hasChanges={formik.dirty && !isSent} title={t('newOrder.discardTitle')} />
     </ScreenLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  fields: { gap: SPACE.md },
+  locked: { opacity: 0.6, pointerEvents: 'none' },
+});

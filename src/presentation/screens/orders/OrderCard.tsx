@@ -6,6 +6,7 @@ import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { IconDisc } from '../../components/Icon';
+import { SkeletonBlock } from '../../components/Skeleton';
 import { RADII, SPACE } from '../../constants/layout';
 import { createThemedStyles } from '../../providers/PaletteContext';
 import { ORDER_ICONS, ORDER_STATUS_TONES } from './orderAppearance';
@@ -37,6 +38,22 @@ export function OrderCard({ order, subtitle, hasProgress }: OrderCardProps) {
   );
 }
 
+export function OrderCardSkeleton() {
+  const styles = useStyles();
+  return (
+    <Card style={styles.card}>
+      <View style={styles.header}>
+        <SkeletonBlock width={40} height={40} borderRadius={RADII.full} />
+        <View style={[styles.grow, styles.skeletonLines]}>
+          <SkeletonBlock width="50%" height={14} />
+          <SkeletonBlock width="70%" height={12} />
+        </View>
+      </View>
+      <SkeletonBlock height={24} />
+    </Card>
+  );
+}
+
 /** Hidden from screen readers, which get the status from the badge. */
 function OrderProgress({ status }: { status: OrderStatus }) {
   const { t } = useTranslation();
@@ -60,6 +77,7 @@ const useStyles = createThemedStyles(palette => ({
   card: { gap: SPACE.md },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
   grow: { flex: 1 },
+  skeletonLines: { gap: SPACE.sm },
   steps: { flexDirection: 'row', gap: SPACE.xs },
   step: { flex: 1, gap: 6 },
   bar: { height: 4, borderRadius: RADII.full, backgroundColor: palette.tones.neutral.tint },

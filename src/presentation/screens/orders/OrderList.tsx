@@ -12,14 +12,13 @@ import { OfflineNote } from '../../components/QueryBoundary';
 import { ScreenFooter } from '../../components/ScreenLayout';
 import { useScreenListProps } from '../../components/ScreenScroll';
 import { SectionHeading } from '../../components/SectionHeading';
-import { ListSkeleton } from '../../components/Skeleton';
 import { Touchable } from '../../components/Touchable';
 import { usePagedListProps } from '../../components/usePagedListProps';
 import { SPACE } from '../../constants/layout';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useRuntime } from '../../providers/RuntimeContext';
-import { OrderCard } from './OrderCard';
+import { OrderCard, OrderCardSkeleton } from './OrderCard';
 
 function groupOrders(orders: OrderResponse[]) {
   return [
@@ -35,9 +34,15 @@ export function OrderList() {
   const ordersQuery = useInfiniteQuery(createOrdersQuery(useRuntime().api, useFormatters().language));
   const listProps = useScreenListProps(ordersQuery.refetch);
   const pagedListProps = usePagedListProps(ordersQuery);
+  const skeleton = (
+    <>
+      <OrderCardSkeleton />
+      <OrderCardSkeleton />
+    </>
+  );
 
   return (
-    <ContractBoundary query={ordersQuery} skeleton={<ListSkeleton rowCount={3} />}>
+    <ContractBoundary query={ordersQuery} skeleton={skeleton}>
       {orders => (
         <>
           <SectionList

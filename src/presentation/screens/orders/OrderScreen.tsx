@@ -1,5 +1,4 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import type { OrderResponse } from '../../../domain/api';
 import { canCancelOrder } from '../../../domain/orders';
@@ -10,11 +9,12 @@ import { OfflineNote, QueryBoundary } from '../../components/QueryBoundary';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { ScreenScroll } from '../../components/ScreenScroll';
 import { ListSkeleton } from '../../components/Skeleton';
-import { showToast } from '../../components/toasts';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRuntime } from '../../providers/RuntimeContext';
+import { OrderCardSkeleton } from './OrderCard';
 import { OrderDetails } from './OrderDetails';
 
 /** Starts from the list's copy, so that the screen opens at once and offline. */
@@ -34,13 +34,20 @@ export function OrderScreen({ route }: ScreenProps<'Order'>) {
   const { t } = useTranslation();
   const orderQuery = useOrderQuery(route.params.orderId);
   const order = orderQuery.data;
+  const skeleton = (
+    <>
+      <OrderCardSkeleton />
+      <ListSkeleton rowCount={2} />
+    </>
+  );
 
   return (
     <ScreenLayout
       title={order ? t('orders.numberedTitle', { number: order.number }) : t('orders.title')}
-      footer={order && canCancelOrder(order) && <CancelOrderButton order={order} />}
+      // A notification can replace the order while the confirmation for the previous one is open.
+      footer={order && canCancelOrder(order) && <CancelOrderButton key={order.id} order={order} />}
     >
-      <QueryBoundary query={orderQuery} skeleton={<ListSkeleton />}>
+      <QueryBoundary query={orderQuery} skeleton={skeleton}>
         {loadedOrder => (
           <ScreenScroll onRefresh={orderQuery.refetch}>
             <OrderDetails order={loadedOrder} />
@@ -54,11 +61,10 @@ export function OrderScreen({ route }: ScreenProps<'Order'>) {
 function CancelOrderButton({ order }: { order: OrderResponse }) {
   const { t } = useTranslation();
   const { api, queryClient } = useRuntime();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const cancelMutation = useMutation({
-    mutationFn: () => cancelOrder(api, order.id),
-    onSuccess: () => showToast({ title: t('orders.cancelledToast') }),
-    onSettled: () => queryClient.invalidateQueries({ queryKey: ['orders'] }),
+  const cancellation = useConfirmedAction({
+    runAction: () => cancelOrder(api, order.id),
+    refreshData: () => queryClient.invalidateQueries({ queryKey: ['orders'] }),
+    successMessage: t('orders.cancelledToast'),
   });
 
   return (
@@ -67,19 +73,15 @@ function CancelOrderButton({ order }: { order: OrderResponse }) {
         label={t('orders.cancel')}
         appearance="dangerTinted"
         isDisabled={!useIsOnline()}
-        onPress={() => setIsConfirming(true)}
+        onPress={cancellation.openSheet}
       />
       <OfflineNote />
       <ConfirmSheet
-        isOpen={isConfirming}
-        onClose={() => setIsConfirming(false)}
+        {...cancellation.sheetProps}
         title={t('orders.cancelTitle')}
         message={t('orders.cancelMessage', { name: order.typeName })}
         confirmLabel={t('orders.confirmCancel')}
         cancelLabel={t('orders.keep')}
-        isDestructive
-        isPending={cancelMutation.isPending}
-        onConfirm={cancelMutation.mutate}
       />
     </>
   );

@@ -61,6 +61,12 @@ const useStyles = createThemedStyles(palette => ({
     backgroundColor: palette.tones.neutral.tint,
   },
   grow: { flex: 1 },
-  fullPhoto: { flex: 1, backgroundColor: FIXED_COLORS.videoBackground },
+  fullPhoto: {
+    flex: 1,
+    margin: SPACE.lg,
+    marginTop: 0,
+    borderRadius: RADII.card,
+    backgroundColor: FIXED_COLORS.videoBackground,
+  },
   removeButton: { position: 'absolute', top: 0, right: 0, borderRadius: 0, borderBottomLeftRadius: RADII.field },
 }));
