@@ -4,6 +4,12 @@ import { ADDRESS, buildUser } from '../../dev/fixtures/user';
 import { pressControl, renderSignedInApp, sendServerEvent, server } from '../support/renderApp';
 
 const INVITATION = { id: 'invitation-1', phone: '+79125550177', expiresAt: '2027-01-16T12:00:00Z' };
+const RECEIVED_INVITATION = {
+  id: INVITATION.id,
+  inviterName: 'Pavel',
+  inviterPhone: '+79125550111',
+  addresses: [ADDRESS],
+};
 
 async function openHousehold(household = buildHousehold()) {
   server.setResponse('get', '/household', household);
@@ -47,13 +53,23 @@ test('gives a member no management controls', async () => {
 
 test('shows an invitation on Home as it arrives', async () => {
   await renderSignedInApp();
-  server.setResponse('get', '/invitations', [
-    { id: INVITATION.id, inviterName: 'Pavel', inviterPhone: '+79125550111', addresses: [ADDRESS] },
-  ]);
+  server.setResponse('get', '/invitations', [RECEIVED_INVITATION]);
 
   await sendServerEvent({ type: 'household_changed' });
 
   expect(await screen.findByText('Pavel invites you')).toBeOnTheScreen();
+});
+
+test('declines an invitation only after confirmation', async () => {
+  server.setResponse('get', '/invitations', [RECEIVED_INVITATION]);
+  server.setResponse('post', '/invitations/{invitation_id}/decline');
+  await renderSignedInApp();
+
+  await pressControl('Decline');
+  await pressControl('Decline invitation');
+
+  await screen.findByText('Invitation declined');
+  expect(server.getRequests('post', '/invitations/{invitation_id}/decline')).toHaveLength(1);
 });
 
 test('tells the screen reader whose invitation a button cancels', async () => {

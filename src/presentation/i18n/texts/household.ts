@@ -33,6 +33,11 @@ export const householdTexts = defineTexts(
       accept: 'Join',
       decline: 'Decline',
       accepted: 'You’ve joined the household',
+      declineTitle: 'Decline the invitation?',
+      declineMessage: 'To join later, you’ll need a new invitation from the contract holder.',
+      declineConfirm: 'Decline invitation',
+      keep: 'Keep it',
+      declined: 'Invitation declined',
     },
     member: {
       access: 'Access',
@@ -42,7 +47,8 @@ export const householdTexts = defineTexts(
       billingNote: 'Pay bills, change services and the internet schedule',
       remove: 'Remove from household',
       removeTitle: 'Remove this member?',
-      removeMessage: '{{name}} will lose the door, calls and video at once, and their guest passes will stop working.',
+      removeMessage:
+        '{{name}} will lose access to the door, calls and video at once, and their guest passes will stop working.',
       removeConfirm: 'Remove',
       removed: 'Member removed',
       missing: 'No longer in your household',
@@ -51,7 +57,7 @@ export const householdTexts = defineTexts(
       action: 'Leave household',
       title: 'Leave this household?',
       message:
-        'You’ll lose the door, calls and video at this address, and your guest passes will stop working. Only the holder can let you back in.',
+        'You’ll lose access to the door, calls and video at this address, and your guest passes will stop working. Only the holder can let you back in.',
       confirm: 'Leave',
       done: 'You’ve left the household',
     },
@@ -88,6 +94,11 @@ export const householdTexts = defineTexts(
       accept: 'Принять',
       decline: 'Отклонить',
       accepted: 'Приглашение принято',
+      declineTitle: 'Отклонить приглашение?',
+      declineMessage: 'Чтобы присоединиться позже, понадобится новое приглашение от владельца договора.',
+      declineConfirm: 'Отклонить приглашение',
+      keep: 'Оставить',
+      declined: 'Приглашение отклонено',
     },
     member: {
       access: 'Доступ',

@@ -12,10 +12,12 @@ import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { Card, Divider } from '../../components/Card';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { ListRow } from '../../components/ListRow';
 import { OfflineNote } from '../../components/QueryBoundary';
 import { showToast } from '../../components/toasts';
 import { SPACE } from '../../constants/layout';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useRuntime } from '../../providers/RuntimeContext';
@@ -35,9 +37,10 @@ export function ReceivedInvitationCard({ invitation }: { invitation: ReceivedInv
       await queryClient.resetQueries();
     },
   });
-  const declineMutation = useMutation({
-    mutationFn: () => declineInvitation(api, invitation.id),
-    onSuccess: () => queryClient.invalidateQueries(createReceivedInvitationsQuery(api)),
+  const declining = useConfirmedAction({
+    runAction: () => declineInvitation(api, invitation.id),
+    refreshData: () => queryClient.invalidateQueries(createReceivedInvitationsQuery(api)),
+    successMessage: t('household.received.declined'),
   });
 
   return (
@@ -59,14 +62,13 @@ export function ReceivedInvitationCard({ invitation }: { invitation: ReceivedInv
             appearance="tinted"
             size="compact"
             isDisabled={!isOnline || acceptMutation.isPending}
-            isPending={declineMutation.isPending}
-            onPress={declineMutation.mutate}
+            onPress={declining.openSheet}
             style={styles.action}
           />
           <Button
             label={t('household.received.accept')}
             size="compact"
-            isDisabled={!isOnline || declineMutation.isPending}
+            isDisabled={!isOnline || declining.sheetProps.isPending}
             isPending={acceptMutation.isPending}
             onPress={acceptMutation.mutate}
             style={styles.action}
@@ -74,6 +76,13 @@ export function ReceivedInvitationCard({ invitation }: { invitation: ReceivedInv
         </View>
         <OfflineNote />
       </View>
+      <ConfirmSheet
+        {...declining.sheetProps}
+        title={t('household.received.declineTitle')}
+        message={t('household.received.declineMessage')}
+        confirmLabel={t('household.received.declineConfirm')}
+        cancelLabel={t('household.received.keep')}
+      />
     </Card>
   );
 }

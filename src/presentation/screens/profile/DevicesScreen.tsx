@@ -36,7 +36,7 @@ export function DevicesScreen() {
               />
             </ListCard>
             <OtherDevices devices={devices.filter(device => !device.isCurrent)} />
-            <OfflineNote />
+            {devices.length > 1 && <OfflineNote />}
           </ScreenScroll>
         )}
       </QueryBoundary>
