@@ -22,6 +22,9 @@ def explain_block(inquiry: Inquiry, state: InternetState) -> Answer:
         return Answer(text, ChatLink.SERVICES)
     if state.reason is BlockReason.DEBT:
         return Answer(text, get_top_up_link(inquiry))
+    if inquiry.is_schedule_enabled:
+        direction_key = "internet.ask_holder" if inquiry.membership.restricted_billing else "internet.turn_on"
+        text += " " + inquiry.translate_text(direction_key)
     if state.reason is BlockReason.SCHEDULE and state.next_transition_at:
         text += " " + inquiry.translate_text("internet.schedule_end", time=state.next_transition_at)
     return Answer(text, ChatLink.INTERNET_SCHEDULE if inquiry.is_schedule_enabled else None)
