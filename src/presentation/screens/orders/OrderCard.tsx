@@ -11,6 +11,10 @@ import { RADII, SPACE } from '../../constants/layout';
 import { createThemedStyles } from '../../providers/PaletteContext';
 import { ORDER_ICONS, ORDER_STATUS_TONES } from './orderAppearance';
 
+const MIN_TEXTS_WIDTH = 144;
+// Four step names share one line.
+const MAX_STEP_FONT_SCALE = 1.1;
+
 interface OrderCardProps {
   order: OrderResponse;
   subtitle: string;
@@ -25,13 +29,15 @@ export function OrderCard({ order, subtitle, hasProgress }: OrderCardProps) {
     <Card style={styles.card}>
       <View style={styles.header}>
         <IconDisc name={icon} tone={isOrderOpen(order) ? tone : 'neutral'} />
-        <View style={styles.grow}>
-          <AppText variant="bodyStrong">{order.typeName}</AppText>
-          <AppText variant="caption" color="secondary">
-            {subtitle}
-          </AppText>
+        <View style={styles.summary}>
+          <View style={styles.texts}>
+            <AppText variant="bodyStrong">{order.typeName}</AppText>
+            <AppText variant="caption" color="secondary">
+              {subtitle}
+            </AppText>
+          </View>
+          <Badge label={t(`orders.statuses.${order.status}`)} tone={ORDER_STATUS_TONES[order.status]} />
         </View>
-        <Badge label={t(`orders.statuses.${order.status}`)} tone={ORDER_STATUS_TONES[order.status]} />
       </View>
       {hasProgress && <OrderProgress status={order.status} />}
     </Card>
@@ -44,7 +50,7 @@ export function OrderCardSkeleton() {
     <Card style={styles.card}>
       <View style={styles.header}>
         <SkeletonBlock width={40} height={40} borderRadius={RADII.full} />
-        <View style={[styles.grow, styles.skeletonLines]}>
+        <View style={styles.skeletonLines}>
           <SkeletonBlock width="50%" height={14} />
           <SkeletonBlock width="70%" height={12} />
         </View>
@@ -64,7 +70,12 @@ function OrderProgress({ status }: { status: OrderStatus }) {
       {ORDER_STEPS.map((step, index) => (
         <View key={step} style={styles.step}>
           <View style={[styles.bar, index <= currentIndex && styles.reachedBar]} />
-          <AppText variant="tiny" color={index === currentIndex ? 'text' : 'secondary'} numberOfLines={1}>
+          <AppText
+            variant="tiny"
+            color={index === currentIndex ? 'text' : 'secondary'}
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_STEP_FONT_SCALE}
+          >
             {t(`orders.statuses.${step}`)}
           </AppText>
         </View>
@@ -76,8 +87,10 @@ function OrderProgress({ status }: { status: OrderStatus }) {
 const useStyles = createThemedStyles(palette => ({
   card: { gap: SPACE.md },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
-  grow: { flex: 1 },
-  skeletonLines: { gap: SPACE.sm },
+  // With large text, the badge wraps under the texts and leaves them the whole width.
+  summary: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.sm },
+  texts: { flexGrow: 1, flexBasis: MIN_TEXTS_WIDTH },
+  skeletonLines: { flex: 1, gap: SPACE.sm },
   steps: { flexDirection: 'row', gap: SPACE.xs },
   step: { flex: 1, gap: 6 },
   bar: { height: 4, borderRadius: RADII.full, backgroundColor: palette.tones.neutral.tint },

@@ -12,12 +12,11 @@ import { useShowTab } from '../../navigation/useShowTab';
 import { OrderCard } from './OrderCard';
 import { PhotoRow } from './PhotoRow';
 
-const DATE_PATTERN = 'ddd D MMMM';
-
 export function OrderDetails({ order }: { order: OrderResponse }) {
   const { t } = useTranslation();
   const { formatDay, formatFlat, formatInstant } = useFormatters();
   const showTab = useShowTab();
+  const dayFormat = t('orders.dayFormats.long');
 
   return (
     <>
@@ -29,10 +28,10 @@ export function OrderDetails({ order }: { order: OrderResponse }) {
       {order.status === 'new' && <Banner tone="primary" icon="clock-outline" message={t('orders.awaitingDate')} />}
       <ListCard>
         {order.scheduledDate && (
-          <ValueRow label={t('orders.visitDate')}>{formatDay(order.scheduledDate, DATE_PATTERN)}</ValueRow>
+          <ValueRow label={t('orders.visitDate')}>{formatDay(order.scheduledDate, dayFormat)}</ValueRow>
         )}
         {order.preferredDate !== order.scheduledDate && (
-          <ValueRow label={t('orders.preferredDate')}>{formatDay(order.preferredDate, DATE_PATTERN)}</ValueRow>
+          <ValueRow label={t('orders.preferredDate')}>{formatDay(order.preferredDate, dayFormat)}</ValueRow>
         )}
         <ValueRow label={t('orders.address')}>{formatFlat(order.address)}</ValueRow>
       </ListCard>

@@ -61,7 +61,7 @@ export function OrderFormFields({ formik, today, orderTypes, addresses }: OrderF
         {...getSelectProps('preferredDate')}
         label={t('orders.preferredDate')}
         icon="calendar-month-outline"
-        value={values.preferredDate && formatDay(values.preferredDate, 'ddd D MMMM')}
+        value={values.preferredDate && formatDay(values.preferredDate, t('orders.dayFormats.long'))}
         placeholder={t('newOrder.chooseDate')}
       />
       <View style={styles.comment}>

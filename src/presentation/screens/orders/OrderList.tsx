@@ -74,11 +74,12 @@ export function OrderList() {
 }
 
 function OrderListItem({ order }: { order: OrderResponse }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDay, formatBuilding } = useFormatters();
   const day = order.scheduledDate ?? order.preferredDate;
   const subtitle = isOrderOpen(order)
-    ? `${formatDay(day, 'ddd D MMM')} · ${formatBuilding(order.address)}`
+    ? `${formatDay(day, t('orders.dayFormats.short'))} · ${formatBuilding(order.address)}`
     : formatDay(day, 'D MMM YYYY');
   return (
     <Touchable onPress={() => navigation.navigate('Order', { orderId: order.id })} style={styles.item}>

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { UserResponse } from '../../../domain/api';
 import { createHomeQuery } from '../../../infrastructure/services/home.service';
 import { AppText } from '../../components/AppText';
@@ -18,10 +19,14 @@ import { ScreenLayout } from '../../components/ScreenLayout';
 import { ScreenScroll } from '../../components/ScreenScroll';
 import { ListSkeleton } from '../../components/Skeleton';
 import { Touchable } from '../../components/Touchable';
+import { SPACE } from '../../constants/layout';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useUserQuery } from '../../hooks/useUser';
 import { useRuntime } from '../../providers/RuntimeContext';
 import { CallReadinessBadge } from '../callCheck/CallReadinessBadge';
+
+// Above this, the badge beside a name would break its words.
+const MAX_INLINE_BADGE_FONT_SCALE = 1.2;
 
 const MENU_ICONS = {
   Addresses: { name: 'map-marker-outline', tone: 'primary' },
@@ -83,15 +88,17 @@ export function ProfileScreen() {
 
 function UserCard({ user, onPress }: { user: UserResponse; onPress(): void }) {
   const { t } = useTranslation();
+  const isBadgeInline = useWindowDimensions().fontScale <= MAX_INLINE_BADGE_FONT_SCALE;
   const roleBadge = user.role && <Badge label={t(`household.roles.${user.role}`)} tone="primary" />;
   return (
     <Touchable accessibilityHint={t('profile.details.title')} onPress={onPress}>
-      <PersonCard person={user} trailing={roleBadge}>
+      <PersonCard person={user} trailing={isBadgeInline && roleBadge}>
         {!user.name && (
           <AppText variant="labelStrong" color="primary">
             {t('profile.addName')}
           </AppText>
         )}
+        {!isBadgeInline && <View style={styles.stackedBadge}>{roleBadge}</View>}
       </PersonCard>
     </Touchable>
   );
@@ -141,3 +148,5 @@ function ProfileSkeleton() {
     </>
   );
 }
+
+const styles = StyleSheet.create({ stackedBadge: { alignSelf: 'flex-start', marginTop: SPACE.xs } });
