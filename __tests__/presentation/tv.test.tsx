@@ -65,3 +65,13 @@ test('says so when the operator has removed the playing channel', async () => {
 
   expect(await screen.findByText('This channel is no longer on the list')).toBeVisible();
 });
+
+test('offers only Close for a removed channel', async () => {
+  await renderFirstChannel();
+  server.setResponse('get', '/channels', []);
+
+  fireEvent(screen.getByTestId('video-surface'), 'error');
+
+  await screen.findByText('This channel is no longer on the list');
+  expect(screen.getByRole('button')).toHaveAccessibleName('Close');
+});

@@ -77,7 +77,7 @@ export const householdTexts = defineTexts(
       send: 'Отправить приглашение',
       sent: 'Приглашение отправлено',
       smsFailed: 'Приглашение создано, но СМС не ушло',
-      smsFailedMessage: 'Попросите жильца войти в «Калитку» и принять его.',
+      smsFailedMessage: 'Попросите жильца принять его в «Калитке».',
     },
     sent: {
       heading: 'Приглашены',

@@ -5,6 +5,7 @@ import { createCityCamerasQuery } from '../../../infrastructure/services/city.se
 import { Button } from '../../components/Button';
 import { MessageState } from '../../components/MessageState';
 import { ScreenLayout } from '../../components/ScreenLayout';
+import { ScreenScroll } from '../../components/ScreenScroll';
 import { useFullScreen } from '../../components/video/useFullScreen';
 import { VideoPlayer } from '../../components/video/VideoPlayer';
 import type { ScreenProps } from '../../navigation/routes';
@@ -23,9 +24,11 @@ export function CityCameraScreen({ route, navigation }: ScreenProps<'CityCamera'
   if (!camera) {
     return (
       <ScreenLayout title={t('cityCameras.title')}>
-        <MessageState icon="cctv-off" tone="neutral" title={t('cityCameras.removedTitle')}>
-          <Button label={t('cityCameras.showAll')} onPress={navigation.goBack} />
-        </MessageState>
+        <ScreenScroll>
+          <MessageState icon="cctv-off" tone="neutral" title={t('cityCameras.removedTitle')}>
+            <Button label={t('cityCameras.showAll')} onPress={navigation.goBack} />
+          </MessageState>
+        </ScreenScroll>
       </ScreenLayout>
     );
   }

@@ -43,7 +43,7 @@ export function TvPlayerScreen({ route, navigation }: ScreenProps<'TvPlayer'>) {
           isMuted={isMuted}
           failureTitle={t('tv.deadStream')}
           hasLiveLabel={areControlsVisible}
-          onMutedChange={areControlsVisible ? setIsMuted : undefined}
+          onMutedChange={areControlsVisible && channel ? setIsMuted : undefined}
           onReconnect={handlePlaybackError}
         >
           {!channel && <VideoMessage icon="television-off" title={t('tv.removedChannel')} />}
