@@ -7,7 +7,7 @@ test.beforeEach(({ flat, signIn }) => signIn(flat.holderPhone));
 test('TV', async ({ page, t, viewport, captureScreen }) => {
   await getButton(page, t('cityLinks.Tv')).scrollIntoViewIfNeeded();
   await captureScreen('city-links');
-  await failRequests(page, '/simulators/streams/kitchen/');
+  await failRequests(page, '/simulators/streams/kitchen/live.m3u8');
   await getButton(page, t('cityLinks.Tv')).click();
   await getText(page, 'City One').waitFor();
   await captureScreen('tv');
@@ -18,15 +18,31 @@ test('TV', async ({ page, t, viewport, captureScreen }) => {
   await getButton(page, t('tv.previous')).click();
   await getText(page, t('tv.deadStream')).waitFor({ timeout: 60_000 });
   await captureScreen('tv-player-dead-stream');
+  await replaceResponse(page, '/channels', []);
+  await getButton(page, t('common.retry')).click();
+  await getText(page, t('tv.removedChannel')).waitFor({ timeout: 60_000 });
+  await captureScreen('tv-player-removed-channel');
 });
 
-test('city cameras', async ({ page, t, captureScreen }) => {
+test('TV without logos', async ({ page, t, captureScreen }) => {
+  await failRequests(page, '/simulators/streams/*/logo.png');
+  await getButton(page, t('cityLinks.Tv')).click();
+  await getText(page, 'City One').waitFor();
+  await captureScreen('tv-no-logos');
+});
+
+test('city cameras', async ({ page, t, viewport, captureScreen }) => {
   await getButton(page, t('cityLinks.CityCameras')).click();
   await expect(page.locator('img[src*="thumbnail.jpg?token"]')).toHaveCount(6, { timeout: 60_000 });
   await captureScreen('cameras');
   await page.getByRole('button', { name: 'Market Square' }).click();
   await expectVideoToAdvance(page);
   await captureScreen('cameras-live');
+  await getButton(page, t('player.enterFullScreen')).click();
+  await page.setViewportSize({ width: viewport!.height, height: viewport!.width });
+  await captureScreen('cameras-full-screen');
+  await getButton(page, t('player.exitFullScreen')).click();
+  await page.setViewportSize(viewport!);
   await getButton(page, t('common.back')).click();
   await page.getByRole('searchbox').fill('Harbour');
   await captureScreen('cameras-no-match');
@@ -34,6 +50,24 @@ test('city cameras', async ({ page, t, captureScreen }) => {
   await captureScreen('cameras-search');
   await page.getByRole('button', { name: 'Ferry Lane' }).click();
   await captureScreen('cameras-offline-camera');
+});
+
+test('a removed city camera', async ({ page, t, captureScreen }) => {
+  await failRequests(page, '/simulators/streams/*/live.m3u8');
+  await getButton(page, t('cityLinks.CityCameras')).click();
+  await getText(page, 'Market Square').waitFor();
+  await replaceResponse(page, '/cameras', []);
+  await page.getByRole('button', { name: 'Market Square' }).click();
+  await getText(page, t('cityCameras.removedTitle')).waitFor({ timeout: 60_000 });
+  await captureScreen('cameras-removed-camera');
+});
+
+test('city Wi-Fi without its hotspots', async ({ page, t, captureScreen }) => {
+  await failRequests(page, '/wifi/hotspots');
+  await getButton(page, t('cityLinks.CityWifi')).click();
+  await getButton(page, t('cityWifi.connect')).waitFor();
+  await getText(page, t('common.retry')).waitFor();
+  await captureScreen('wifi-hotspots-error');
 });
 
 test('city Wi-Fi', async ({ page, context, t, captureScreen, captureToast }) => {
@@ -82,6 +116,17 @@ test('parking from another city', async ({ page, context, t, captureToast }) => 
   await getText(page, t('parking.mapCredit')).waitFor();
   await getButton(page, t('parking.locate')).click();
   await captureToast('parking-outside-map', t('parking.outsideMap'));
+});
+
+test('parking without a position', async ({ page, context, t, captureToast }) => {
+  await allowLocation(context);
+  await page.evaluate(() => {
+    navigator.geolocation.getCurrentPosition = (_, onError) => onError!({ code: 2 } as GeolocationPositionError);
+  });
+  await getButton(page, t('cityLinks.Parking')).click();
+  await getText(page, t('parking.mapCredit')).waitFor();
+  await getButton(page, t('parking.locate')).click();
+  await captureToast('parking-no-position', t('location.unavailable.message'));
 });
 
 test('city screens: empty', async ({ page, t, captureScreen }) => {

@@ -1,4 +1,5 @@
 import { getSheetButton } from '../support/billing';
+import { replaceResponse } from '../support/city';
 import { getButton, getText } from '../support/fixtures';
 import { getInviteePhone, invitePhone, openProfileItem } from '../support/profile';
 import { test } from '../support/screenshots';
@@ -51,9 +52,23 @@ test('the household as a member sees it', async ({ page, t, flat, signIn, captur
   await captureToast('household-left', t('household.leave.done'));
 });
 
-test('an invitation to a user without a contract', async ({ page, t, flat, signIn, captureScreen }) => {
+test('an invitation whose SMS fails', async ({ page, t, flat, signIn, captureToast }) => {
+  await replaceResponse(page, '/household/invitations', { isSmsSent: false }, 201);
+  await signIn(flat.holderPhone);
+  await openProfileItem(page, t, t('profile.menu.Household'));
+  await getButton(page, t('household.invite.action')).click();
+  await page.getByLabel(t('household.invite.phone')).fill(getInviteePhone(flat));
+  await getButton(page, t('household.invite.send')).click();
+  await captureToast('household-invitation-sms-failed', t('household.invite.smsFailed'));
+});
+
+test('an invitation to a user without a contract', async ({ page, t, flat, signIn, captureScreen, captureToast }) => {
   await invitePhone(flat, getInviteePhone(flat));
   await signIn(getInviteePhone(flat));
   await getButton(page, t('household.received.accept')).waitFor();
   await captureScreen('household-invitation-no-contract');
+  await getButton(page, t('household.received.decline')).click();
+  await captureScreen('household-decline-invitation');
+  await getSheetButton(page, t('household.received.declineConfirm')).click();
+  await captureToast('household-invitation-declined', t('household.received.declined'));
 });

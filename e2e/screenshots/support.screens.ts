@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import logins from '../../dev/logins.json';
 import { replaceResponse } from '../support/city';
 import { getButton, getTab, getText } from '../support/fixtures';
@@ -9,7 +10,7 @@ import {
   sendChatText,
   signInAsAgent,
 } from '../support/helpdesk';
-import { test } from '../support/screenshots';
+import { failRequests, stallRequests, test } from '../support/screenshots';
 import { API_URL } from '../support/stack';
 
 const SAMPLE_TEXTS = {
@@ -92,6 +93,9 @@ test('new order', async ({
   await page.getByRole('button', { name: `${t('orders.service')}:` }).click();
   await captureScreen('support-order-form-types');
   await getButton(page, t('common.close')).click();
+  await page.getByRole('button', { name: `${t('orders.address')}:` }).click();
+  await captureScreen('support-order-form-addresses');
+  await getButton(page, t('common.close')).click();
   await page.getByRole('button', { name: t('orders.preferredDate') }).click();
   await captureScreen('support-order-form-date');
   await getButton(page, t('common.close')).click();
@@ -102,7 +106,10 @@ test('new order', async ({
   await getButton(page, t('common.back')).click();
   await captureScreen('support-order-form-discard');
   await getButton(page, t('unsavedChanges.keep')).click();
+  const { resumeRequests } = await stallRequests(page, '/order-photos');
   await getButton(page, t('newOrder.send')).click();
+  await captureScreen('support-order-form-sending');
+  resumeRequests();
   await captureToast('support-order-sent', t('newOrder.sentToast'));
   await page.getByRole('button', { name: new RegExp(`${t('orders.statuses.new')}$`) }).click();
   await captureScreen('support-order-details');
@@ -132,6 +139,8 @@ test('my orders', async ({ page, t, signIn, captureScreen }) => {
   await getTab(page, t('support.orders')).click();
   await getText(page, t('orders.earlier')).waitFor();
   await captureScreen('support-orders');
+  await page.getByRole('button', { name: new RegExp(`${t('orders.statuses.scheduled')}$`) }).click();
+  await captureScreen('support-order-details-scheduled');
 });
 
 test('Support without data', async ({ page, t, flat, signIn, captureScreen }) => {
@@ -144,4 +153,23 @@ test('Support without data', async ({ page, t, flat, signIn, captureScreen }) =>
   await getButton(page, t('newOrder.title')).click();
   await getText(page, t('newOrder.noTypesTitle')).waitFor();
   await captureScreen('support-order-form-empty');
+});
+
+test('an order opened from its notification', async ({ page, t, flat, signIn, captureScreen }) => {
+  await failRequests(page, '/orders/');
+  const { resumeRequests } = await stallRequests(page, '/orders/');
+  await signIn(flat.holderPhone);
+  await getButton(page, t('door.open')).waitFor();
+  // An order opened from the list starts with the list's copy, and so has neither state.
+  await page.evaluate(message => window.pressNotification(message), {
+    kind: 'order_updated',
+    subjectId: randomUUID(),
+    text: '',
+    at: new Date().toISOString(),
+  });
+  await page.getByRole('heading', { name: t('orders.title') }).waitFor();
+  await captureScreen('support-order-details-loading');
+  resumeRequests();
+  await getButton(page, t('common.retry')).waitFor();
+  await captureScreen('support-order-details-error');
 });
