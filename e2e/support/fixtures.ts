@@ -66,6 +66,13 @@ export function getText(page: Page, text: string | RegExp) {
   return page.getByText(text).and(page.locator(':not([aria-hidden=true] *)')).filter({ visible: true }).first();
 }
 
+/** Waits for the toast with `title` and taps it. Until then it may slide over the header during a click. */
+export async function dismissToast(page: Page, title: string) {
+  const toast = page.getByRole('alert').filter({ hasText: title }).last();
+  await toast.click();
+  await toast.waitFor({ state: 'hidden' });
+}
+
 export async function expectVideoToAdvance(page: Page) {
   const countFrames = () =>
     page
