@@ -4,13 +4,13 @@ import { createPreviewAdapters } from './adapters';
 import { ControlPanel } from './ControlPanel';
 import { API_URL } from './devApi';
 import { LockScreen } from './LockScreen';
-import { overridePageVisibility } from './phoneState';
+import { notificationPresses, overridePageVisibility } from './phoneState';
 import { SmsBanner } from './SmsBanner';
 import { addTimeZone } from './timeZones';
 
 overridePageVisibility();
 // For the end-to-end tests.
-Object.assign(window, { addTimeZone });
+Object.assign(window, { addTimeZone, pressNotification: notificationPresses.emit.bind(notificationPresses) });
 
 const adapters = createPreviewAdapters(API_URL);
 
