@@ -15,6 +15,8 @@ import { CallScreen } from '../screens/call/CallScreen';
 import { CallPermissionSheet } from '../screens/callCheck/CallPermissionSheet';
 import { callCheckScreens } from '../screens/callCheck/navigation';
 import { cityScreens } from '../screens/city/navigation';
+import { GuestPassesScreen } from '../screens/guestPasses/GuestPassesScreen';
+import { NewGuestPassScreen } from '../screens/guestPasses/NewGuestPassScreen';
 import { homeNetworkScreens } from '../screens/homeNetwork/navigation';
 import { LiveViewScreen } from '../screens/intercom/LiveViewScreen';
 import { paymentsScreens } from '../screens/payments/navigation';
@@ -101,6 +103,8 @@ export function AppNavigator() {
             />
             <RootStack.Screen name="LiveView" component={LiveViewScreen} options={EDGE_SWIPE_OPTIONS} />
             <RootStack.Screen name="Archive" component={ArchiveScreen} options={EDGE_SWIPE_OPTIONS} />
+            <RootStack.Screen name="GuestPasses" component={GuestPassesScreen} />
+            <RootStack.Screen name="NewGuestPass" component={NewGuestPassScreen} />
             {supportScreens}
             {cityScreens}
             {homeNetworkScreens}

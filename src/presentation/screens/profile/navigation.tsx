@@ -1,6 +1,4 @@
 import { RootStack } from '../../navigation/navigators';
-import { GuestPassesScreen } from '../guestPasses/GuestPassesScreen';
-import { NewGuestPassScreen } from '../guestPasses/NewGuestPassScreen';
 import { HouseholdMemberScreen } from '../household/HouseholdMemberScreen';
 import { HouseholdScreen } from '../household/HouseholdScreen';
 import { AddressesScreen } from './AddressesScreen';
@@ -18,7 +16,5 @@ export const profileScreens = (
     <RootStack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
     <RootStack.Screen name="Appearance" component={AppearanceScreen} />
     <RootStack.Screen name="Devices" component={DevicesScreen} />
-    <RootStack.Screen name="GuestPasses" component={GuestPassesScreen} />
-    <RootStack.Screen name="NewGuestPass" component={NewGuestPassScreen} />
   </RootStack.Group>
 );
