@@ -121,8 +121,8 @@ test('keeps the draft while the orders are shown', async () => {
   await openChat();
   typeText('Hello');
 
-  await pressControl('My orders', 'tab');
-  await pressControl('Chat', 'tab');
+  await pressControl('My orders');
+  await pressControl('Chat');
 
   expect(await screen.findByDisplayValue('Hello')).toBeOnTheScreen();
 });

@@ -128,7 +128,7 @@ test('does not list an unconfirmed opening as opened', async () => {
   await renderSignedInApp();
   await pressControl(/^Intercom/);
 
-  await pressControl('Events', 'tab');
+  await pressControl('Events');
 
   expect(await screen.findByText('May have opened')).toBeOnTheScreen();
 });

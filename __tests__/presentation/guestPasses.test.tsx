@@ -19,7 +19,7 @@ test('sends the chosen type and duration', async () => {
   await pressControl('New pass');
 
   await pressControl(/Many entries/, 'radio');
-  await pressControl('24 hours', 'tab');
+  await pressControl('24 hours');
   await pressControl('Create link');
 
   await screen.findByText(PASS_URL);

@@ -9,7 +9,7 @@ async function openOrders(items = []) {
   server.setResponse('get', '/orders', { items, nextCursor: null });
   await renderSignedInApp();
   await pressControl(/^Support/);
-  await pressControl('My orders', 'tab');
+  await pressControl('My orders');
 }
 
 async function openOrder(order) {

@@ -41,7 +41,7 @@ async function openReceipt(payment = buildSucceededPayment()) {
   server.setResponse('get', '/payments', { items: [payment], nextCursor: null });
   server.setResponse('get', '/payments/{payment_id}', payment);
   await openPayments();
-  await pressControl('History', 'tab');
+  await pressControl('History');
   await pressControl(/City Power/);
 }
 
@@ -177,7 +177,7 @@ test('hides Pay on Home when the provider has no bank', async () => {
 test('loads the next page of History at the end of the list', async () => {
   server.setResponse('get', '/payments', { items: [buildSucceededPayment()], nextCursor: 'page-2' });
   await openPayments();
-  await pressControl('History', 'tab');
+  await pressControl('History');
   const firstRow = await screen.findByRole('button', { name: /City Power/ });
   const olderPayment = buildSucceededPayment({ id: 'payment-2', amount: '77.00' });
   server.setResponse('get', '/payments', { items: [olderPayment], nextCursor: null });

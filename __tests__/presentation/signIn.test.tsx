@@ -123,7 +123,7 @@ describe('while a code is being requested', () => {
   });
 
   test('a switch to the contract tab does not change the type of the login', async () => {
-    await pressControl('Contract number', 'tab');
+    await pressControl('Contract number');
 
     expect(await screen.findByText(/We sent it to/)).toBeOnTheScreen();
   });

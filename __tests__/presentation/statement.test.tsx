@@ -7,7 +7,7 @@ async function openStatement(statement = buildStatement()) {
   server.setResponse('get', '/statement', statement);
   await renderSignedInApp();
   await pressControl(/Payments/);
-  await pressControl('Statement', 'tab');
+  await pressControl('Statement');
   await screen.findByRole('heading', { name: /January 2027|No charges yet/ });
 }
 

@@ -1,9 +1,12 @@
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { FIXED_COLORS } from '../constants/colors';
 import { MIN_TOUCH_SIZE, RADII, SPACE } from '../constants/layout';
 import { createThemedStyles } from '../providers/PaletteContext';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
+
+// iOS has no trait for a tab, so VoiceOver would read it as plain text.
+const SEGMENT_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export interface ChoiceProps<Value> {
   options: readonly { value: Value; label: string }[];
@@ -20,7 +23,7 @@ export function SegmentedControl<Value extends string | number>({ options, value
         return (
           <Touchable
             key={option.value}
-            role="tab"
+            role={SEGMENT_ROLE}
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
             style={styles.segment}
