@@ -32,6 +32,8 @@ def create_dev_app(environment: DevEnvironment, *, is_loopback_only: bool) -> Fa
         public_url=environment.api_url,
         upload_directory=environment.data_directory / "uploads",
         cors_origins=environment.preview_origins,
+        # From the range that is reserved for fiction.
+        support_phone="+1 202 555-0100",
         # Every development client has the same address.
         hourly_codes_per_client_address=1_000_000,
     )

@@ -1,5 +1,6 @@
 """Settings that the operator gives through environment variables."""
 
+import re
 from pathlib import Path
 from typing import Annotated
 
@@ -18,6 +19,14 @@ def validate_bind_address(address: str) -> str:
     if address == "0.0.0.0":
         raise ValueError("address must belong to one interface, because it is sent to panels and phones")
     return address
+
+
+def normalize_dial_string(text: str) -> str:
+    """Keep the national prefix as it is written, because toll-free and short numbers have no E.164 form to dial."""
+    dial_string = re.sub(r"[\s()-]", "", text)
+    if not re.fullmatch(r"\+?[0-9]{3,15}", dial_string):
+        raise ValueError(f"number={text!r} must be 3 to 15 digits, optionally after a plus sign")
+    return dial_string
 
 
 PhoneRegion = Annotated[str, AfterValidator(validate_phone_region)]
@@ -41,6 +50,7 @@ class ApiSettings(Settings):
     upload_directory: Path = Path("uploads")
     # The first region also interprets numbers that are typed without a country code.
     phone_regions: list[PhoneRegion] = Field(default=["RU"], min_length=1)
+    support_phone: Annotated[str, AfterValidator(normalize_dial_string)] | None = None
     hourly_codes_per_phone: int = 10
     hourly_codes_per_client_address: int = 60
 

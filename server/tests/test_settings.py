@@ -25,6 +25,7 @@ def set_valid_variables(monkeypatch):
         (ApiSettings, "KALITKA_SECRET_KEY", "short"),
         (ApiSettings, "KALITKA_PUBLIC_URL", "api.example.com"),
         (ApiSettings, "KALITKA_PHONE_REGIONS", '["ru"]'),
+        (ApiSettings, "KALITKA_SUPPORT_PHONE", "8 800 KALITKA"),
         (MediaSettings, "KALITKA_MEDIA_BIND_ADDRESS", "0.0.0.0"),
     ],
 )
@@ -44,6 +45,15 @@ def test_list_that_is_not_json_exits_with_its_field_name(monkeypatch, capsys):
         load_settings(ApiSettings)
 
     assert "phone_regions" in capsys.readouterr().err
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"), [("8 (800) 555-01-00", "88005550100"), ("+7 495 555-01-00", "+74955550100"), ("0611", "0611")]
+)
+def test_support_phone_loses_its_separators(monkeypatch, text, expected):
+    monkeypatch.setenv("KALITKA_SUPPORT_PHONE", text)
+
+    assert load_settings(ApiSettings).support_phone == expected
 
 
 def test_public_url_loses_its_trailing_slash(monkeypatch):

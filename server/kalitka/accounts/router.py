@@ -5,14 +5,14 @@ from kalitka.accounts import service
 from kalitka.accounts.models import Account, Membership
 from kalitka.accounts.schemas import AddressResponse, ContractResponse, SelectAccountRequest, UserResponse
 from kalitka.auth.dependencies import CurrentResident
-from kalitka.context import DbSession
+from kalitka.context import Context, DbSession
 from kalitka.errors import NotFoundError
 
 router = APIRouter(tags=["accounts"])
 
 
 @router.get("/me")
-async def get_current_user(resident: CurrentResident, session: DbSession) -> UserResponse:
+async def get_current_user(resident: CurrentResident, session: DbSession, context: Context) -> UserResponse:
     result = await session.execute(
         select(Account.id, Account.contract_no, Membership.role)
         .join(Membership)
@@ -39,6 +39,7 @@ async def get_current_user(resident: CurrentResident, session: DbSession) -> Use
             )
             for account_id, contract_no, role in contracts
         ],
+        support_phone=context.settings.support_phone,
     )
 
 

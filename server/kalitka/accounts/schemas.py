@@ -54,6 +54,7 @@ class UserResponse(ApiModel):
     role: Role | None
     restricted_billing: bool
     contracts: list[ContractResponse]
+    support_phone: str | None
 
 
 class SelectAccountRequest(ApiRequest):

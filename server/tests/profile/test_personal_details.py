@@ -52,3 +52,11 @@ async def test_null_or_blank_email_removes_the_address(client, email):
     await client.patch("/me", json={"email": email})
 
     assert (await get_user(client))["email"] is None
+
+
+async def test_profile_includes_the_support_phone(client, settings):
+    settings.support_phone = "88005550100"
+
+    response = await client.get("/me")
+
+    assert response.json()["supportPhone"] == "88005550100"

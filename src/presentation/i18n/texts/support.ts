@@ -4,6 +4,8 @@ export const supportTexts = defineTexts(
   {
     support: {
       alwaysOpen: 'Open 24/7',
+      call: 'Call support',
+      dialManually: 'Dial {{phone}} from a phone',
       chat: 'Chat',
       orders: 'My orders',
       unreadTab: 'Support, {{unreadCount}} unread',
@@ -98,6 +100,8 @@ export const supportTexts = defineTexts(
   {
     support: {
       alwaysOpen: 'На связи 24/7',
+      call: 'Позвонить в поддержку',
+      dialManually: 'Наберите {{phone}} с телефона',
       chat: 'Чат',
       orders: 'Мои заявки',
       unreadTab: 'Помощь, непрочитанных: {{unreadCount}}',

@@ -6,18 +6,25 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { useUserQuery } from '../../hooks/useUser';
 import type { TabScreenProps } from '../../navigation/routes';
 import { OrderList } from '../orders/OrderList';
+import { CallSupportButton } from './CallSupportButton';
 import { ChatSection, ChatSkeleton } from './ChatSection';
 import { useChatOutbox } from './useChatOutbox';
 
 export function SupportScreen({ route, navigation }: TabScreenProps<'Support'>) {
   const { t } = useTranslation();
   const userQuery = useUserQuery();
+  const supportPhone = userQuery.data?.supportPhone;
   const selectedSection = route.params?.section ?? 'chat';
 
   return (
     <ScreenLayout
       title={t('tabs.Support')}
-      headerRight={<Badge label={t('support.alwaysOpen')} tone="success" />}
+      headerRight={
+        <>
+          <Badge label={t('support.alwaysOpen')} tone="success" />
+          {supportPhone ? <CallSupportButton phone={supportPhone} /> : null}
+        </>
+      }
       headerBottom={
         <SegmentedControl
           value={selectedSection}
