@@ -1,4 +1,11 @@
-import { formatAmountInput, parseAmount, toApiAmount, validateAmount } from '../../src/domain/payments';
+import { buildPendingPayment } from '../../dev/fixtures/payments';
+import {
+  formatAmountInput,
+  getPaymentOutcome,
+  parseAmount,
+  toApiAmount,
+  validateAmount,
+} from '../../src/domain/payments';
 
 describe.each(['en', 'ru'] as const)('in %s', language => {
   test.each(['1 200,50', '1200.5', '1200,5', '1,200.50', '1\u00A0200,50'])('parses %s as 120050 kopecks', text => {
@@ -30,4 +37,14 @@ test.each([
 
 test('sends kopecks with two decimal places', () => {
   expect([1, 1999, 120050].map(toApiAmount)).toEqual(['0.01', '19.99', '1200.50']);
+});
+
+test.each([
+  ['failed', { status: 'failed', failureReason: 'declined' }],
+  ['cancelled', { status: 'failed', failureReason: 'cancelled' }],
+  ['succeeded', { status: 'succeeded' }],
+  ['partlyRefunded', { status: 'succeeded', refundedAmount: '0.01' }],
+  ['refunded', { status: 'refunded', refundedAmount: '1200.00' }],
+] as const)('reports the outcome %s for %j', (expectedOutcome, fields) => {
+  expect(getPaymentOutcome(buildPendingPayment(fields))).toBe(expectedOutcome);
 });

@@ -156,6 +156,27 @@ test('offers no amount for a bill that is being paid', async () => {
   expect(screen.queryByLabelText(AMOUNT_LABEL)).toBeNull();
 });
 
+test('offers no other bill while a payment is unfinished', async () => {
+  server.setResponse('get', '/invoices', [buildInvoice({ pendingPaymentId: 'payment-1' }), GAS_INVOICE]);
+  server.setResponse('get', '/payments', { items: [buildPendingPayment()], nextCursor: null });
+
+  await openPayments();
+
+  await screen.findByText('Gasworks');
+  await screen.findByRole('button', { name: 'Continue' });
+  expect(screen.queryByRole('checkbox', { name: 'Gasworks' })).toBeNull();
+});
+
+test('offers to pay the provider’s balance when every utility bill is paid', async () => {
+  server.setResponse('get', '/invoices', [buildInvoice({ status: 'paid', paid: '1200.00', unpaid: '0.00' })]);
+  await openPayments();
+  await screen.findByText('All utility bills are paid');
+
+  await pressControl('Pay');
+
+  expect(await screen.findByRole('heading', { name: 'Top up balance' })).toBeOnTheScreen();
+});
+
 test('disables Pay while offline', async () => {
   await openPayments();
   await screen.findByLabelText(AMOUNT_LABEL);
@@ -185,6 +206,16 @@ test('loads the next page of History at the end of the list', async () => {
   fireEvent(firstRow, 'endReached');
 
   expect(await screen.findByText('77.00 ₽')).toBeOnTheScreen();
+});
+
+test('marks a partly refunded payment in History', async () => {
+  const payment = buildSucceededPayment({ refundedAmount: '200.00' });
+  server.setResponse('get', '/payments', { items: [payment], nextCursor: null });
+  await openPayments();
+
+  await pressControl('History', 'tab');
+
+  expect(await screen.findByText('Partly refunded')).toBeOnTheScreen();
 });
 
 test('shares the receipt from a newly signed URL', async () => {

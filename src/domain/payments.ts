@@ -1,5 +1,5 @@
 import Joi from 'joi';
-import type { InvoiceResponse, PaymentResponse } from './api';
+import type { InvoiceResponse, PaymentResponse, PaymentStatus } from './api';
 import type { Language } from './language';
 import { formatKopecks, toKopecks } from './money';
 
@@ -65,4 +65,14 @@ export function summarizeInvoices(invoices: InvoiceResponse[]) {
 
 export function isTopUp(payment: PaymentResponse): boolean {
   return payment.invoiceIds.length === 0;
+}
+
+export type PaymentOutcome = PaymentStatus | 'cancelled' | 'partlyRefunded';
+
+/** Tells apart the cases that the API reports as `failed` or `succeeded`. */
+export function getPaymentOutcome({ status, failureReason, refundedAmount }: PaymentResponse): PaymentOutcome {
+  if (failureReason === 'cancelled') {
+    return 'cancelled';
+  }
+  return status === 'succeeded' && toKopecks(refundedAmount) > 0 ? 'partlyRefunded' : status;
 }

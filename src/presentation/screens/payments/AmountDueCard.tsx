@@ -1,5 +1,7 @@
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { SkeletonBlock } from '../../components/Skeleton';
+import { RADII } from '../../constants/layout';
 import { createThemedStyles } from '../../providers/PaletteContext';
 
 export function AmountDueCard({ label, amount, note }: { label: string; amount: string; note: string }) {
@@ -17,6 +19,10 @@ export function AmountDueCard({ label, amount, note }: { label: string; amount: 
       </AppText>
     </Card>
   );
+}
+
+export function AmountDueSkeleton() {
+  return <SkeletonBlock height={108} borderRadius={RADII.card} />;
 }
 
 const useStyles = createThemedStyles(palette => ({

@@ -1,8 +1,11 @@
+import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { InvoiceResponse } from '../../../domain/api';
 import { groupBy } from '../../../domain/collections';
 import { summarizeInvoices } from '../../../domain/payments';
 import { getDay } from '../../../domain/time';
+import { createHomeQuery } from '../../../infrastructure/services/home.service';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ListCard } from '../../components/Card';
@@ -10,22 +13,33 @@ import { ContractBoundary } from '../../components/ContractBoundary';
 import { MessageState } from '../../components/MessageState';
 import type { QueryState } from '../../components/QueryBoundary';
 import { ScreenScroll } from '../../components/ScreenScroll';
-import { ListSkeleton, SkeletonBlock } from '../../components/Skeleton';
-import { RADII } from '../../constants/layout';
+import { SectionHeading } from '../../components/SectionHeading';
+import { ListSkeleton } from '../../components/Skeleton';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useTimeZone, useUserQuery } from '../../hooks/useUser';
 import { useShowTab } from '../../navigation/useShowTab';
 import { useRuntime } from '../../providers/RuntimeContext';
+import { BalanceCard } from '../home/BalanceCard';
+import { AmountDueCard, AmountDueSkeleton } from './AmountDueCard';
 import { InvoiceRow } from './InvoiceRow';
-import { AmountDueCard } from './AmountDueCard';
 import type { AmountField } from './useAmountForm';
 
 export function BillsSection({ query, fields }: { query: QueryState<InvoiceResponse[]>; fields: AmountField[] }) {
+  const { t } = useTranslation();
+  const homeQuery = useQuery(createHomeQuery(useRuntime().api));
+  const home = homeQuery.data;
+
   return (
     <ContractBoundary query={query} skeleton={<BillsSkeleton />}>
       {invoices => (
-        <ScreenScroll onRefresh={query.refetch}>
+        <ScreenScroll onRefresh={() => Promise.all([query.refetch(), homeQuery.refetch()])}>
           {invoices.length > 0 ? <BillList invoices={invoices} fields={fields} /> : <NoBillsState />}
+          {home?.account && (
+            <View>
+              <SectionHeading title={t('bills.providerBalance')} />
+              <BalanceCard account={home.account} isPaymentEnabled={home.paymentsEnabled} />
+            </View>
+          )}
         </ScreenScroll>
       )}
     </ContractBoundary>
@@ -78,11 +92,7 @@ function NoBillsState() {
   const showTab = useShowTab();
   return (
     <MessageState icon="receipt-text-outline" title={t('bills.emptyTitle')} message={t('bills.emptyMessage')}>
-      <Button
-        label={t('bills.askSupport')}
-        appearance="tinted"
-        onPress={() => showTab('Support', { section: 'chat' })}
-      />
+      <Button label={t('bills.askSupport')} onPress={() => showTab('Support', { section: 'chat' })} />
     </MessageState>
   );
 }
@@ -90,7 +100,7 @@ function NoBillsState() {
 function BillsSkeleton() {
   return (
     <>
-      <SkeletonBlock height={108} borderRadius={RADII.card} />
+      <AmountDueSkeleton />
       <ListSkeleton rowCount={2} />
       <ListSkeleton rowCount={2} />
     </>

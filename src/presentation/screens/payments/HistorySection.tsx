@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 import type { PaymentResponse } from '../../../domain/api';
 import { groupBy } from '../../../domain/collections';
+import { getPaymentOutcome } from '../../../domain/payments';
 import { createPaymentHistoryQuery } from '../../../infrastructure/services/payments.service';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
@@ -22,7 +23,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useTimeZone } from '../../hooks/useUser';
 import { useShowTab } from '../../navigation/useShowTab';
 import { useRuntime } from '../../providers/RuntimeContext';
-import { STATUS_ICONS, SUPPLIER_ICONS } from './appearance';
+import { OUTCOME_ICONS, SUPPLIER_ICONS } from './appearance';
 import { usePaymentTexts } from './usePaymentTexts';
 
 export function HistorySection() {
@@ -67,10 +68,11 @@ function getPaymentIcon({ items }: PaymentResponse): TonedIcon {
 }
 
 function PaymentRow({ payment, timeZone }: { payment: PaymentResponse; timeZone: string }) {
+  const { t } = useTranslation();
   const { formatAmount, formatInstant } = useFormatters();
-  const { describePurpose, describeStatus } = usePaymentTexts();
+  const { describePurpose } = usePaymentTexts();
   const navigation = useNavigation();
-  const statusTone = payment.failureReason === 'cancelled' ? 'neutral' : STATUS_ICONS[payment.status].tone;
+  const outcome = getPaymentOutcome(payment);
   return (
     <ListRow
       title={describePurpose(payment)}
@@ -81,7 +83,7 @@ function PaymentRow({ payment, timeZone }: { payment: PaymentResponse; timeZone:
           <AppText variant="bodyStrong" color={payment.status === 'succeeded' ? 'text' : 'secondary'}>
             {formatAmount(payment.amount)}
           </AppText>
-          <Badge label={describeStatus(payment)} tone={statusTone} />
+          <Badge label={t(`payments.statuses.${outcome}`)} tone={OUTCOME_ICONS[outcome].tone} />
         </View>
       }
       onPress={() => navigation.navigate('Receipt', { paymentId: payment.id })}
@@ -94,11 +96,7 @@ function NoPaymentsState() {
   const showTab = useShowTab();
   return (
     <MessageState icon="history" title={t('payments.emptyTitle')} message={t('payments.emptyMessage')}>
-      <Button
-        label={t('payments.seeBills')}
-        appearance="tinted"
-        onPress={() => showTab('Payments', { section: 'bills' })}
-      />
+      <Button label={t('payments.seeBills')} onPress={() => showTab('Payments', { section: 'bills' })} />
     </MessageState>
   );
 }

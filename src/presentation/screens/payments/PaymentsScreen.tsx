@@ -25,6 +25,8 @@ export function PaymentsScreen({ route, navigation }: TabScreenProps<'Payments'>
   const checkout = useCheckout('bills', useCanManageBilling() ? listPayableTargets(invoicesQuery.data ?? []) : []);
   const hasStatementOnly = Boolean(home?.account && !home.paymentsEnabled);
   const selectedSection = hasStatementOnly ? 'statement' : (route.params?.section ?? 'bills');
+  // A payment's bills are fixed once it has started, so no other bill can be added to it.
+  const fields = checkout.unfinishedPayment ? [] : checkout.form.fields;
 
   return (
     <ScreenLayout
@@ -40,7 +42,7 @@ export function PaymentsScreen({ route, navigation }: TabScreenProps<'Payments'>
       }
       footer={selectedSection === 'bills' && checkout.hasActions && <CheckoutFooter checkout={checkout} />}
     >
-      {selectedSection === 'bills' && <BillsSection query={invoicesQuery} fields={checkout.form.fields} />}
+      {selectedSection === 'bills' && <BillsSection query={invoicesQuery} fields={fields} />}
       {selectedSection === 'history' && <HistorySection />}
       {selectedSection === 'statement' && <StatementSection />}
       {checkout.cardSheetProps && <CardSheet {...checkout.cardSheetProps} />}

@@ -2,15 +2,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { PaymentItemResponse, PaymentResponse } from '../../../domain/api';
 import { toKopecks } from '../../../domain/money';
+import { getPaymentOutcome } from '../../../domain/payments';
 import { AppText } from '../../components/AppText';
 import { ListCard } from '../../components/Card';
 import { ValueRow } from '../../components/ListRow';
 import { MessageState } from '../../components/MessageState';
-import { ListSkeleton, SkeletonBlock } from '../../components/Skeleton';
+import { SkeletonBlock } from '../../components/Skeleton';
 import { RADII, SPACE } from '../../constants/layout';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useTimeZone } from '../../hooks/useUser';
-import { STATUS_ICONS } from './appearance';
+import { OUTCOME_ICONS } from './appearance';
 import { usePaymentTexts } from './usePaymentTexts';
 
 const DATE_TIME_PATTERN = 'D MMMM YYYY, HH:mm';
@@ -20,19 +21,23 @@ export function ReceiptDetails({ payment }: { payment: PaymentResponse }) {
   const { formatAmount, formatInstant } = useFormatters();
   const { describeCard } = usePaymentTexts();
   const timeZone = useTimeZone();
-  const icon = STATUS_ICONS[payment.status];
+  const outcome = getPaymentOutcome(payment);
+  const icon = OUTCOME_ICONS[outcome];
   const amount = formatAmount(payment.amount);
   const dateTime = formatInstant(payment.confirmedAt ?? payment.createdAt, timeZone, DATE_TIME_PATTERN);
 
   function getHeadline(): { title: string; message: string } {
-    switch (payment.status) {
+    switch (outcome) {
       case 'succeeded':
+      case 'partlyRefunded':
         return { title: t('receipt.paid', { amount }), message: dateTime };
       case 'refunded':
         return { title: t('receipt.refunded', { amount }), message: t('receipt.refundedMessage') };
+      case 'cancelled':
+        return { title: t('checkout.cancelled'), message: t('receipt.reasons.cancelled') };
       case 'failed':
         return {
-          title: t(payment.failureReason === 'cancelled' ? 'checkout.cancelled' : 'receipt.failed'),
+          title: t('receipt.failed'),
           message: payment.failureText || t(`receipt.reasons.${payment.failureReason ?? 'declined'}`),
         };
       case 'pending':
@@ -47,7 +52,7 @@ export function ReceiptDetails({ payment }: { payment: PaymentResponse }) {
 
   return (
     <>
-      <View style={styles.headline}>
+      <View aria-live="polite" style={styles.headline}>
         <MessageState icon={icon.name} tone={icon.tone} {...getHeadline()} />
       </View>
       <ListCard>
@@ -96,7 +101,8 @@ export function ReceiptSkeleton() {
         <SkeletonBlock width="60%" height={24} />
         <SkeletonBlock width="40%" height={14} />
       </View>
-      <ListSkeleton rowCount={3} />
+      <SkeletonBlock height={104} borderRadius={RADII.card} />
+      <SkeletonBlock height={156} borderRadius={RADII.card} />
     </>
   );
 }

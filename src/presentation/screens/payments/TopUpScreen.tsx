@@ -13,17 +13,17 @@ import { ContractBoundary } from '../../components/ContractBoundary';
 import { ValueRow } from '../../components/ListRow';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { ScreenScroll } from '../../components/ScreenScroll';
-import { ListSkeleton } from '../../components/Skeleton';
+import { FormSkeleton, SkeletonBlock } from '../../components/Skeleton';
 import { FieldError } from '../../components/TextField';
-import { SPACE } from '../../constants/layout';
+import { MIN_TOUCH_SIZE, SPACE } from '../../constants/layout';
 import { useDueNote } from '../../hooks/useDueNote';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useCanManageBilling } from '../../hooks/useUser';
 import { useRuntime } from '../../providers/RuntimeContext';
+import { AmountDueCard, AmountDueSkeleton } from './AmountDueCard';
 import { AmountInput } from './AmountInput';
 import { CardSheet } from './CardSheet';
 import { CheckoutFooter } from './CheckoutFooter';
-import { AmountDueCard } from './AmountDueCard';
 import type { AmountField } from './useAmountForm';
 import { useCheckout } from './useCheckout';
 
@@ -44,7 +44,7 @@ export function TopUpScreen() {
       subtitle={account ? t('home.contract', { contractNo: account.contractNo }) : undefined}
       footer={checkout.hasActions && <CheckoutFooter checkout={checkout} />}
     >
-      <ContractBoundary query={homeQuery} skeleton={<ListSkeleton rowCount={3} />}>
+      <ContractBoundary query={homeQuery} skeleton={<TopUpSkeleton />}>
         {home => (
           <ScreenScroll onRefresh={homeQuery.refetch}>
             {account && <BalanceSummary account={account} />}
@@ -103,6 +103,22 @@ function TopUpForm({ account, field }: { account: AccountResponse; field: Amount
       <ListCard>
         <ValueRow label={t('topUp.newBalance')}>{formatKopecks(newBalanceKopecks)}</ValueRow>
       </ListCard>
+    </>
+  );
+}
+
+function TopUpSkeleton() {
+  return (
+    <>
+      <AmountDueSkeleton />
+      <Card style={styles.form}>
+        <FormSkeleton fieldCount={1} />
+        <View style={styles.suggestions}>
+          {SUGGESTED_KOPECKS.map(kopecks => (
+            <SkeletonBlock key={kopecks} flex={1} height={MIN_TOUCH_SIZE} />
+          ))}
+        </View>
+      </Card>
     </>
   );
 }

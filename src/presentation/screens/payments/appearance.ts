@@ -1,4 +1,5 @@
-import type { CardBrand, PaymentStatus, SupplierKind } from '../../../domain/api';
+import type { CardBrand, SupplierKind } from '../../../domain/api';
+import type { PaymentOutcome } from '../../../domain/payments';
 import type { TonedIcon } from '../../components/Icon';
 import type { Tone } from '../../constants/colors';
 
@@ -12,10 +13,12 @@ export const SUPPLIER_ICONS: Record<SupplierKind, TonedIcon> = {
   other: { name: 'receipt-text-outline', tone: 'neutral' },
 };
 
-export const STATUS_ICONS: Record<PaymentStatus, TonedIcon> = {
+export const OUTCOME_ICONS: Record<PaymentOutcome, TonedIcon> = {
   pending: { name: 'clock-outline', tone: 'warning' },
   succeeded: { name: 'check', tone: 'success' },
   failed: { name: 'close', tone: 'error' },
+  cancelled: { name: 'close', tone: 'neutral' },
+  partlyRefunded: { name: 'check', tone: 'warning' },
   refunded: { name: 'credit-card-refund-outline', tone: 'neutral' },
 };
 

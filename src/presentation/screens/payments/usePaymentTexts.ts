@@ -8,7 +8,5 @@ export function usePaymentTexts() {
       [cardBrand && t(`cards.brands.${cardBrand}`), cardMask].filter(Boolean).join(' '),
     describePurpose: ({ items }: PaymentResponse) =>
       items.length > 1 ? t('bills.count', { count: items.length }) : (items[0].supplier ?? t('topUp.item')),
-    describeStatus: ({ status, failureReason }: PaymentResponse) =>
-      t(`payments.statuses.${failureReason === 'cancelled' ? 'cancelled' : status}`),
   };
 }
