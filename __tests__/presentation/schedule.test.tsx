@@ -109,6 +109,36 @@ test('a save that finishes during a call closes its own form', async () => {
   await waitFor(() => expect(getNavigation().getRootState().routes).toMatchObject(expectedRoutes));
 });
 
+test('asks before Back discards an edited rule', async () => {
+  await openSchedule();
+  await pressControl(/^21:00 – 23:00/);
+  await pressControl('Monday', 'checkbox');
+
+  await pressControl('Back');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('closes an unchanged rule without a question', async () => {
+  await openSchedule();
+  await pressControl(/^21:00 – 23:00/);
+
+  await pressControl('Back');
+
+  expect(getNavigation().getCurrentRoute().name).toBe('InternetSchedule');
+});
+
+test('closes an edited rule once it is saved', async () => {
+  server.setResponse('put', '/schedule', buildSchedule());
+  await openSchedule();
+  await pressControl(/^21:00 – 23:00/);
+  await pressControl('Monday', 'checkbox');
+
+  await pressControl('Save');
+
+  await waitFor(() => expect(getNavigation().getCurrentRoute().name).toBe('InternetSchedule'));
+});
+
 test('deletes a rule after confirmation', async () => {
   await openSchedule();
   await pressControl(/^21:00 – 23:00/);

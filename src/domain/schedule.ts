@@ -13,6 +13,11 @@ export function isOvernightRule({ start, end }: RuleDraft): boolean {
   return end < start;
 }
 
+export function hasSameDaysAndTimes(first: RuleDraft, second: RuleDraft): boolean {
+  const hasSameDays = WEEKDAYS.every(day => first.days.includes(day) === second.days.includes(day));
+  return hasSameDays && first.start === second.start && first.end === second.end;
+}
+
 /** Replaces the rule that has the id of `draft`, or else appends `draft`. */
 export function upsertRule(rules: RuleDraft[], draft: RuleDraft): RuleDraft[] {
   return rules.some(rule => rule.id === draft.id)

@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { upsertRule, WEEKDAYS, type RuleDraft } from '../../../domain/schedule';
+import { hasSameDaysAndTimes, upsertRule, WEEKDAYS, type RuleDraft } from '../../../domain/schedule';
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { IconButton } from '../../components/IconButton';
 import { OfflineNote } from '../../components/QueryBoundary';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { ScreenScroll } from '../../components/ScreenScroll';
+import { UnsavedChangesSheet } from '../../components/UnsavedChangesSheet';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { ScreenProps } from '../../navigation/routes';
 import { useCloseScreen } from '../../navigation/useCloseScreen';
@@ -19,11 +20,13 @@ export function ScheduleRuleScreen({ route }: ScreenProps<'ScheduleRule'>) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const savedRule = route.params?.rule;
-  const [draft, setDraft] = useState(savedRule ?? NEW_RULE);
+  const initialRule = savedRule ?? NEW_RULE;
+  const [draft, setDraft] = useState(initialRule);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const saveMutation = useSaveRules(upsertRule);
   const deleteMutation = useSaveRules<void>(rules => rules.filter(rule => rule.id !== draft.id));
   const closeOnSuccess = { onSuccess: useCloseScreen() };
+  const isSubmitted = [saveMutation, deleteMutation].some(mutation => mutation.isPending || mutation.isSuccess);
 
   return (
     <ScreenLayout
@@ -66,6 +69,7 @@ export function ScheduleRuleScreen({ route }: ScreenProps<'ScheduleRule'>) {
           onConfirm={() => deleteMutation.mutate(undefined, closeOnSuccess)}
         />
       )}
+      <UnsavedChangesSheet hasChanges={!isSubmitted && !hasSameDaysAndTimes(draft, initialRule)} />
     </ScreenLayout>
   );
 }
