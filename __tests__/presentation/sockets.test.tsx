@@ -66,6 +66,38 @@ test('disables Save in an open rename sheet when the phone goes offline', async 
   expect(await screen.findByRole('button', { name: 'Save' })).toBeDisabled();
 });
 
+test('does not count an offline socket as off', async () => {
+  server.setResponse('get', '/sockets', [buildSocket({ isOnline: false, powered: null, lastChangedAt: null })]);
+
+  await openSockets();
+
+  expect(await screen.findByText('1 offline')).toBeOnTheScreen();
+});
+
+test('sends one rename request when the return key is pressed twice', async () => {
+  server.setResponse('patch', SOCKET_ROUTE, buildSocket());
+  await openSockets();
+  await pressControl(/Iron/);
+
+  fireEvent(screen.getByLabelText('Name'), 'submitEditing');
+  fireEvent(screen.getByLabelText('Name'), 'submitEditing');
+
+  await waitFor(() => expect(screen.queryByLabelText('Name')).toBeNull());
+  expect(server.getRequests('patch', SOCKET_ROUTE)).toHaveLength(1);
+});
+
+test('reports a rename that fails after its sheet has closed', async () => {
+  server.setRefusal('patch', SOCKET_ROUTE, 404, 'not_found');
+  await openSockets();
+  await pressControl(/Iron/);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+
+  await waitFor(() => expect(screen.queryByLabelText('Name')).toBeNull());
+  expect(await screen.findByText('This is no longer available.')).toBeOnTheScreen();
+});
+
 test('renames a socket', async () => {
   await openSockets();
   await pressControl(/Iron/);

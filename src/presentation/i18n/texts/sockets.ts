@@ -4,7 +4,8 @@ export const socketTexts = defineTexts(
   {
     sockets: {
       title: 'Sockets',
-      tile: { none: 'None yet', noService: 'No service', offline: '{{offlineCount}} offline' },
+      tile: { none: 'None yet', noService: 'No service' },
+      offlineCount: '{{offlineCount}} offline',
       poweredCount: '{{poweredCount}} of {{totalCount}} on',
       onSince: 'On since {{time}}',
       offSince: 'Off since {{time}}',
@@ -34,7 +35,8 @@ export const socketTexts = defineTexts(
   {
     sockets: {
       title: 'Розетки',
-      tile: { none: 'Пока нет', noService: 'Нет услуги', offline: '{{offlineCount}} не в сети' },
+      tile: { none: 'Пока нет', noService: 'Нет услуги' },
+      offlineCount: '{{offlineCount}} не в сети',
       poweredCount: '{{poweredCount}} из {{totalCount}} вкл.',
       onSince: 'Вкл. с {{time}}',
       offSince: 'Выкл. с {{time}}',

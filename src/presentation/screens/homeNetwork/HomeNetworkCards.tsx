@@ -6,6 +6,7 @@ import { SPACE } from '../../constants/layout';
 import { useHomeClock } from '../../hooks/useHomeClock';
 import { DIAGNOSIS_TONES } from '../networkStatus/diagnosisTones';
 import { InternetStateCard } from '../schedule/InternetStateCard';
+import { describeSocketCounts } from '../sockets/describeSocketCounts';
 import { StatusTile } from './StatusTile';
 
 export function HomeNetworkCards({ home: { network, internet, sockets } }: { home: HomeResponse }) {
@@ -63,17 +64,15 @@ function ScheduleTile({ state: { blocked, reason, nextTransitionAt } }: { state:
   );
 }
 
-function SocketsTile({ summary: { hasService, totalCount, poweredCount, offlineCount } }: { summary: SocketSummary }) {
+function SocketsTile({ summary }: { summary: SocketSummary }) {
   const { t } = useTranslation();
+  const { hasService, totalCount, poweredCount } = summary;
 
   function describeSockets(): string {
     if (!hasService || totalCount === 0) {
       return t(hasService ? 'sockets.tile.none' : 'sockets.tile.noService');
     }
-    // An offline socket may have been switched since its last report, so it is never counted as off.
-    return offlineCount === totalCount || (offlineCount > 0 && poweredCount === 0)
-      ? t('sockets.tile.offline', { offlineCount })
-      : t('sockets.poweredCount', { poweredCount, totalCount });
+    return describeSocketCounts(t, summary);
   }
 
   return (

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SocketResponse } from '../../../domain/api';
@@ -7,8 +6,8 @@ import { BottomSheet, type SheetProps } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
 import { OfflineNote } from '../../components/QueryBoundary';
 import { TextField } from '../../components/TextField';
+import { useExclusiveMutation } from '../../hooks/useExclusiveMutation';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { describeError } from '../../i18n';
 import { useRuntime } from '../../providers/RuntimeContext';
 
 const MAX_NAME_LENGTH = 40;
@@ -28,10 +27,10 @@ function SocketNameForm({ socket, onSaved }: { socket: SocketResponse; onSaved()
   const isOnline = useIsOnline();
   const [name, setName] = useState(socket.name);
   const [error, setError] = useState<string>();
-  const renameMutation = useMutation({
+  const renameMutation = useExclusiveMutation({
+    mutationKey: ['rename-socket', socket.id],
     mutationFn: () => renameSocket(api, queryClient, socket.id, name),
     onSuccess: onSaved,
-    onError: cause => setError(describeError(cause)),
   });
 
   function changeName(text: string) {

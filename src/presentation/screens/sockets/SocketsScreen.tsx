@@ -14,6 +14,7 @@ import { ListSkeleton } from '../../components/Skeleton';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRuntime } from '../../providers/RuntimeContext';
+import { describeSocketCounts } from './describeSocketCounts';
 import { SocketCard } from './SocketCard';
 import { useSocketCommand } from './useSocketCommand';
 
@@ -38,11 +39,15 @@ export function SocketsScreen({ navigation }: ScreenProps<'Sockets'>) {
 
   const sockets = socketsQuery.data ?? [];
   const hasSockets = sockets.length > 0;
-  const counts = { poweredCount: sockets.filter(socket => socket.powered).length, totalCount: sockets.length };
+  const counts = {
+    totalCount: sockets.length,
+    poweredCount: sockets.filter(socket => socket.powered).length,
+    offlineCount: sockets.filter(socket => !socket.isOnline).length,
+  };
   return (
     <ScreenLayout
       title={t('sockets.title')}
-      subtitle={hasSockets ? t('sockets.poweredCount', counts) : undefined}
+      subtitle={hasSockets ? describeSocketCounts(t, counts) : undefined}
       footer={hasSockets && <PowerOffButton sockets={sockets} />}
     >
       <QueryBoundary
