@@ -10,6 +10,7 @@ import { ListRow, ValueRow } from '../../components/ListRow';
 import { OfflineNote } from '../../components/QueryBoundary';
 import { SectionHeading } from '../../components/SectionHeading';
 import { SPACE } from '../../constants/layout';
+import { useIsLargeText } from '../../hooks/useFontScale';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { EmailStatementSheet } from './EmailStatementSheet';
@@ -70,12 +71,14 @@ export function MonthLines({ month, serviceCode, isEmailEnabled }: MonthLinesPro
 
 function LineRow({ line }: { line: StatementLineResponse }) {
   const { formatAmount, formatDay } = useFormatters();
+  const isLargeText = useIsLargeText();
   const isCredit = line.kind === 'credit';
+  const icon = line.serviceCode ? <ServiceIcon code={line.serviceCode} /> : <IconDisc {...LINE_ICONS[line.type]} />;
   return (
     <ListRow
       title={line.service}
       subtitle={[formatDay(line.date), line.note].filter(Boolean).join(' · ')}
-      leading={line.serviceCode ? <ServiceIcon code={line.serviceCode} /> : <IconDisc {...LINE_ICONS[line.type]} />}
+      leading={!isLargeText && icon}
       trailing={
         <AppText variant="bodyStrong" color={isCredit ? 'success' : 'text'}>
           {isCredit ? `+${formatAmount(line.amount)}` : formatAmount(`-${line.amount}`)}

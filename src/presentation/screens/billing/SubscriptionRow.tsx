@@ -1,9 +1,13 @@
+import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import type { ServiceResponse } from '../../../domain/api';
 import { toKopecks } from '../../../domain/money';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { ListRow } from '../../components/ListRow';
+import { SPACE } from '../../constants/layout';
+import { useIsLargeText } from '../../hooks/useFontScale';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useCanManageBilling } from '../../hooks/useUser';
@@ -23,7 +27,7 @@ export function SubscriptionRow({ service, onToggle }: { service: ServiceRespons
   };
 
   if (state === 'pending_on' || state === 'pending_off') {
-    return <ListRow {...rowProps} trailing={<Badge label={t(`services.states.${state}`)} tone="warning" />} />;
+    return <WrappingRow {...rowProps} trailing={<Badge label={t(`services.states.${state}`)} tone="warning" />} />;
   }
   if (!canManageBilling) {
     return <ListRow {...rowProps} />;
@@ -41,5 +45,21 @@ export function SubscriptionRow({ service, onToggle }: { service: ServiceRespons
       onPress={onToggle}
     />
   );
-  return <ListRow {...rowProps} trailing={connectButton} />;
+  return <WrappingRow {...rowProps} trailing={connectButton} />;
 }
+
+/** With large text, `trailing` goes under the row. */
+function WrappingRow({ trailing, ...rowProps }: ComponentProps<typeof ListRow>) {
+  return useIsLargeText() ? (
+    <View>
+      <ListRow {...rowProps} />
+      <View style={styles.wrappedTrailing}>{trailing}</View>
+    </View>
+  ) : (
+    <ListRow {...rowProps} trailing={trailing} />
+  );
+}
+
+const styles = StyleSheet.create({
+  wrappedTrailing: { alignItems: 'flex-start', paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md },
+});

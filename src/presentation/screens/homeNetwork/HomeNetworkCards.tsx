@@ -86,4 +86,4 @@ function SocketsTile({ summary }: { summary: SocketSummary }) {
   );
 }
 
-const styles = StyleSheet.create({ tiles: { flexDirection: 'row', gap: SPACE.sm } });
+const styles = StyleSheet.create({ tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm } });

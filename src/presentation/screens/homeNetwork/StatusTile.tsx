@@ -6,6 +6,10 @@ import { IconDisc, type IconName } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import type { Tone } from '../../constants/colors';
 import { SPACE } from '../../constants/layout';
+import { useFontScale } from '../../hooks/useFontScale';
+
+/** Fits the longest label. With larger text, the tiles wrap. */
+const MIN_TILE_WIDTH = 90;
 
 interface StatusTileProps {
   icon: IconName;
@@ -17,8 +21,9 @@ interface StatusTileProps {
 
 export function StatusTile({ icon, tone, label, value, screen }: StatusTileProps) {
   const navigation = useNavigation();
+  const minWidth = MIN_TILE_WIDTH * useFontScale();
   return (
-    <Card hasPadding={false} style={styles.card}>
+    <Card hasPadding={false} style={[styles.card, { minWidth }]}>
       <Touchable aria-label={`${label}: ${value}`} onPress={() => navigation.navigate(screen)} style={styles.tile}>
         <IconDisc name={icon} tone={tone} size={32} />
         <AppText variant="caption" color="secondary" numberOfLines={1} style={styles.label}>

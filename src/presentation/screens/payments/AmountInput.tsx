@@ -1,10 +1,11 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import MaskInput from 'react-native-mask-input';
 import { formatAmountInput, parseAmount } from '../../../domain/payments';
 import { AppText } from '../../components/AppText';
 import { useInputProps } from '../../components/TextField';
 import { MIN_TOUCH_SIZE, SPACE } from '../../constants/layout';
-import { MAX_FONT_SCALE, TEXT_VARIANTS } from '../../constants/typography';
+import { TEXT_VARIANTS } from '../../constants/typography';
+import { useFontScale, useIsLargeText } from '../../hooks/useFontScale';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { AmountField } from './useAmountForm';
 
@@ -22,7 +23,8 @@ interface AmountInputProps {
 export function AmountInput({ field, label, size }: AmountInputProps) {
   const { language } = useFormatters();
   const inputProps = useInputProps(Boolean(field.error));
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = useFontScale();
+  const isLargeText = useIsLargeText();
   const textVariant = size === 'large' ? 'title' : 'bodyStrong';
   const { fontFamily, fontSize } = TEXT_VARIANTS[textVariant];
   const textStyle = { fontFamily, fontSize, paddingRight: CURRENCY_INSET + fontSize * fontScale };
@@ -36,7 +38,7 @@ export function AmountInput({ field, label, size }: AmountInputProps) {
   }
 
   return (
-    <View style={size === 'compact' && { width: COMPACT_WIDTH * fontScale }}>
+    <View style={size === 'compact' && !isLargeText && { width: COMPACT_WIDTH * fontScale }}>
       <MaskInput
         {...inputProps}
         aria-label={label}

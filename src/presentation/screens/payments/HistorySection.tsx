@@ -19,6 +19,7 @@ import { SectionHeading } from '../../components/SectionHeading';
 import { ListSkeleton } from '../../components/Skeleton';
 import { usePagedListProps } from '../../components/usePagedListProps';
 import { SPACE } from '../../constants/layout';
+import { useIsLargeText } from '../../hooks/useFontScale';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useTimeZone } from '../../hooks/useUser';
 import { useShowTab } from '../../navigation/useShowTab';
@@ -72,12 +73,13 @@ function PaymentRow({ payment, timeZone }: { payment: PaymentResponse; timeZone:
   const { formatAmount, formatInstant } = useFormatters();
   const { describePurpose } = usePaymentTexts();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const outcome = getPaymentOutcome(payment);
   return (
     <ListRow
       title={describePurpose(payment)}
       subtitle={formatInstant(payment.createdAt, timeZone, 'D MMM, HH:mm')}
-      leading={<IconDisc {...getPaymentIcon(payment)} />}
+      leading={!isLargeText && <IconDisc {...getPaymentIcon(payment)} />}
       trailing={
         <View style={styles.trailing}>
           <AppText variant="bodyStrong" color={payment.status === 'succeeded' ? 'text' : 'secondary'}>

@@ -12,6 +12,7 @@ import { FieldError } from '../../components/TextField';
 import { Touchable } from '../../components/Touchable';
 import type { Tone } from '../../constants/colors';
 import { MIN_TOUCH_SIZE, SPACE } from '../../constants/layout';
+import { useIsLargeText } from '../../hooks/useFontScale';
 import { useFormatters } from '../../hooks/useFormatters';
 import { AmountInput } from './AmountInput';
 import { SUPPLIER_ICONS } from './appearance';
@@ -30,6 +31,7 @@ export function InvoiceRow({ invoice, field, isAccountNoVisible }: InvoiceRowPro
   const { t } = useTranslation();
   const { formatKopecks, formatMonth } = useFormatters();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const { pendingPaymentId } = invoice;
   const amountKopecks = toKopecks(invoice.amount);
   const paidKopecks = toKopecks(invoice.paid);
@@ -46,7 +48,7 @@ export function InvoiceRow({ invoice, field, isAccountNoVisible }: InvoiceRowPro
       <ListRow
         title={invoice.supplier}
         subtitle={subtitleLines.filter(Boolean).join('\n')}
-        leading={<IconDisc {...SUPPLIER_ICONS[invoice.supplierKind]} />}
+        leading={!isLargeText && <IconDisc {...SUPPLIER_ICONS[invoice.supplierKind]} />}
         trailing={
           <View style={styles.trailing}>
             <AppText variant="bodyStrong">{formatKopecks(Math.max(0, amountKopecks))}</AppText>
@@ -74,16 +76,17 @@ export function InvoiceRow({ invoice, field, isAccountNoVisible }: InvoiceRowPro
 
 function InvoiceAmountField({ field, supplier }: { field: AmountField; supplier: string }) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { isSelected } = field;
   return (
     <View style={styles.bottom}>
-      <View style={styles.row}>
+      <View style={!isLargeText && styles.row}>
         <Touchable
           role="checkbox"
           aria-label={supplier}
           aria-checked={isSelected}
           onPress={() => field.update({ isSelected: !isSelected })}
-          style={[styles.row, styles.grow]}
+          style={[styles.row, !isLargeText && styles.grow]}
         >
           <Icon
             name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}

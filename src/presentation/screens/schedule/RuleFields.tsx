@@ -10,6 +10,7 @@ import { FilterChips } from '../../components/FilterChips';
 import { SectionHeading } from '../../components/SectionHeading';
 import { FieldError, SelectField } from '../../components/TextField';
 import { SPACE } from '../../constants/layout';
+import { useIsLargeText } from '../../hooks/useFontScale';
 import { DayPicker } from './DayChips';
 
 const DAY_PRESETS = [
@@ -20,6 +21,7 @@ const DAY_PRESETS = [
 
 export function RuleFields({ draft, onChange }: { draft: RuleDraft; onChange(changes: Partial<RuleDraft>): void }) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const isOvernight = isOvernightRule(draft);
 
   return (
@@ -27,7 +29,7 @@ export function RuleFields({ draft, onChange }: { draft: RuleDraft; onChange(cha
       <View>
         <SectionHeading title={t('schedule.form.time')} />
         <Card style={styles.timeCard}>
-          <View style={styles.timeFields}>
+          <View style={[styles.timeFields, !isLargeText && styles.row]}>
             <TimeField label={t('schedule.form.start')} value={draft.start} onChange={start => onChange({ start })} />
             <TimeField label={t('schedule.form.end')} value={draft.end} onChange={end => onChange({ end })} />
           </View>
@@ -57,9 +59,10 @@ export function RuleFields({ draft, onChange }: { draft: RuleDraft; onChange(cha
 }
 
 function TimeField({ label, value, onChange }: { label: string; value: string; onChange(value: string): void }) {
+  const isLargeText = useIsLargeText();
   const [isOpen, setIsOpen] = useState(false);
   return (
-    <View style={styles.timeField}>
+    <View style={!isLargeText && styles.timeField}>
       <SelectField label={label} icon="clock-outline" value={value} onPress={() => setIsOpen(true)} />
       <DateTimeSheet
         isOpen={isOpen}
@@ -75,7 +78,8 @@ function TimeField({ label, value, onChange }: { label: string; value: string; o
 
 const styles = StyleSheet.create({
   timeCard: { gap: SPACE.md },
-  timeFields: { flexDirection: 'row', gap: SPACE.sm },
+  timeFields: { gap: SPACE.sm },
+  row: { flexDirection: 'row' },
   timeField: { flex: 1 },
   dayCard: { gap: SPACE.sm, padding: SPACE.md, marginBottom: SPACE.sm },
 });

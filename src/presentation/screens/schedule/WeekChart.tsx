@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import type { ScheduleResponse } from '../../../domain/api';
 import { formatMinuteOfDay, getDaySegments, MINUTES_PER_DAY } from '../../../domain/schedule';
 import { MINUTE_MS, moment } from '../../../domain/time';
-import { AppText } from '../../components/AppText';
+import { AppText, Caption } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { RADII, SPACE } from '../../constants/layout';
 import { useServerTime } from '../../hooks/useCurrentTime';
@@ -72,14 +72,14 @@ export function WeekChart({ schedule }: { schedule: ScheduleResponse }) {
         ))}
       </View>
       <View aria-hidden style={styles.legend}>
-        <View style={styles.block} />
-        <AppText variant="caption" color="secondary" style={styles.legendLabel}>
-          {t('schedule.chart.off')}
-        </AppText>
-        <View style={styles.nowMarker} />
-        <AppText variant="caption" color="secondary">
-          {t('schedule.chart.now')}
-        </AppText>
+        <View style={styles.legendItem}>
+          <View style={styles.block} />
+          <Caption text={t('schedule.chart.off')} />
+        </View>
+        <View style={styles.legendItem}>
+          <View style={styles.nowMarker} />
+          <Caption text={t('schedule.chart.now')} />
+        </View>
       </View>
     </Card>
   );
@@ -106,6 +106,6 @@ const useStyles = createThemedStyles(palette => ({
     marginRight: -AXIS_LABEL_WIDTH / 2,
   },
   axisLabel: { width: AXIS_LABEL_WIDTH },
-  legend: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.sm, marginLeft: DAY_LABEL_WIDTH },
-  legendLabel: { marginRight: SPACE.sm },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.lg, marginLeft: DAY_LABEL_WIDTH },
+  legendItem: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
 }));

@@ -9,6 +9,7 @@ import { IconDisc } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { FieldError } from '../../components/TextField';
 import { SPACE } from '../../constants/layout';
+import { useIsLargeText } from '../../hooks/useFontScale';
 import { useHomeClock } from '../../hooks/useHomeClock';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useRuntime } from '../../providers/RuntimeContext';
@@ -20,6 +21,7 @@ export function SocketCard({ socket }: { socket: SocketResponse }) {
   const { api } = useRuntime();
   const { formatDateTime } = useHomeClock();
   const isOnline = useIsOnline();
+  const isLargeText = useIsLargeText();
   const [isRenaming, setIsRenaming] = useState(false);
   const command = useSocketCommand((powered: boolean) => switchSocket(api, socket.id, powered));
 
@@ -45,8 +47,8 @@ export function SocketCard({ socket }: { socket: SocketResponse }) {
 
   return (
     <Card role="group" aria-label={socket.name} hasPadding={false}>
-      <View style={styles.row}>
-        <View style={styles.summary}>
+      <View style={!isLargeText && styles.row}>
+        <View style={!isLargeText && styles.summary}>
           <ListRow
             title={socket.name}
             subtitle={describeState()}
@@ -70,6 +72,7 @@ export function SocketCard({ socket }: { socket: SocketResponse }) {
           isDisabled={!isOnline || isPending}
           isPending={isPending}
           onPress={() => command.mutate(direction === 'on')}
+          style={isLargeText && styles.wrappedButton}
         />
       </View>
       {socket.commandTimedOut && !isPending && (
@@ -85,5 +88,6 @@ export function SocketCard({ socket }: { socket: SocketResponse }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingVertical: SPACE.xs, paddingRight: SPACE.lg },
   summary: { flex: 1, marginRight: -SPACE.sm },
+  wrappedButton: { marginHorizontal: SPACE.lg, marginBottom: SPACE.lg },
   error: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md },
 });
