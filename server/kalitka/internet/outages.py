@@ -6,7 +6,7 @@ from typing import Annotated, Self
 from uuid import UUID
 
 from pydantic import AfterValidator, Field, model_validator
-from sqlalchemy import Select, SQLColumnExpression, exists, func, select
+from sqlalchemy import Select, SQLColumnExpression, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -20,8 +20,6 @@ from kalitka.realtime.publisher import publish_to_accounts
 from kalitka.schemas import ApiRequest, Timestamp
 
 MAX_OUTAGE_TEXT_LENGTH = 300
-
-OUTAGE_COVERS_FLAT = func.starts_with(Occupancy.flat_key, Outage.flat_key_prefix)
 
 OptionalAddressPart = Annotated[str | None, Field(max_length=200), AfterValidator(lambda text: text or None)]
 
@@ -54,8 +52,7 @@ async def create_outage(session: AsyncSession, city: City, draft: OutageDraft, n
     """Raise `NotFoundError` for a building with no address, so that a misspelled outage does not go unseen."""
     require_future_eta(draft.eta_at, now)
     flat_key_prefix = build_flat_key_prefix(city, draft)
-    has_building = exists().where(func.starts_with(Occupancy.flat_key, flat_key_prefix))
-    if draft.street and not await session.scalar(select(has_building)):
+    if draft.street and not await list_covered_account_ids(session, flat_key_prefix):
         raise NotFoundError(
             f"city={city.name!r} has no address with street={draft.street!r}, building={draft.building!r}"
         )
@@ -69,6 +66,7 @@ async def create_outage(session: AsyncSession, city: City, draft: OutageDraft, n
         started_at=now,
     )
     session.add(outage)
+    await session.flush()
     await notify_covered_accounts(session, outage)
     return outage
 
@@ -112,7 +110,7 @@ def select_account_outages(account_id: UUID | SQLColumnExpression[UUID]) -> Sele
     """Select the open outages at the account's addresses: a building's before a city's, then newest first."""
     return (
         select(Outage)
-        .join(Occupancy, OUTAGE_COVERS_FLAT)
+        .join(Occupancy, func.starts_with(Occupancy.flat_key, Outage.flat_key_prefix))
         .join(Address, Address.id == Occupancy.address_id)
         .where(Address.account_id == account_id, Outage.resolved_at.is_(None))
         .order_by(Outage.street.is_(None), Outage.started_at.desc())
@@ -124,9 +122,12 @@ def require_future_eta(eta_at: datetime | None, now: datetime) -> None:
         raise ValidationFailedError(f"etaAt={eta_at.isoformat()} is in the past")
 
 
+async def list_covered_account_ids(session: AsyncSession, flat_key_prefix: str) -> Sequence[UUID]:
+    # PostgreSQL uses the index only for a prefix that is a value, not a column of a joined table.
+    query = select(Address.account_id).join(Occupancy).where(func.starts_with(Occupancy.flat_key, flat_key_prefix))
+    return (await session.scalars(query)).all()
+
+
 async def notify_covered_accounts(session: AsyncSession, outage: Outage) -> None:
-    await session.flush()
-    account_ids = await session.scalars(
-        select(Address.account_id).join(Occupancy).join(Outage, OUTAGE_COVERS_FLAT).where(Outage.id == outage.id)
-    )
-    await publish_to_accounts(session, account_ids.all(), NetworkChangedEvent())
+    account_ids = await list_covered_account_ids(session, outage.flat_key_prefix)
+    await publish_to_accounts(session, account_ids, NetworkChangedEvent())

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, UniqueConstraint
+from sqlalchemy import ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from kalitka.database import Base
@@ -26,6 +26,8 @@ class Occupancy(Base):
     """Indexes an address of an open contract by its flat. Joined with `PanelFlat`, it gives the `Intercom` rows."""
 
     __tablename__ = "occupancies"
+    # With this operator class, the index also finds a building's flats by the prefix of their keys.
+    __table_args__ = (Index("ix_occupancies_flat_key", "flat_key", postgresql_ops={"flat_key": "text_pattern_ops"}),)
 
     address_id: Mapped[UUID] = mapped_column(ForeignKey("addresses.id", ondelete="CASCADE"), primary_key=True)
-    flat_key: Mapped[str] = mapped_column(index=True)
+    flat_key: Mapped[str]
