@@ -25,6 +25,10 @@ export const networkStatusTexts = defineTexts(
         title: 'Checking your connection',
         advice: 'We’re contacting your router and looking for faults on the line.',
       },
+      outdated: {
+        title: 'No faults at the last check',
+        advice: 'Your phone can’t reach us now. If it’s on your home Wi-Fi, restart the router.',
+      },
       diagnoses: {
         healthy: {
           badge: 'Online',
@@ -100,6 +104,10 @@ export const networkStatusTexts = defineTexts(
       contactSupport: 'Написать в поддержку',
       showBlock: 'Узнать причину',
       checking: { title: 'Проверяем соединение', advice: 'Связываемся с роутером и ищем неполадки на линии.' },
+      outdated: {
+        title: 'При последней проверке всё работало',
+        advice: 'Сейчас у телефона нет связи с нами. Если он в домашней сети Wi-Fi, перезагрузите роутер.',
+      },
       diagnoses: {
         healthy: {
           badge: 'Работает',

@@ -6,6 +6,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { SPACE } from '../../constants/layout';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useShowTab } from '../../navigation/useShowTab';
 import { ConnectionDiagram } from './ConnectionDiagram';
 
@@ -13,7 +14,7 @@ const DIAGNOSES_FOR_SUPPORT: NetworkDiagnosis[] = ['line_down', 'router_offline'
 
 export function DiagnosisCard({ network, isChecking }: { network: NetworkSummary; isChecking: boolean }) {
   const { t } = useTranslation();
-  const textKey = isChecking ? 'networkStatus.checking' : (`networkStatus.diagnoses.${network.diagnosis}` as const);
+  const textKey = useTextKey(network.diagnosis, isChecking);
   const nextStep = useNextStep(network.diagnosis);
 
   return (
@@ -30,6 +31,17 @@ export function DiagnosisCard({ network, isChecking }: { network: NetworkSummary
       {nextStep && !isChecking && <Button appearance="tinted" size="compact" {...nextStep} />}
     </Card>
   );
+}
+
+function useTextKey(diagnosis: NetworkDiagnosis, isChecking: boolean) {
+  const isOnline = useIsOnline();
+  if (isChecking) {
+    return 'networkStatus.checking';
+  }
+  // The phone may be offline because the home's internet has failed since the cached check.
+  return !isOnline && diagnosis === 'healthy'
+    ? 'networkStatus.outdated'
+    : (`networkStatus.diagnoses.${diagnosis}` as const);
 }
 
 function useNextStep(diagnosis: NetworkDiagnosis) {
