@@ -1,7 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import type { PaymentResponse } from '../../../domain/api';
 import { checkPayment, createPaymentQuery, storePayment } from '../../../infrastructure/services/payments.service';
 import { AppText } from '../../components/AppText';
@@ -84,14 +84,16 @@ function BankForm({ payment, onFinish }: { payment: PaymentResponse; onFinish():
   }
   if (pageState === 'failed') {
     return (
-      <MessageState
-        icon="bank-off-outline"
-        tone="error"
-        title={t('checkout.pageErrorTitle')}
-        message={t('checkout.pageErrorMessage')}
-      >
-        <Button label={t('common.retry')} icon="refresh" onPress={() => setPageState('loading')} />
-      </MessageState>
+      <ScrollView bounces={false} contentContainerStyle={styles.failure}>
+        <MessageState
+          icon="bank-off-outline"
+          tone="error"
+          title={t('checkout.pageErrorTitle')}
+          message={t('checkout.pageErrorMessage')}
+        >
+          <Button label={t('common.retry')} icon="refresh" onPress={() => setPageState('loading')} />
+        </MessageState>
+      </ScrollView>
     );
   }
   return (
@@ -132,6 +134,7 @@ function ProgressMessage({ message }: { message: string }) {
 
 const useStyles = createThemedStyles(palette => ({
   grow: { flex: 1 },
+  failure: { flexGrow: 1 },
   shrink: { flexShrink: 1 },
   progress: { flex: 1, justifyContent: 'center', gap: SPACE.lg, padding: SPACE.lg, backgroundColor: palette.surface },
   securityNote: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6, padding: SPACE.md },
