@@ -1,10 +1,11 @@
 import { buildService, buildStatement } from '../../dev/fixtures/billing';
 import { getSheetButton, openServices, openStatement } from '../support/billing';
+import { replaceResponse } from '../support/city';
 import { getButton, getText } from '../support/fixtures';
 import { test } from '../support/screenshots';
 import { API_URL } from '../support/stack';
 
-test('Statement', async ({ page, t, flat, signIn, captureScreen }) => {
+test('Statement', async ({ page, t, flat, signIn, captureScreen, captureOfflineScreen }) => {
   await signIn(flat.holderPhone);
   await openStatement(page, t);
   await page.getByRole('radio', { name: /₽/ }).nth(4).click();
@@ -14,6 +15,7 @@ test('Statement', async ({ page, t, flat, signIn, captureScreen }) => {
   await getText(page, t('statement.invalidEmail')).waitFor();
   await captureScreen('statement-email');
   await page.getByRole('textbox', { name: t('statement.email') }).fill('anna@example.com');
+  await captureOfflineScreen('statement-email-offline');
   await getSheetButton(page, t('statement.send')).click();
   await getText(page, t('statement.sent')).waitFor();
   await getText(page, t('statement.closingBalance')).scrollIntoViewIfNeeded();
@@ -42,6 +44,15 @@ test('Services', async ({ page, t, flat, signIn, captureScreen, captureToast }) 
   await captureToast('services-disconnected', t('services.disconnected'));
 });
 
+test('a refused service change', async ({ page, t, flat, signIn, captureToast }) => {
+  await replaceResponse(page, '/services/*', { code: 'fee_changed' }, 409);
+  await signIn(flat.holderPhone);
+  await openServices(page, t);
+  await getButton(page, t('services.connect')).click();
+  await getSheetButton(page, t('services.connect')).click();
+  await captureToast('services-refused', t('errors.fee_changed'));
+});
+
 test('Services of a restricted member, with pending changes', async ({ page, t, flat, signIn, captureScreen }) => {
   const services = [
     buildService({ id: 'internet', code: 'internet', name: 'Internet 500', monthlyFee: '750.00', state: 'active' }),
@@ -49,7 +60,7 @@ test('Services of a restricted member, with pending changes', async ({ page, t, 
     buildService({ id: 'socket', code: 'socket', name: 'Smart sockets', monthlyFee: '90.00', state: 'pending_on' }),
     buildService({ id: 'parking', code: 'parking', name: 'Smart parking', monthlyFee: '0.00' }),
   ];
-  await page.route(`${API_URL}/services`, route => route.fulfill({ json: services }));
+  await replaceResponse(page, '/services', services);
   await signIn(flat.restrictedMemberPhone);
   await openServices(page, t);
   await getText(page, t('services.restricted')).waitFor();

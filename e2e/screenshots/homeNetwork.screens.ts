@@ -1,10 +1,18 @@
-import { buildInternetState, buildNetworkStatus, buildSocket } from '../../dev/fixtures/homeNetwork';
+import {
+  buildInternetState,
+  buildNetworkStatus,
+  buildRule,
+  buildSchedule,
+  buildSocket,
+} from '../../dev/fixtures/homeNetwork';
 import logins from '../../dev/logins.json';
+import { MAX_RULE_COUNT } from '../../src/domain/schedule';
 import { replaceResponse } from '../support/city';
 import { setFault } from '../support/devServer';
 import { getButton, getText } from '../support/fixtures';
 import { buildCurrentRule, callApiAsMember, chooseTime, getLabelledButton } from '../support/homeNetwork';
 import { stallRequests, test } from '../support/screenshots';
+import { API_URL } from '../support/stack';
 
 test('schedule during a block', async ({ page, t, flat, signIn, captureScreen }) => {
   const otherRules = [
@@ -38,6 +46,8 @@ test('rule editor', async ({ page, t, signIn, captureScreen }) => {
   await getButton(page, t('common.close')).click();
   await chooseTime(page, t('schedule.form.end'), '23:30', t('common.done'));
   await captureScreen('schedule-rule-invalid');
+  await getButton(page, t('common.back')).click();
+  await captureScreen('schedule-rule-discard');
 });
 
 test('schedule without rules', async ({ page, t, flat, signIn, captureScreen, captureToast }) => {
@@ -49,13 +59,31 @@ test('schedule without rules', async ({ page, t, flat, signIn, captureScreen, ca
   await captureScreen('schedule-empty');
   await getButton(page, t('internetState.turnOff')).click();
   await captureScreen('schedule-turn-off');
-  await getButton(page, t('common.cancel')).click();
+  await getButton(page, t('internetState.turnOffConfirm')).click();
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+  await captureScreen('schedule-turned-off');
   await getButton(page, t('schedule.addRule')).click();
   await captureScreen('schedule-rule-new');
   await getButton(page, t('common.save')).click();
   await getButton(page, t('schedule.addRule')).click();
   await getButton(page, t('common.save')).click();
   await captureToast('schedule-rules-merged', t('schedule.mergedTitle'));
+});
+
+test('a full schedule that changed meanwhile', async ({ page, t, signIn, captureScreen, captureToast }) => {
+  const rules = Array.from({ length: MAX_RULE_COUNT }, (_, index) => buildRule({ id: `rule-${index}` }));
+  await replaceResponse(page, '/schedule', buildSchedule({ rules }));
+  await signIn(logins.holderPhone);
+  await getLabelledButton(page, t('schedule.tile.label')).click();
+  await getText(page, t('schedule.full')).waitFor();
+  await captureScreen('schedule-full');
+  await page.route(`${API_URL}/schedule`, route =>
+    route.request().method() === 'PUT'
+      ? route.fulfill({ status: 409, json: { code: 'schedule_changed' } })
+      : route.fallback(),
+  );
+  await page.getByRole('switch').first().click();
+  await captureToast('schedule-refused', t('errors.schedule_changed'));
 });
 
 test('schedule with a debt', async ({ page, t, signIn, captureScreen }) => {
@@ -73,7 +101,7 @@ test('schedule of a restricted member', async ({ page, t, signIn, captureScreen 
   await captureScreen('schedule-restricted');
 });
 
-test('network status', async ({ page, t, flat, signIn, captureScreen }) => {
+test('network status', async ({ page, t, flat, signIn, captureScreen, captureToast }) => {
   await signIn(flat.holderPhone);
   await getLabelledButton(page, t('networkStatus.tileLabel')).click();
   const checkButton = getButton(page, t('networkStatus.restartCheck'));
@@ -84,6 +112,10 @@ test('network status', async ({ page, t, flat, signIn, captureScreen }) => {
   await captureScreen('network-outage');
   const { accountId } = await callApiAsMember(flat, 'GET', '/me');
   for (const status of [
+    buildNetworkStatus({ diagnosis: 'line_down', line: 'down', router: 'offline' }),
+    buildNetworkStatus({ diagnosis: 'partial_outage', outageText: 'Cable repair on Linden St.' }),
+    buildNetworkStatus({ diagnosis: 'router_unresponsive' }),
+    buildNetworkStatus({ diagnosis: 'router_unmonitored', router: 'unmonitored' }),
     buildNetworkStatus({ diagnosis: 'router_offline', router: 'offline' }),
     buildNetworkStatus({ diagnosis: 'router_unknown', router: 'unknown' }),
     buildNetworkStatus({ diagnosis: 'blocked' }),
@@ -93,12 +125,15 @@ test('network status', async ({ page, t, flat, signIn, captureScreen }) => {
     await getText(page, t(`networkStatus.diagnoses.${status.diagnosis}.advice`)).waitFor();
     await captureScreen(`network-${status.diagnosis.replace('_', '-')}`);
   }
-  await stallRequests(page, '/network/check');
+  await replaceResponse(page, '/network/check', { code: 'rate_limited', details: { retryAfterSeconds: 45 } }, 429);
+  const { resumeRequests } = await stallRequests(page, '/network/check');
   await checkButton.click();
   await captureScreen('network-checking');
+  resumeRequests();
+  await captureToast('network-rate-limited', t('errors.rate_limited'));
 });
 
-test('sockets', async ({ page, t, flat, signIn, captureScreen }) => {
+test('sockets', async ({ page, t, flat, signIn, captureScreen, captureOfflineScreen }) => {
   await setFault('smart_socket_timeout');
   await signIn(flat.holderPhone);
   await getLabelledButton(page, t('sockets.title')).click();
@@ -106,6 +141,10 @@ test('sockets', async ({ page, t, flat, signIn, captureScreen }) => {
   await captureScreen('sockets');
   await page.getByRole('button', { name: /^Iron/ }).click();
   await captureScreen('sockets-rename');
+  await captureOfflineScreen('sockets-rename-offline');
+  await page.getByRole('textbox', { name: t('sockets.name') }).clear();
+  await getButton(page, t('common.save')).click();
+  await captureScreen('sockets-rename-invalid');
   await getButton(page, t('common.close')).click();
   await page
     .getByRole('group', { name: 'Heater' })
@@ -114,6 +153,17 @@ test('sockets', async ({ page, t, flat, signIn, captureScreen }) => {
   await captureScreen('sockets-pending');
   await getText(page, t('sockets.timeoutStillOn')).waitFor();
   await captureScreen('sockets-timeout');
+});
+
+test('turning every socket off', async ({ page, t, flat, signIn, captureScreen, captureToast }) => {
+  await signIn(flat.holderPhone);
+  await getLabelledButton(page, t('sockets.title')).click();
+  await getButton(page, t('sockets.turnEverythingOff')).click();
+  await getButton(page, t('sockets.everythingOff')).waitFor();
+  await captureScreen('sockets-all-off');
+  await replaceResponse(page, '/sockets/*', { code: 'socket_broker_unavailable' }, 502);
+  await getButton(page, t('sockets.switch.on')).click();
+  await captureToast('sockets-unreachable', t('errors.socket_broker_unavailable'));
 });
 
 const SOCKET_RESPONSES = {

@@ -1,14 +1,22 @@
 import type { Page } from '@playwright/test';
 import cards from '../../dev/cards.json';
+import {
+  buildInvoice,
+  buildPaymentItem,
+  buildPendingPayment,
+  buildSucceededPayment,
+} from '../../dev/fixtures/payments';
 import logins from '../../dev/logins.json';
 import { fillCard, getBankPage, payByCard, submitBankPage } from '../support/bankPage';
 import { getSheetButton } from '../support/billing';
 import { replaceResponse } from '../support/city';
 import { callApi, createSessionToken } from '../support/devServer';
 import { getButton, getTab, getText } from '../support/fixtures';
-import { test } from '../support/screenshots';
+import { failRequests, stallRequests, test } from '../support/screenshots';
+import { API_URL } from '../support/stack';
 
 const KEYBOARD_HEIGHT = 280;
+const BANK_PAGE_PATH = '/simulators/bank/orders/';
 
 function pressPay(page: Page) {
   return page.getByRole('button', { name: /^(Pay|Оплатить) \d/ }).click();
@@ -114,6 +122,92 @@ test('top-up and saved cards', async ({ page, t, signIn, captureScreen, captureO
   await captureScreen('payments-saved-cards');
   await removeButton.click();
   await captureScreen('payments-saved-cards-remove');
+});
+
+test('a payment that does not start', async ({ page, t, signIn, captureToast }) => {
+  const refusal = { code: 'supplier_refused', details: { supplier: 'City Power' } };
+  await replaceResponse(page, '/payments', refusal, 409);
+  await signIn(logins.holderPhone);
+  await getTab(page, t('tabs.Payments')).click();
+  await pressPay(page);
+  await captureToast('payments-refused', t('errors.supplier_refused', refusal.details));
+});
+
+test('waiting for the bank', async ({ page, t, flat, signIn, captureScreen }) => {
+  const bankPage = await stallRequests(page, BANK_PAGE_PATH);
+  await signIn(flat.holderPhone);
+  await getTab(page, t('tabs.Payments')).click();
+  await pressPay(page);
+  await getText(page, t('checkout.opening')).waitFor();
+  await captureScreen('payments-card-loading');
+  bankPage.resumeRequests();
+  await stallRequests(page, '/payments/*');
+  await stallRequests(page, '/payments/*/check');
+  await payByCard(page, cards.mir);
+  await getText(page, t('checkout.checking')).waitFor();
+  await captureScreen('payments-card-checking');
+});
+
+test('a receipt that loads, fails and was paid meanwhile', async ({ page, t, signIn, captureScreen, captureToast }) => {
+  const payment = buildPendingPayment();
+  const path = `/payments/${payment.id}`;
+  await replaceResponse(page, '/invoices', [buildInvoice({ pendingPaymentId: payment.id })]);
+  await failRequests(page, path);
+  const { resumeRequests } = await stallRequests(page, path);
+  await signIn(logins.holderPhone);
+  await getTab(page, t('tabs.Payments')).click();
+  await getText(page, t('bills.details')).click();
+  await captureScreen('payments-receipt-loading');
+  resumeRequests();
+  await getButton(page, t('common.retry')).waitFor();
+  await captureScreen('payments-receipt-error');
+  await replaceResponse(page, path, payment);
+  await getButton(page, t('common.retry')).click();
+  await page.route(`${API_URL}${path}/cancel`, async route => {
+    await replaceResponse(page, path, buildSucceededPayment());
+    await route.fulfill({ json: buildSucceededPayment() });
+  });
+  await getButton(page, t('checkout.cancel')).click();
+  await captureToast('payments-already-paid', t('checkout.alreadyPaid'));
+});
+
+test('refunds, and a top-up that loads and fails', async ({ page, t, signIn, captureScreen }) => {
+  const refundedItems = [buildPaymentItem({ postingState: 'refused', refundedAmount: '1200.00' })];
+  const topUpItems = [buildPaymentItem({ invoiceId: null, supplier: null, supplierKind: null })];
+  const payments = [
+    buildSucceededPayment({ id: 'refunded', status: 'refunded', refundedAmount: '1200.00', items: refundedItems }),
+    buildSucceededPayment({ id: 'partly-refunded', refundedAmount: '200.00' }),
+    buildPendingPayment({ id: 'pending', paymentUrl: null }),
+    buildPendingPayment({
+      id: 'cancelled',
+      status: 'failed',
+      failureReason: 'cancelled',
+      paymentUrl: null,
+      invoiceIds: [],
+      items: topUpItems,
+    }),
+  ];
+  await replaceResponse(page, '/payments', { items: payments, nextCursor: null });
+  await Promise.all(payments.map(payment => replaceResponse(page, `/payments/${payment.id}`, payment)));
+  // Top-up reads Home's data, and a receipt is the only way to it while that is missing.
+  await failRequests(page, '/home');
+  await signIn(logins.holderPhone);
+  await getTab(page, t('tabs.Payments')).click();
+  await getTab(page, t('payments.sections.history')).click();
+  const refundedRow = page.getByRole('button', { name: t('payments.statuses.refunded') }).first();
+  await refundedRow.waitFor();
+  await captureScreen('payments-history-refunds');
+  await refundedRow.click();
+  await captureScreen('payments-receipt-refunded');
+  await getButton(page, t('common.done')).click();
+  await page.getByRole('button', { name: t('payments.statuses.cancelled') }).click();
+  await captureScreen('payments-receipt-cancelled');
+  const { resumeRequests } = await stallRequests(page, '/home');
+  await getButton(page, t('receipt.tryAgain')).click();
+  await captureScreen('payments-top-up-loading');
+  resumeRequests();
+  await getText(page, t('states.errorTitle')).waitFor();
+  await captureScreen('payments-top-up-error');
 });
 
 test('bills of a restricted member', async ({ page, t, signIn, captureScreen }) => {
