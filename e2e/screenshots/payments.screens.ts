@@ -133,6 +133,15 @@ test('a payment that does not start', async ({ page, t, signIn, captureToast }) 
   await captureToast('payments-refused', t('errors.supplier_refused', refusal.details));
 });
 
+test('a bank page that does not load', async ({ page, t, flat, signIn, captureScreen }) => {
+  await page.route(`${API_URL}${BANK_PAGE_PATH}*`, route => route.abort('aborted'));
+  await signIn(flat.holderPhone);
+  await getTab(page, t('tabs.Payments')).click();
+  await pressPay(page);
+  await getText(page, t('checkout.pageErrorTitle')).waitFor();
+  await captureScreen('payments-card-error');
+});
+
 test('waiting for the bank', async ({ page, t, flat, signIn, captureScreen }) => {
   const bankPage = await stallRequests(page, BANK_PAGE_PATH);
   await signIn(flat.holderPhone);
