@@ -3,6 +3,8 @@ import type { ApiClient } from '../../data/apiClient';
 import type { SocketResponse } from '../../domain/api';
 
 const SOCKET_CONFIRMATION_TIMEOUT_MS = 10_000;
+/** A timer that fires later than this was paused, together with the app. */
+const MAX_TIMER_DELAY_MS = 1000;
 
 export interface SocketCommand {
   socketIds: string[];
@@ -56,7 +58,14 @@ export async function waitForConfirmation(
   // The observer keeps the query refetching after its screen has closed.
   const observer = new QueryObserver(queryClient, query);
   const isConfirmed = await new Promise<boolean>(resolve => {
-    const timer = setTimeout(() => resolve(false), SOCKET_CONFIRMATION_TIMEOUT_MS);
+    const deadlineMs = Date.now() + SOCKET_CONFIRMATION_TIMEOUT_MS;
+    const timer = setTimeout(async () => {
+      if (Date.now() - deadlineMs > MAX_TIMER_DELAY_MS) {
+        // A suspended app has received no events, so the device may have confirmed.
+        await observer.refetch();
+      }
+      resolve(false);
+    }, SOCKET_CONFIRMATION_TIMEOUT_MS);
     observer.subscribe(({ data, isSuccess, isFetchedAfterMount }) => {
       if (isSuccess && isFetchedAfterMount && data.filter(isCommanded).every(hasAnswered)) {
         clearTimeout(timer);
