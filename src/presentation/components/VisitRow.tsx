@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { getGivenName } from '../../domain/names';
 import type { DoorVisit, VisitOutcome } from '../../domain/visits';
 import { RADII } from '../constants/layout';
-import { COMPACT_FONT_SCALE } from '../constants/typography';
+import { useIsLargeText } from '../hooks/useFontScale';
 import { useFormatters } from '../hooks/useFormatters';
 import { useUserQuery } from '../hooks/useUser';
 import { IconDisc, type TonedIcon } from './Icon';
@@ -48,7 +48,7 @@ interface VisitRowProps {
 export function VisitRow({ visit, context, trailing, onPress }: VisitRowProps) {
   const { t } = useTranslation();
   const { formatInstant } = useFormatters();
-  const hasLargeText = useWindowDimensions().fontScale > COMPACT_FONT_SCALE;
+  const isLargeText = useIsLargeText();
   const { call, guestName, snapshotUrl, timeZone, userName } = visit.event;
   const details = [
     context,
@@ -62,7 +62,7 @@ export function VisitRow({ visit, context, trailing, onPress }: VisitRowProps) {
     <ListRow
       title={useVisitTitle(visit)}
       subtitle={details.filter(Boolean).join('\u00A0· ')}
-      leading={<Snapshot url={snapshotUrl} style={[styles.picture, hasLargeText && styles.narrowPicture]} />}
+      leading={<Snapshot url={snapshotUrl} style={[styles.picture, isLargeText && styles.narrowPicture]} />}
       trailing={trailing ?? <IconDisc {...OUTCOME_ICONS[visit.outcome]} size={32} />}
       // An event without a snapshot has left the archive, so there is nothing to play.
       onPress={snapshotUrl ? () => onPress(visit) : undefined}

@@ -35,7 +35,7 @@ export const commonTexts = defineTexts(
     },
     unsavedChanges: {
       title: 'Discard your changes?',
-      message: 'What you’ve typed hasn’t been saved.',
+      message: 'Your changes haven’t been saved.',
       discard: 'Discard',
       keep: 'Keep editing',
     },
@@ -75,9 +75,9 @@ export const commonTexts = defineTexts(
     },
     unsavedChanges: {
       title: 'Выйти без сохранения?',
-      message: 'Введённые данные не сохранены.',
+      message: 'Изменения не сохранены.',
       discard: 'Не сохранять',
-      keep: 'Продолжить ввод',
+      keep: 'Остаться',
     },
     tabs: { Home: 'Главная', Intercom: 'Домофон', Payments: 'Платежи', Support: 'Помощь', Profile: 'Профиль' },
   },

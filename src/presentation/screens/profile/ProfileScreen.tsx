@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { UserResponse } from '../../../domain/api';
 import { createHomeQuery } from '../../../infrastructure/services/home.service';
 import { AppText } from '../../components/AppText';
@@ -21,12 +21,10 @@ import { ListSkeleton } from '../../components/Skeleton';
 import { Touchable } from '../../components/Touchable';
 import { SPACE } from '../../constants/layout';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
+import { useIsLargeText } from '../../hooks/useFontScale';
 import { useUserQuery } from '../../hooks/useUser';
 import { useRuntime } from '../../providers/RuntimeContext';
 import { CallReadinessBadge } from '../callCheck/CallReadinessBadge';
-
-// Above this, the badge beside a name would break its words.
-const MAX_INLINE_BADGE_FONT_SCALE = 1.2;
 
 const MENU_ICONS = {
   Addresses: { name: 'map-marker-outline', tone: 'primary' },
@@ -88,7 +86,7 @@ export function ProfileScreen() {
 
 function UserCard({ user, onPress }: { user: UserResponse; onPress(): void }) {
   const { t } = useTranslation();
-  const isBadgeInline = useWindowDimensions().fontScale <= MAX_INLINE_BADGE_FONT_SCALE;
+  const isBadgeInline = !useIsLargeText();
   const roleBadge = user.role && <Badge label={t(`household.roles.${user.role}`)} tone="primary" />;
   return (
     <Touchable accessibilityHint={t('profile.details.title')} onPress={onPress}>

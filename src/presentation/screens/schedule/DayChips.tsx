@@ -2,11 +2,10 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Touchable } from '../../components/Touchable';
 import { MIN_TOUCH_SIZE, RADII, SPACE } from '../../constants/layout';
+import { COMPACT_FONT_SCALE } from '../../constants/typography';
 import { createThemedStyles } from '../../providers/PaletteContext';
 import { useWeekdays } from './useWeekdays';
 
-// Seven chips share the width, so their text cannot grow as far as other text.
-const MAX_CHIP_FONT_SCALE = 1.25;
 const CHIP_MARGIN = 2;
 
 export function DayChips({ days, isMuted }: { days: number[]; isMuted: boolean }) {
@@ -53,7 +52,7 @@ function DayChip({ label, isSelected, isMuted }: { label: string; isSelected: bo
       <AppText
         variant="small"
         color={isSelected ? selectedColor : 'secondary'}
-        maxFontSizeMultiplier={MAX_CHIP_FONT_SCALE}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
       >
         {label}
       </AppText>
