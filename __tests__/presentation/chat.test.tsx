@@ -54,6 +54,26 @@ test('loads earlier messages at the top of the history', async () => {
   expect(server.getRequests('get', '/chat/messages').at(-1).url.searchParams.get('cursor')).toBe('2');
 });
 
+test('shows a message from /ws without reading the history again', async () => {
+  await openChat([buildChatMessage(1)]);
+  await screen.findByText('Message 1');
+
+  await sendServerEvent({ type: 'chat_message', message: buildChatMessage(2) });
+
+  expect(await screen.findByText('Message 2')).toBeOnTheScreen();
+  expect(server.getRequests('get', '/chat/messages')).toHaveLength(1);
+});
+
+test('reads the history again when /ws has skipped a message', async () => {
+  await openChat([buildChatMessage(1)]);
+  const items = [3, 2, 1].map(sequence => buildChatMessage(sequence));
+  server.setResponse('get', '/chat/messages', { items, nextCursor: null });
+
+  await sendServerEvent({ type: 'chat_message', message: items[0] });
+
+  expect(await screen.findByText('Message 2')).toBeOnTheScreen();
+});
+
 test('shows a message once when only its response was lost', async () => {
   await failToSend('Hello');
   const idempotencyKey = server.getRequests('post', '/chat/messages')[0].headers['idempotency-key'];

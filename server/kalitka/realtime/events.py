@@ -8,7 +8,7 @@ from kalitka.schemas import ApiModel
 class RealtimeEvent(ApiModel):
     """Each direct subclass sets a literal `type` and appears in the OpenAPI document.
 
-    An event travels in a NOTIFY payload of under 8,000 bytes, so it carries ids rather than users' text.
+    An event travels in a NOTIFY payload, so its JSON must not exceed `MAX_EVENT_BYTES`.
     """
 
     type: str

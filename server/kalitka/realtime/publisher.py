@@ -12,6 +12,8 @@ from kalitka.realtime.events import RealtimeEvent
 
 # A payload is "<recipient id> <event JSON>".
 EVENT_CHANNEL = "realtime_events"
+# PostgreSQL refuses a payload of 8,000 bytes or more.
+MAX_EVENT_BYTES = 7900
 
 
 async def publish_event(session: AsyncSession, recipient_id: UUID, event: RealtimeEvent) -> None:

@@ -50,12 +50,21 @@ async def test_household_member_cannot_read_the_holders_chat(send_text, member_c
     assert await list_messages(member_client) == []
 
 
-async def test_other_phone_of_the_user_is_told_to_reread(send_text, sign_in, flat, connect_events):
+async def test_other_phone_of_the_user_receives_each_message(client, send_text, sign_in, flat, connect_events):
     connection = await connect_events(await sign_in(flat.holder))
 
     await send_text("я" * 2000)
 
-    assert await connection.receive_event("chat_changed") == {"type": "chat_changed"}
+    events = [await connection.receive_event("chat_message") for _ in range(2)]
+    assert [event["message"] for event in events] == await list_messages(client)
+
+
+async def test_message_too_large_for_an_event_makes_the_phone_reread(client, send_text, connect_events):
+    connection = await connect_events(client)
+
+    await send_text("😀" * 2000)
+
+    assert await connection.receive_events_through("chat_changed") == [{"type": "chat_changed"}]
 
 
 async def test_read_position_never_moves_back(client, send_text, get_chat):

@@ -36,7 +36,7 @@ async def test_agent_reply_reaches_a_phone_on_the_other_process(
 
     await operator_client.post(f"/operator/chats/{thread_id}/messages", json={"agentName": "Olga", "text": "Hello"})
 
-    await events.receive_event("chat_changed")
+    await events.receive_event("chat_message")
     assert (await list_messages(follower_client))[-1]["text"] == "Hello"
 
 

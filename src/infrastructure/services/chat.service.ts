@@ -1,11 +1,12 @@
-import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
+import { infiniteQueryOptions, queryOptions, type QueryClient } from '@tanstack/react-query';
 import type { ApiClient } from '../../data/apiClient';
+import type { ChatMessageResponse } from '../../domain/api';
 
 export function createChatQuery(api: ApiClient) {
   return queryOptions({
     queryKey: ['chat'],
     queryFn: () => api.request('get', '/chat'),
-    meta: { refetchOn: ['chat_changed'] },
+    meta: { refetchOn: ['chat_message', 'chat_changed'] },
   });
 }
 
@@ -19,6 +20,22 @@ export function createChatMessagesQuery(api: ApiClient) {
     select: data => data.pages.flatMap(page => page.items),
     meta: { refetchOn: ['chat_changed'] },
   });
+}
+
+/** Adds a message from `/ws` to the cached history, or has the history read again if it is not the next one. */
+export function receiveChatMessage(api: ApiClient, queryClient: QueryClient, message: ChatMessageResponse): void {
+  const { queryKey } = createChatMessagesQuery(api);
+  const state = queryClient.getQueryState(queryKey);
+  const history = state?.data;
+  const newestSequence = history?.pages[0].items[0]?.sequence ?? 0;
+  // A response that is on its way may lack the message, and would replace the cache.
+  if (!history || state.fetchStatus !== 'idle' || state.isInvalidated || message.sequence !== newestSequence + 1) {
+    queryClient.invalidateQueries({ queryKey });
+    return;
+  }
+  const [firstPage, ...olderPages] = history.pages;
+  const pages = [{ ...firstPage, items: [message, ...firstPage.items] }, ...olderPages];
+  queryClient.setQueryData(queryKey, { ...history, pages });
 }
 
 export function requestHandover(api: ApiClient) {

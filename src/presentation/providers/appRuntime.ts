@@ -10,6 +10,7 @@ import type { NotificationPress, PushPayload, PushService } from '../../infrastr
 import { resetQueriesOnAccountChange } from '../../infrastructure/services/accountChange.service';
 import { isAppInBackground, subscribeToAppState } from '../../infrastructure/services/appState.service';
 import { CallEngine } from '../../infrastructure/services/callEngine';
+import { receiveChatMessage } from '../../infrastructure/services/chat.service';
 import { OUTBOX_STORAGE_KEY } from '../../infrastructure/services/chatOutbox';
 import { ConnectivityService } from '../../infrastructure/services/connectivity.service';
 import { SessionService } from '../../infrastructure/services/session.service';
@@ -100,6 +101,9 @@ export class AppRuntime {
     return [
       this.push.onMessage(payload => this.handlePush(payload)),
       this.realtime.events.subscribe(event => refetchAfterEvent(this.queryClient, event.type)),
+      this.realtime.events.subscribe(
+        event => event.type === 'chat_message' && receiveChatMessage(this.api, this.queryClient, event.message),
+      ),
       // A removed household member gets no more events about a call that is ringing.
       this.realtime.events.subscribe(event => event.type === 'access_changed' && this.callEngine.syncCurrentCall()),
       resetQueriesOnAccountChange(this.queryClient, this.api),

@@ -5,10 +5,10 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from kalitka.realtime.publisher import publish_event
+from kalitka.realtime.publisher import MAX_EVENT_BYTES, publish_event
 from kalitka.schemas import Page
 from kalitka.support.chat.models import ChatAuthor, ChatMessage, ChatThread
-from kalitka.support.chat.schemas import ChatChangedEvent, ChatMessageResponse
+from kalitka.support.chat.schemas import ChatChangedEvent, ChatMessageEvent, ChatMessageResponse
 
 
 async def append_message(session: AsyncSession, thread: ChatThread, message: ChatMessage) -> None:
@@ -16,7 +16,10 @@ async def append_message(session: AsyncSession, thread: ChatThread, message: Cha
     thread.last_sequence += 1
     message.thread_id, message.sequence = thread.id, thread.last_sequence
     session.add(message)
-    await publish_event(session, thread.user_id, ChatChangedEvent())
+    await session.flush()
+    event = ChatMessageEvent(message=ChatMessageResponse.model_validate(message))
+    is_within_limit = len(event.model_dump_json().encode()) <= MAX_EVENT_BYTES
+    await publish_event(session, thread.user_id, event if is_within_limit else ChatChangedEvent())
 
 
 async def find_duplicated_message(

@@ -63,7 +63,14 @@ class ChatThreadResponse(ApiModel):
     last_user_text: str | None
 
 
+class ChatMessageEvent(RealtimeEvent):
+    """The user's chat has a new message. Its state may have changed too."""
+
+    type: Literal["chat_message"] = "chat_message"
+    message: ChatMessageResponse
+
+
 class ChatChangedEvent(RealtimeEvent):
-    """The user's chat has a new message, state or read position."""
+    """The user's chat has a new read position, or a message too large for an event: the client re-reads it."""
 
     type: Literal["chat_changed"] = "chat_changed"
