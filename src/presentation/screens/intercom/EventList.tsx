@@ -72,7 +72,7 @@ export function EventList() {
                 <MessageState icon="history" title={t('events.emptyTitle')} message={t('events.emptyMessage')} />
               ) : (
                 <MessageState icon="filter-outline" title={t('events.emptyFilterTitle')}>
-                  <Button label={t('events.showAll')} appearance="tinted" onPress={() => setFilter('all')} />
+                  <Button label={t('events.showAll')} onPress={() => setFilter('all')} />
                 </MessageState>
               )
             }
