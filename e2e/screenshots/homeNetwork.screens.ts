@@ -153,6 +153,9 @@ test('sockets', async ({ page, t, flat, signIn, captureScreen, captureOfflineScr
   await captureScreen('sockets-pending');
   await getText(page, t('sockets.timeoutStillOn')).waitFor();
   await captureScreen('sockets-timeout');
+  await getButton(page, t('sockets.switch.on')).click();
+  await getText(page, t('sockets.timeoutStillOff')).waitFor();
+  await captureScreen('sockets-timeout-still-off');
 });
 
 test('turning every socket off', async ({ page, t, flat, signIn, captureScreen, captureToast }) => {
