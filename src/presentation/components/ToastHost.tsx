@@ -35,7 +35,7 @@ const useStyles = createThemedStyles(palette => ({
   card: {
     alignSelf: 'stretch',
     borderWidth: 1,
-    borderColor: palette.border,
+    borderColor: palette.toastBorder,
     borderRadius: RADII.card,
     backgroundColor: palette.surface,
     boxShadow: `0 8px 24px ${FIXED_COLORS.toastShadow}`,

@@ -11,6 +11,8 @@ export interface Palette {
   chartFill: string;
   /** Lighter than the control's track in both themes. */
   selectedSegment: string;
+  /** A shadow does not show in the dark theme, so this alone separates a toast from the header under it. */
+  toastBorder: string;
   tones: Record<Tone, { text: string; tint: string }>;
 }
 
@@ -23,6 +25,7 @@ export const LIGHT_PALETTE: Palette = {
   primaryFill: '#1E40AF',
   chartFill: '#BFD3FB',
   selectedSegment: '#FFFFFF',
+  toastBorder: '#E2E8F0',
   tones: {
     primary: { text: '#1E40AF', tint: '#E8EFFD' },
     success: { text: '#047857', tint: '#D9F7E8' },
@@ -42,6 +45,7 @@ export const DARK_PALETTE: Palette = {
   primaryFill: '#2563EB',
   chartFill: '#2F5597',
   selectedSegment: '#56657A',
+  toastBorder: '#7C8BA1',
   tones: {
     primary: { text: '#93B8FD', tint: '#1E3A5F' },
     success: { text: '#6EE7B7', tint: '#064E3B' },
