@@ -22,7 +22,7 @@ async function renderTestCallButtons() {
 test('Home shows no warning on a phone that will ring', async () => {
   await renderSignedInApp();
 
-  expect(screen.queryByText(HOME_WARNING)).toBeNull();
+  expect(screen.queryByText(HOME_WARNING)).not.toBeOnTheScreen();
 });
 
 test('Home warns when calls are turned off for this phone', async () => {
@@ -135,5 +135,5 @@ test('a dismissed permission sheet does not return at the next launch', async ()
   await renderSignedInApp();
 
   await screen.findByText(HOME_WARNING);
-  expect(screen.queryByText(SHEET_TITLE)).toBeNull();
+  expect(screen.queryByText(SHEET_TITLE)).not.toBeOnTheScreen();
 });

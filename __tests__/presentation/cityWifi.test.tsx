@@ -83,7 +83,7 @@ test('masks the password', async () => {
 
   await screen.findByText('Password');
 
-  expect(screen.queryByText(NETWORK.password, { includeHiddenElements: true })).toBeNull();
+  expect(screen.queryByText(NETWORK.password, { includeHiddenElements: true })).not.toBeOnTheScreen();
 });
 
 test('Show password reveals it', async () => {

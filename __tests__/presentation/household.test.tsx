@@ -48,7 +48,7 @@ test('gives a member no management controls', async () => {
 
   await openHousehold();
 
-  expect(screen.queryByRole('button', { name: /Invite a member|Ilya/ })).toBeNull();
+  expect(screen.queryByRole('button', { name: /Invite a member|Ilya/ })).not.toBeOnTheScreen();
 });
 
 test('shows an invitation on Home as it arrives', async () => {

@@ -30,7 +30,7 @@ test('shows a failed opening until the next attempt', async () => {
   await pressControl('Open');
 
   await screen.findByRole('button', { name: 'Opened' });
-  expect(screen.queryByText('Panel not responding, try again')).toBeNull();
+  expect(screen.queryByText('Panel not responding, try again')).not.toBeOnTheScreen();
 });
 
 test('says Live once frames arrive', async () => {
@@ -45,7 +45,7 @@ test('does not say Live while buffering', async () => {
 
   fireEvent(surface, 'bufferingChange', true);
 
-  expect(screen.queryByText('Live')).toBeNull();
+  expect(screen.queryByText('Live')).not.toBeOnTheScreen();
 });
 
 test('continues with a new token after a playback error', async () => {
@@ -63,7 +63,7 @@ test('stops streaming when a call covers the screen', async () => {
 
   await sendServerEvent({ type: 'call', call: buildCall() });
 
-  expect(screen.queryByTestId('video-surface', { includeHiddenElements: true })).toBeNull();
+  expect(screen.queryByTestId('video-surface', { includeHiddenElements: true })).not.toBeOnTheScreen();
 });
 
 test('says so when access to the door ends', async () => {

@@ -17,7 +17,7 @@ test('hides the tiles of features that are not configured', async () => {
   await renderSignedInApp();
 
   await screen.findByRole('button', { name: 'Sockets: 2 of 3 on' });
-  expect(screen.queryByRole('button', { name: /^(Network|Schedule): / })).toBeNull();
+  expect(screen.queryByRole('button', { name: /^(Network|Schedule): / })).not.toBeOnTheScreen();
 });
 
 test('shows progress during a check', async () => {

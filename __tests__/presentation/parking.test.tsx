@@ -27,7 +27,7 @@ test('Home has no Parking link in a disabled city', async () => {
   await renderSignedInApp();
 
   await screen.findByRole('button', { name: 'TV' });
-  expect(screen.queryByRole('button', { name: 'Parking' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Parking' })).not.toBeOnTheScreen();
 });
 
 test.each([

@@ -153,7 +153,7 @@ test('offers no amount for a bill that is being paid', async () => {
   await openPayments();
 
   await screen.findByText(/Payment in progress/);
-  expect(screen.queryByLabelText(AMOUNT_LABEL)).toBeNull();
+  expect(screen.queryByLabelText(AMOUNT_LABEL)).not.toBeOnTheScreen();
 });
 
 test('offers no other bill while a payment is unfinished', async () => {
@@ -164,7 +164,7 @@ test('offers no other bill while a payment is unfinished', async () => {
 
   await screen.findByText('Gasworks');
   await screen.findByRole('button', { name: 'Continue' });
-  expect(screen.queryByRole('checkbox', { name: 'Gasworks' })).toBeNull();
+  expect(screen.queryByRole('checkbox', { name: 'Gasworks' })).not.toBeOnTheScreen();
 });
 
 test('offers to pay the provider’s balance when every utility bill is paid', async () => {
@@ -192,7 +192,7 @@ test('hides Pay on Home when the provider has no bank', async () => {
   await renderSignedInApp();
 
   await screen.findByText('Balance');
-  expect(screen.queryByRole('button', { name: 'Pay' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Pay' })).not.toBeOnTheScreen();
 });
 
 test('loads the next page of History at the end of the list', async () => {
@@ -213,7 +213,7 @@ test('marks a partly refunded payment in History', async () => {
   server.setResponse('get', '/payments', { items: [payment], nextCursor: null });
   await openPayments();
 
-  await pressControl('History', 'tab');
+  await pressControl('History');
 
   expect(await screen.findByText('Partly refunded')).toBeOnTheScreen();
 });
@@ -255,13 +255,13 @@ describe('a restricted member', () => {
     await openPayments();
 
     await screen.findByText('City Power');
-    expect(screen.queryByRole('button', { name: PAY_BUTTON })).toBeNull();
+    expect(screen.queryByRole('button', { name: PAY_BUTTON })).not.toBeOnTheScreen();
   });
 
   test('sees the balance on Home without Pay', async () => {
     await renderSignedInApp();
 
     await screen.findByText('−890.00 ₽');
-    expect(screen.queryByRole('button', { name: 'Pay' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Pay' })).not.toBeOnTheScreen();
   });
 });

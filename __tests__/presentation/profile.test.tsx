@@ -30,7 +30,7 @@ test('hides Saved cards when the provider has no payments', async () => {
 
   await openProfile();
 
-  expect(screen.queryByText('Saved cards')).toBeNull();
+  expect(screen.queryByText('Saved cards')).not.toBeOnTheScreen();
 });
 
 test('signs out when the profile cannot be loaded', async () => {

@@ -155,7 +155,7 @@ test('offers only Pay during a debt block', async () => {
   await openSchedule();
 
   expect(screen.getByRole('button', { name: 'Pay' })).toBeEnabled();
-  expect(screen.queryByRole('button', { name: 'Turn on now' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Turn on now' })).not.toBeOnTheScreen();
 });
 
 test('hides Pay when payments are not configured', async () => {
@@ -164,7 +164,7 @@ test('hides Pay when payments are not configured', async () => {
 
   await openSchedule();
 
-  expect(screen.queryByRole('button', { name: 'Pay' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Pay' })).not.toBeOnTheScreen();
 });
 
 test('shows a restricted member the rules and no way to change them', async () => {
@@ -173,7 +173,7 @@ test('shows a restricted member the rules and no way to change them', async () =
   await openSchedule();
 
   expect(screen.getByRole('switch')).toBeDisabled();
-  expect(screen.queryByRole('button', { name: /Add rule|Turn on now/ })).toBeNull();
+  expect(screen.queryByRole('button', { name: /Add rule|Turn on now/ })).not.toBeOnTheScreen();
 });
 
 test('disables Turn on now while offline', async () => {

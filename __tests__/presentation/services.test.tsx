@@ -57,7 +57,7 @@ test('ends the pending state when the server confirms', async () => {
   await sendServerEvent({ type: 'billing_changed' });
 
   expect(await screen.findByText('Service disconnected')).toBeOnTheScreen();
-  expect(screen.queryByText('Disconnecting…')).toBeNull();
+  expect(screen.queryByText('Disconnecting…')).not.toBeOnTheScreen();
 });
 
 test('shows the reason for a refusal', async () => {
@@ -75,7 +75,7 @@ test('offers no Connect button to a restricted member', async () => {
 
   await openServices();
 
-  expect(screen.queryByRole('button', { name: 'Connect' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Connect' })).not.toBeOnTheScreen();
 });
 
 test('disables Connect while offline', async () => {

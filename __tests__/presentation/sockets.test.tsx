@@ -82,7 +82,7 @@ test('sends one rename request when the return key is pressed twice', async () =
   fireEvent(screen.getByLabelText('Name'), 'submitEditing');
   fireEvent(screen.getByLabelText('Name'), 'submitEditing');
 
-  await waitFor(() => expect(screen.queryByLabelText('Name')).toBeNull());
+  await waitFor(() => expect(screen.queryByLabelText('Name')).not.toBeOnTheScreen());
   expect(server.getRequests('patch', SOCKET_ROUTE)).toHaveLength(1);
 });
 
@@ -94,7 +94,7 @@ test('reports a rename that fails after its sheet has closed', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Save' }));
   fireEvent.press(screen.getByRole('button', { name: 'Close' }));
 
-  await waitFor(() => expect(screen.queryByLabelText('Name')).toBeNull());
+  await waitFor(() => expect(screen.queryByLabelText('Name')).not.toBeOnTheScreen());
   expect(await screen.findByText('This is no longer available.')).toBeOnTheScreen();
 });
 

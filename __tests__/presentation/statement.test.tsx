@@ -25,7 +25,7 @@ test('hides the lines of other services', async () => {
   await pressControl('TV', 'radio');
 
   expect(screen.getByText('Home TV')).toBeOnTheScreen();
-  expect(screen.queryByText('Internet 500')).toBeNull();
+  expect(screen.queryByText('Internet 500')).not.toBeOnTheScreen();
 });
 
 test('loads earlier months', async () => {
@@ -81,7 +81,7 @@ test('keeps the typed address when sending fails', async () => {
 test('hides Send by email when the server has no mail relay', async () => {
   await openStatement(buildStatement({ emailEnabled: false }));
 
-  expect(screen.queryByRole('button', { name: 'Send by email' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Send by email' })).not.toBeOnTheScreen();
 });
 
 test('disables Send by email while offline', async () => {

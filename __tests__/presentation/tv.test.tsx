@@ -37,7 +37,7 @@ test('an incoming call stops the stream', async () => {
 
   await sendServerEvent({ type: 'call', call: buildCall() });
 
-  expect(screen.queryByTestId('video-surface', { includeHiddenElements: true })).toBeNull();
+  expect(screen.queryByTestId('video-surface', { includeHiddenElements: true })).not.toBeOnTheScreen();
 });
 
 test('a tap on the picture hides the controls', async () => {
@@ -45,7 +45,7 @@ test('a tap on the picture hides the controls', async () => {
 
   fireEvent.press(screen.getByTestId('video-surface'));
 
-  expect(screen.queryByRole('button', { name: 'Next channel' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Next channel' })).not.toBeOnTheScreen();
 });
 
 test('a playback error brings hidden controls back', async () => {
