@@ -10,5 +10,5 @@ if (result.error) {
   exitWithError('Poetry is not on PATH: install it, for example with `pipx install poetry`.');
 }
 if (result.status !== 0) {
-  exitWithError("The server's packages are not installed: run `poetry -C server install`.");
+  exitWithError("The server's packages are not installed: run `poetry -C server install --compile`.");
 }
