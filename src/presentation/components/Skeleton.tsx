@@ -30,21 +30,31 @@ export function SkeletonBlock(shape: Pick<ViewStyle, 'width' | 'height' | 'flex'
   return <View style={[useStyles().block, shape]} />;
 }
 
+/** An icon or a picture beside two lines of text. */
+export function RowSkeleton({ hasPicture }: { hasPicture?: boolean }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      {hasPicture ? (
+        <SkeletonBlock width={76} height={52} />
+      ) : (
+        <SkeletonBlock width={40} height={40} borderRadius={RADII.full} />
+      )}
+      <View style={styles.lines}>
+        <SkeletonBlock width="60%" height={14} />
+        <SkeletonBlock width="40%" height={12} />
+      </View>
+    </View>
+  );
+}
+
 export function ListSkeleton({ rowCount = 4, hasPictures }: { rowCount?: number; hasPictures?: boolean }) {
   const styles = useStyles();
   return (
     <ListCard>
       {Array.from({ length: rowCount }, (_, index) => (
-        <View key={index} style={styles.row}>
-          {hasPictures ? (
-            <SkeletonBlock width={76} height={52} />
-          ) : (
-            <SkeletonBlock width={40} height={40} borderRadius={RADII.full} />
-          )}
-          <View style={styles.lines}>
-            <SkeletonBlock width="60%" height={14} />
-            <SkeletonBlock width="40%" height={12} />
-          </View>
+        <View key={index} style={styles.listItem}>
+          <RowSkeleton hasPicture={hasPictures} />
         </View>
       ))}
     </ListCard>
@@ -64,13 +74,8 @@ export function FormSkeleton({ fieldCount }: { fieldCount: number }) {
 const useStyles = createThemedStyles(palette => ({
   group: { gap: SPACE.md },
   block: { borderRadius: RADII.field, backgroundColor: palette.tones.neutral.tint },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.md,
-    paddingHorizontal: SPACE.lg,
-    paddingVertical: SPACE.md,
-  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  listItem: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
   field: { gap: SPACE.sm },
   lines: { flex: 1, gap: SPACE.sm },
 }));

@@ -6,7 +6,7 @@ import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { IconDisc } from '../../components/Icon';
-import { SkeletonBlock } from '../../components/Skeleton';
+import { RowSkeleton, SkeletonBlock } from '../../components/Skeleton';
 import { RADII, SPACE } from '../../constants/layout';
 import { createThemedStyles } from '../../providers/PaletteContext';
 import { ORDER_ICONS, ORDER_STATUS_TONES } from './orderAppearance';
@@ -48,13 +48,7 @@ export function OrderCardSkeleton() {
   const styles = useStyles();
   return (
     <Card style={styles.card}>
-      <View style={styles.header}>
-        <SkeletonBlock width={40} height={40} borderRadius={RADII.full} />
-        <View style={styles.skeletonLines}>
-          <SkeletonBlock width="50%" height={14} />
-          <SkeletonBlock width="70%" height={12} />
-        </View>
-      </View>
+      <RowSkeleton />
       <SkeletonBlock height={24} />
     </Card>
   );
@@ -90,7 +84,6 @@ const useStyles = createThemedStyles(palette => ({
   // With large text, the badge wraps under the texts and leaves them the whole width.
   summary: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.sm },
   texts: { flexGrow: 1, flexBasis: MIN_TEXTS_WIDTH },
-  skeletonLines: { flex: 1, gap: SPACE.sm },
   steps: { flexDirection: 'row', gap: SPACE.xs },
   step: { flex: 1, gap: 6 },
   bar: { height: 4, borderRadius: RADII.full, backgroundColor: palette.tones.neutral.tint },
